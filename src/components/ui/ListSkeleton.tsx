@@ -1,0 +1,27 @@
+import { StyleSheet, View } from 'react-native';
+
+import { radii, spacing } from '@/constants/theme';
+
+import { useRowStyles } from './RowContent';
+import { Skeleton } from './Skeleton';
+import { SkeletonBlock } from './SkeletonBlock';
+
+/** A skeleton in the shape of ListRow items. */
+export function ListSkeleton({ rowCount = 6, label }: { rowCount?: number; label?: string }) {
+  const rowStyles = useRowStyles();
+  return (
+    <Skeleton label={label}>
+      {Array.from({ length: rowCount }, (_, index) => (
+        <View key={index} style={rowStyles.row}>
+          <SkeletonBlock width={36} height={36} radius={radii.full} />
+          <View style={styles.texts}>
+            <SkeletonBlock width={index % 2 === 0 ? '55%' : '40%'} />
+            <SkeletonBlock width="30%" height={10} />
+          </View>
+        </View>
+      ))}
+    </Skeleton>
+  );
+}
+
+const styles = StyleSheet.create({ texts: { flex: 1, gap: spacing.sm } });
