@@ -5,5 +5,8 @@ import { getTeamColors, type TeamColors, type TeamColorSource } from '@/utils/te
 
 export function useTeamColors({ primaryColor, secondaryColor }: TeamColorSource): TeamColors {
   const theme = useTheme();
-  return useMemo(() => getTeamColors({ primaryColor, secondaryColor }, theme), [primaryColor, secondaryColor, theme]);
+  return useMemo(
+    () => getTeamColors({ primaryColor, secondaryColor }, theme),
+    [primaryColor, secondaryColor, theme],
+  );
 }

@@ -19,7 +19,11 @@ function linearizeChannel(channel: number): number {
 
 function getLuminance(color: string): number {
   const [red, green, blue] = parseHex(color);
-  return 0.2126 * linearizeChannel(red) + 0.7152 * linearizeChannel(green) + 0.0722 * linearizeChannel(blue);
+  return (
+    0.2126 * linearizeChannel(red) +
+    0.7152 * linearizeChannel(green) +
+    0.0722 * linearizeChannel(blue)
+  );
 }
 
 /** Returns the WCAG contrast ratio, 1 to 21, of two `#rrggbb` colors. */
@@ -33,7 +37,11 @@ export function mixColors(from: string, to: string, ratio: number): string {
   const [fromRed, fromGreen, fromBlue] = parseHex(from);
   const [toRed, toGreen, toBlue] = parseHex(to);
   const interpolate = (start: number, end: number) => start + (end - start) * ratio;
-  return formatHex([interpolate(fromRed, toRed), interpolate(fromGreen, toGreen), interpolate(fromBlue, toBlue)]);
+  return formatHex([
+    interpolate(fromRed, toRed),
+    interpolate(fromGreen, toGreen),
+    interpolate(fromBlue, toBlue),
+  ]);
 }
 
 /** Returns the brightest color with the hue and saturation of `color`; white for black. */

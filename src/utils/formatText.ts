@@ -5,7 +5,11 @@ export function pluralize(count: number, singular: string, plural = `${singular}
 
 /** "PN" for "Priya N." and "DA" for "Dana". Splits by code point to keep surrogate pairs whole. */
 export function getInitials(name: string): string {
-  const words = name.trim().split(/\s+/).map((word) => Array.from(word));
-  const characters = words.length > 1 ? [words[0]?.[0], words.at(-1)?.[0]] : words.flat().slice(0, 2);
+  const words = name
+    .trim()
+    .split(/\s+/)
+    .map((word) => Array.from(word));
+  const characters =
+    words.length > 1 ? [words[0]?.[0], words.at(-1)?.[0]] : words.flat().slice(0, 2);
   return characters.join('').toUpperCase();
 }

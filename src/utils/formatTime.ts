@@ -6,7 +6,11 @@ export type Instant = string | number | Date;
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 const DAYS_PER_WEEK = 7;
-const RELATIVE_DAY_NAMES: Partial<Record<number, string>> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+const RELATIVE_DAY_NAMES: Partial<Record<number, string>> = {
+  [-1]: 'Yesterday',
+  0: 'Today',
+  1: 'Tomorrow',
+};
 
 function getDayOffset(instant: Instant, now: Instant): number {
   return dayjs(instant).startOf('day').diff(dayjs(now).startOf('day'), 'day');
@@ -24,7 +28,8 @@ export function formatDate(instant: Instant, now: Instant): string {
 
 /** "TODAY", "TOMORROW", "YESTERDAY" or "THURSDAY, NOV 5". */
 export function formatDayHeading(instant: Instant, now: Instant): string {
-  const heading = RELATIVE_DAY_NAMES[getDayOffset(instant, now)] ?? dayjs(instant).format('dddd, MMM D');
+  const heading =
+    RELATIVE_DAY_NAMES[getDayOffset(instant, now)] ?? dayjs(instant).format('dddd, MMM D');
   return heading.toUpperCase();
 }
 
@@ -49,7 +54,11 @@ export function formatCountdown(deadline: Instant, now: Instant): string {
   const days = Math.floor(totalMinutes / MINUTES_PER_DAY);
   const hours = Math.floor((totalMinutes % MINUTES_PER_DAY) / MINUTES_PER_HOUR);
   const minutes = totalMinutes % MINUTES_PER_HOUR;
-  const parts = [days > 0 && `${days} d`, hours > 0 && `${hours} h`, days === 0 && minutes > 0 && `${minutes} min`];
+  const parts = [
+    days > 0 && `${days} d`,
+    hours > 0 && `${hours} h`,
+    days === 0 && minutes > 0 && `${minutes} min`,
+  ];
   return parts.filter(Boolean).join(' ');
 }
 

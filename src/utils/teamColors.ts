@@ -19,7 +19,12 @@ const MIX_STEP_COUNT = 50;
 const PURE_BLACK = '#000000';
 
 /** Mixes `color` toward `target` by the smallest step that reaches `minContrast` with `against`. */
-function adjustContrast(color: string, target: string, against: string, minContrast: number): string {
+function adjustContrast(
+  color: string,
+  target: string,
+  against: string,
+  minContrast: number,
+): string {
   for (let step = 0; step < MIX_STEP_COUNT; step += 1) {
     const candidate = mixColors(color, target, step / MIX_STEP_COUNT);
     if (getContrastRatio(candidate, against) >= minContrast) {

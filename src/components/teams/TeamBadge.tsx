@@ -14,8 +14,20 @@ export function TeamBadge({ team, size = 36 }: TeamBadgeProps) {
   const fontSize = size * (team.abbreviation.length > 3 ? 0.32 : 0.4);
 
   return (
-    <View accessible role="img" aria-label={team.name} style={[styles.badge, { width: size, height: size, backgroundColor: fill, borderColor: ring }]}>
-      <Text allowFontScaling={false} numberOfLines={1} style={[styles.abbreviation, { fontSize, color: text }]}>
+    <View
+      accessible
+      role="img"
+      aria-label={team.name}
+      style={[
+        styles.badge,
+        { width: size, height: size, backgroundColor: fill, borderColor: ring },
+      ]}
+    >
+      <Text
+        allowFontScaling={false}
+        numberOfLines={1}
+        style={[styles.abbreviation, { fontSize, color: text }]}
+      >
         {team.abbreviation}
       </Text>
     </View>
@@ -23,6 +35,11 @@ export function TeamBadge({ team, size = 36 }: TeamBadgeProps) {
 }
 
 const styles = StyleSheet.create({
-  badge: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.full, borderWidth: 2 },
+  badge: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+    borderWidth: 2,
+  },
   abbreviation: { fontFamily: fonts.display, includeFontPadding: false },
 });

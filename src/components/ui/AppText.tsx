@@ -9,7 +9,19 @@ type AppTextProps = TextProps & {
   align?: TextStyle['textAlign'];
 };
 
-export function AppText({ variant = 'body', color = 'text', align, style, ...textProps }: AppTextProps) {
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  ...textProps
+}: AppTextProps) {
   const { colors } = useTheme();
-  return <Text maxFontSizeMultiplier={2} style={[typography[variant], { color: colors[color], textAlign: align }, style]} {...textProps} />;
+  return (
+    <Text
+      maxFontSizeMultiplier={2}
+      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+      {...textProps}
+    />
+  );
 }

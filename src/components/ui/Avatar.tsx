@@ -11,7 +11,10 @@ export function Avatar({ name, size = 36 }: { name: string; size?: number }) {
   const styles = useStyles();
   return (
     <View aria-hidden style={[styles.circle, { width: size, height: size }]}>
-      <AppText allowFontScaling={false} style={[styles.initials, { fontSize: size * 0.44, lineHeight: size * 0.56 }]}>
+      <AppText
+        allowFontScaling={false}
+        style={[styles.initials, { fontSize: size * 0.44, lineHeight: size * 0.56 }]}
+      >
         {getInitials(name)}
       </AppText>
     </View>
@@ -19,6 +22,13 @@ export function Avatar({ name, size = 36 }: { name: string; size?: number }) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  circle: { alignItems: 'center', justifyContent: 'center', borderWidth: 1, borderColor: colors.border, borderRadius: radii.full, backgroundColor: colors.surface },
+  circle: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.full,
+    backgroundColor: colors.surface,
+  },
   initials: { fontFamily: fonts.display },
 }));

@@ -26,7 +26,13 @@ export function Badge({ label, tone = 'highlight' }: { label: string; tone?: Bad
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  badge: { paddingHorizontal: spacing.sm, paddingVertical: 1, borderWidth: 1, borderColor: 'transparent', borderRadius: radii.badge },
+  badge: {
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 1,
+    borderWidth: 1,
+    borderColor: 'transparent',
+    borderRadius: radii.badge,
+  },
   label: { fontFamily: fonts.medium, fontSize: 12, letterSpacing: 0.3 },
   highlight: { backgroundColor: palette.highlight },
   neutral: { borderColor: colors.borderStrong },

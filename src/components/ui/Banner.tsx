@@ -46,13 +46,26 @@ export function Banner({ message, title, tone = 'info', icon, action, onDismiss 
           </Touchable>
         )}
       </View>
-      {onDismiss && <IconButton icon="close" label="Dismiss" size={20} color="textSecondary" onPress={onDismiss} />}
+      {onDismiss && (
+        <IconButton
+          icon="close"
+          label="Dismiss"
+          size={20}
+          color="textSecondary"
+          onPress={onDismiss}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', alignItems: 'flex-start', paddingLeft: spacing.md, borderRadius: radii.card },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    paddingLeft: spacing.md,
+    borderRadius: radii.card,
+  },
   icon: { marginTop: spacing.md },
   content: { flex: 1, paddingTop: spacing.md, paddingLeft: spacing.sm, paddingRight: spacing.md },
   lastRow: { paddingBottom: spacing.md },

@@ -1,6 +1,12 @@
 import { useBottomSheetInternal } from '@gorhom/bottom-sheet';
 import type { Ref } from 'react';
-import { StyleSheet, TextInput, type BlurEvent, type FocusEvent, type TextInputProps } from 'react-native';
+import {
+  StyleSheet,
+  TextInput,
+  type BlurEvent,
+  type FocusEvent,
+  type TextInputProps,
+} from 'react-native';
 
 import { fonts } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';

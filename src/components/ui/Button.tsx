@@ -30,7 +30,17 @@ type ButtonProps = {
   style?: StyleProp<ViewStyle>;
 };
 
-export function Button({ label, onPress, variant = 'filled', icon, isCompact = false, isLoading = false, isDisabled = false, accessibilityLabel = label, style }: ButtonProps) {
+export function Button({
+  label,
+  onPress,
+  variant = 'filled',
+  icon,
+  isCompact = false,
+  isLoading = false,
+  isDisabled = false,
+  accessibilityLabel = label,
+  style,
+}: ButtonProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const labelColor = LABEL_COLORS[variant];
@@ -41,7 +51,13 @@ export function Button({ label, onPress, variant = 'filled', icon, isCompact = f
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
-      style={[styles.button, styles[variant], isCompact && styles.compact, isDisabled && styles.disabled, style]}
+      style={[
+        styles.button,
+        styles[variant],
+        isCompact && styles.compact,
+        isDisabled && styles.disabled,
+        style,
+      ]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[labelColor]} />}
       {icon && !isLoading && <Icon name={icon} size={20} color={labelColor} />}
@@ -53,7 +69,16 @@ export function Button({ label, onPress, variant = 'filled', icon, isCompact = f
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  button: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm, minHeight: sizes.button, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs, borderRadius: radii.button },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.button,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.button,
+  },
   compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md },
   disabled: { opacity: opacities.disabled },
   label: { flexShrink: 1 },

@@ -16,7 +16,14 @@ type CardProps = {
   style?: StyleProp<ViewStyle>;
 };
 
-export function Card({ children, variant = 'filled', isPadded = true, onPress, accessibilityLabel, style }: CardProps) {
+export function Card({
+  children,
+  variant = 'filled',
+  isPadded = true,
+  onPress,
+  accessibilityLabel,
+  style,
+}: CardProps) {
   const styles = useStyles();
   const cardStyle = [styles.card, styles[variant], isPadded && styles.padded, style];
 

@@ -12,11 +12,19 @@ type CharacterSet = 'digits' | 'alphanumeric';
 const CHARACTER_SETS: Record<CharacterSet, { excluded: RegExp; inputProps: TextInputProps }> = {
   digits: {
     excluded: /\D/g,
-    inputProps: { inputMode: 'numeric', autoComplete: 'one-time-code', textContentType: 'oneTimeCode' },
+    inputProps: {
+      inputMode: 'numeric',
+      autoComplete: 'one-time-code',
+      textContentType: 'oneTimeCode',
+    },
   },
   alphanumeric: {
     excluded: /[^A-Z0-9]/g,
-    inputProps: { autoCapitalize: 'characters', autoComplete: 'off', keyboardType: 'ascii-capable' },
+    inputProps: {
+      autoCapitalize: 'characters',
+      autoComplete: 'off',
+      keyboardType: 'ascii-capable',
+    },
   },
 };
 
@@ -31,7 +39,15 @@ type CodeInputProps = Pick<BaseTextInputProps, 'ref' | 'autoFocus' | 'editable'>
 };
 
 /** One transparent input covers the boxes, so paste and auto-fill behave as in any text field. */
-export function CodeInput({ label, value, onChange, onComplete, characterSet = 'digits', error, ...inputProps }: CodeInputProps) {
+export function CodeInput({
+  label,
+  value,
+  onChange,
+  onComplete,
+  characterSet = 'digits',
+  error,
+  ...inputProps
+}: CodeInputProps) {
   const [isFocused, setIsFocused] = useState(false);
   const { excluded, inputProps: keyboardProps } = CHARACTER_SETS[characterSet];
 
@@ -52,7 +68,12 @@ export function CodeInput({ label, value, onChange, onComplete, characterSet = '
   return (
     <View style={styles.field}>
       <View>
-        <CodeBoxes code={value} isEditable hasError={Boolean(error)} focusedIndex={isFocused ? Math.min(value.length, CODE_LENGTH - 1) : undefined} />
+        <CodeBoxes
+          code={value}
+          isEditable
+          hasError={Boolean(error)}
+          focusedIndex={isFocused ? Math.min(value.length, CODE_LENGTH - 1) : undefined}
+        />
         <BaseTextInput
           aria-label={label}
           accessibilityHint={error}

@@ -36,8 +36,23 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps) 
 const MAX_CONTENT_WIDTH = 300;
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.xxl },
-  iconCircle: { alignItems: 'center', justifyContent: 'center', width: 80, height: 80, marginBottom: spacing.md, borderRadius: radii.full, backgroundColor: colors.surface },
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xxl,
+  },
+  iconCircle: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 80,
+    height: 80,
+    marginBottom: spacing.md,
+    borderRadius: radii.full,
+    backgroundColor: colors.surface,
+  },
   message: { maxWidth: MAX_CONTENT_WIDTH },
   actions: { gap: spacing.sm, width: '100%', maxWidth: MAX_CONTENT_WIDTH, marginTop: spacing.lg },
 }));

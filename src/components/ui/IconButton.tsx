@@ -16,9 +16,22 @@ export type IconButtonProps = {
   style?: StyleProp<ViewStyle>;
 };
 
-export function IconButton({ icon, label, onPress, color, size = 24, isDisabled = false, style }: IconButtonProps) {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  color,
+  size = 24,
+  isDisabled = false,
+  style,
+}: IconButtonProps) {
   return (
-    <Touchable aria-label={label} disabled={isDisabled} onPress={() => onPress()} style={[styles.button, isDisabled && styles.disabled, style]}>
+    <Touchable
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={[styles.button, isDisabled && styles.disabled, style]}
+    >
       <Icon name={icon} size={size} color={color} />
     </Touchable>
   );

@@ -17,7 +17,15 @@ type ListRowProps = Omit<RowContentProps, 'color'> & {
   onPress?: () => void;
 };
 
-export function ListRow({ leading, badge, badgeTone, trailing, isDestructive = false, onPress, ...contentProps }: ListRowProps) {
+export function ListRow({
+  leading,
+  badge,
+  badgeTone,
+  trailing,
+  isDestructive = false,
+  onPress,
+  ...contentProps
+}: ListRowProps) {
   const styles = useRowStyles();
   const hasChevron = onPress !== undefined && !isDestructive;
   const content = (

@@ -18,5 +18,10 @@ export function OfflineLabel({ updatedAt }: { updatedAt?: Instant }) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  strip: { alignItems: 'center', paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs, backgroundColor: colors.warningSurface },
+  strip: {
+    alignItems: 'center',
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.xs,
+    backgroundColor: colors.warningSurface,
+  },
 }));

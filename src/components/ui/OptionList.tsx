@@ -17,7 +17,14 @@ type OptionListProps<Value> = {
   isDisabled?: boolean;
 };
 
-export function OptionList<Value extends string | number | boolean>({ label, isLabelHidden = false, options, value, onChange, isDisabled = false }: OptionListProps<Value>) {
+export function OptionList<Value extends string | number | boolean>({
+  label,
+  isLabelHidden = false,
+  options,
+  value,
+  onChange,
+  isDisabled = false,
+}: OptionListProps<Value>) {
   const styles = useRowStyles();
   const color = isDisabled ? 'textSecondary' : 'text';
 
@@ -27,9 +34,25 @@ export function OptionList<Value extends string | number | boolean>({ label, isL
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Touchable key={String(option.value)} role="radio" aria-checked={isSelected} disabled={isDisabled} onPress={() => onChange(option.value)} style={styles.row}>
-            <RowContent title={option.label} subtitle={option.description} icon={option.icon} color={color} />
-            <Icon name={isSelected ? 'checkmark-circle' : 'ellipse-outline'} size={26} color={isSelected ? color : 'borderStrong'} />
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={isSelected}
+            disabled={isDisabled}
+            onPress={() => onChange(option.value)}
+            style={styles.row}
+          >
+            <RowContent
+              title={option.label}
+              subtitle={option.description}
+              icon={option.icon}
+              color={color}
+            />
+            <Icon
+              name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+              size={26}
+              color={isSelected ? color : 'borderStrong'}
+            />
           </Touchable>
         );
       })}

@@ -18,5 +18,14 @@ export function PullToRefresh({ onRefresh, ...controlProps }: PullToRefreshProps
   }
 
   // On Android the scroll view passes itself to this element as children, through controlProps.
-  return <RefreshControl refreshing={isRefreshing} onRefresh={handleRefresh} tintColor={colors.textSecondary} colors={[colors.text]} progressBackgroundColor={colors.surface} {...controlProps} />;
+  return (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={handleRefresh}
+      tintColor={colors.textSecondary}
+      colors={[colors.text]}
+      progressBackgroundColor={colors.surface}
+      {...controlProps}
+    />
+  );
 }

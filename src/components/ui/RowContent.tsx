@@ -6,7 +6,12 @@ import { createThemedStyles } from '@/contexts/ThemeContext';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
-export type RowContentProps = { title: string; subtitle?: string; icon?: IconName; color?: ColorName };
+export type RowContentProps = {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  color?: ColorName;
+};
 
 /** The icon, title and subtitle that ListRow, SwitchRow and OptionList share. */
 export function RowContent({ title, subtitle, icon, color }: RowContentProps) {
@@ -28,7 +33,15 @@ export function RowContent({ title, subtitle, icon, color }: RowContentProps) {
 }
 
 export const useRowStyles = createThemedStyles(({ colors }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: 56, paddingVertical: spacing.sm, borderBottomWidth: 1, borderBottomColor: colors.border },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 56,
+    paddingVertical: spacing.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
 }));
 
 const styles = StyleSheet.create({ texts: { flex: 1 } });

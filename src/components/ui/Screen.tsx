@@ -25,7 +25,16 @@ type ScreenProps = {
   contentStyle?: StyleProp<ViewStyle>;
 };
 
-export function Screen({ children, header, footer, isScrollable = true, isFullBleed = false, hasTabBar = false, onRefresh, contentStyle }: ScreenProps) {
+export function Screen({
+  children,
+  header,
+  footer,
+  isScrollable = true,
+  isFullBleed = false,
+  hasTabBar = false,
+  onRefresh,
+  contentStyle,
+}: ScreenProps) {
   const styles = useStyles();
   const { scheme } = useTheme();
   const { top } = useSafeAreaInsets();
@@ -41,14 +50,23 @@ export function Screen({ children, header, footer, isScrollable = true, isFullBl
           bottomOffset={(footer ? footerHeight : 0) + spacing.xxl}
           keyboardShouldPersistTaps="handled"
           refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
-          contentContainerStyle={[styles.scrollContent, !isFullBleed && styles.padded, { paddingBottom: footer ? spacing.lg : listBottomPadding }, contentStyle]}
+          contentContainerStyle={[
+            styles.scrollContent,
+            !isFullBleed && styles.padded,
+            { paddingBottom: footer ? spacing.lg : listBottomPadding },
+            contentStyle,
+          ]}
         >
           {children}
         </KeyboardAwareScrollView>
       ) : (
         <View style={[styles.fixedContent, contentStyle]}>{children}</View>
       )}
-      {footer ? <ScreenFooter onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>{footer}</ScreenFooter> : null}
+      {footer ? (
+        <ScreenFooter onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+          {footer}
+        </ScreenFooter>
+      ) : null}
     </View>
   );
 }

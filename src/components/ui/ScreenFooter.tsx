@@ -20,5 +20,12 @@ export function ScreenFooter({ children, onLayout }: Pick<ViewProps, 'children' 
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  footer: { gap: spacing.sm, paddingTop: spacing.md, paddingHorizontal: spacing.lg, borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.background },
+  footer: {
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.background,
+  },
 }));

@@ -9,7 +9,10 @@ import { AppText } from './AppText';
 import { IconButton, type IconButtonProps } from './IconButton';
 import { YardLineBackdrop } from './YardLineBackdrop';
 
-export type HeaderAction = Pick<IconButtonProps, 'icon' | 'label' | 'onPress' | 'size' | 'isDisabled'>;
+export type HeaderAction = Pick<
+  IconButtonProps,
+  'icon' | 'label' | 'onPress' | 'size' | 'isDisabled'
+>;
 
 type ScreenHeaderProps = {
   title?: string;
@@ -23,7 +26,15 @@ type ScreenHeaderProps = {
   backdropColor?: string;
 };
 
-export function ScreenHeader({ title, subtitle, onBack, onClose, leading, actions = [], backdropColor }: ScreenHeaderProps) {
+export function ScreenHeader({
+  title,
+  subtitle,
+  onBack,
+  onClose,
+  leading,
+  actions = [],
+  backdropColor,
+}: ScreenHeaderProps) {
   const { top } = useSafeAreaInsets();
   const color = backdropColor ? 'textOnColor' : 'text';
   const actionsWidth = actions.length * sizes.touchTarget;
@@ -41,13 +52,23 @@ export function ScreenHeader({ title, subtitle, onBack, onClose, leading, action
           <View style={styles.leading}>{leading}</View>
         ) : (
           <View style={styles.side}>
-            {onBack && <IconButton icon="chevron-back" label="Back" color={color} onPress={onBack} />}
-            {onClose && <IconButton icon="close" label="Close" size={28} color={color} onPress={onClose} />}
+            {onBack && (
+              <IconButton icon="chevron-back" label="Back" color={color} onPress={onBack} />
+            )}
+            {onClose && (
+              <IconButton icon="close" label="Close" size={28} color={color} onPress={onClose} />
+            )}
           </View>
         )}
         <View style={styles.titles}>
           {title ? (
-            <AppText role="heading" variant="heading" color={color} align="center" numberOfLines={1}>
+            <AppText
+              role="heading"
+              variant="heading"
+              color={color}
+              align="center"
+              numberOfLines={1}
+            >
               {title}
             </AppText>
           ) : null}

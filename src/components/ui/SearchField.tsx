@@ -19,13 +19,37 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
   return (
     <View style={styles.field}>
       <Icon name="search" size={18} color="textSecondary" />
-      <BaseTextInput role="searchbox" aria-label={label} placeholder={label} value={value} onChangeText={onChangeText} autoCapitalize="none" autoCorrect={false} enterKeyHint="search" style={styles.input} />
-      {value !== '' && <IconButton icon="close-circle" label="Clear search" size={18} color="textSecondary" onPress={() => onChangeText('')} />}
+      <BaseTextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        value={value}
+        onChangeText={onChangeText}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        style={styles.input}
+      />
+      {value !== '' && (
+        <IconButton
+          icon="close-circle"
+          label="Clear search"
+          size={18}
+          color="textSecondary"
+          onPress={() => onChangeText('')}
+        />
+      )}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  field: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.lg, borderRadius: radii.input, backgroundColor: colors.surface },
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.lg,
+    borderRadius: radii.input,
+    backgroundColor: colors.surface,
+  },
   input: { flex: 1, minWidth: 0, minHeight: sizes.touchTarget + 2, paddingHorizontal: spacing.sm },
 }));

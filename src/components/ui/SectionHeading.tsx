@@ -22,6 +22,14 @@ export function SectionHeading({ title, detail }: { title: string; detail?: stri
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.xs, borderBottomWidth: 1, borderBottomColor: colors.borderStrong },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    gap: spacing.md,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.borderStrong,
+  },
   title: { flex: 1 },
 }));

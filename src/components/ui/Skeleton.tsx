@@ -1,6 +1,12 @@
 import { useEffect, type ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import Animated, { useAnimatedStyle, useReducedMotion, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
 
 const PULSE_DURATION_MS = 800;
 const PULSE_MIN_OPACITY = 0.5;
@@ -15,12 +21,20 @@ export function Skeleton({ children, label = 'Loading', style }: SkeletonProps) 
 
   useEffect(() => {
     if (!isMotionReduced) {
-      opacity.set(withRepeat(withTiming(PULSE_MIN_OPACITY, { duration: PULSE_DURATION_MS }), -1, true));
+      opacity.set(
+        withRepeat(withTiming(PULSE_MIN_OPACITY, { duration: PULSE_DURATION_MS }), -1, true),
+      );
     }
   }, [isMotionReduced, opacity]);
 
   return (
-    <Animated.View accessible role="progressbar" aria-label={label} aria-busy style={[style, animatedStyle]}>
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-busy
+      style={[style, animatedStyle]}
+    >
       {children}
     </Animated.View>
   );

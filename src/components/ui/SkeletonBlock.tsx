@@ -4,10 +4,20 @@ import { radii } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import { applyOpacity } from '@/utils/color';
 
-type SkeletonBlockProps = { width?: DimensionValue; height?: DimensionValue; radius?: number; style?: StyleProp<ViewStyle> };
+type SkeletonBlockProps = {
+  width?: DimensionValue;
+  height?: DimensionValue;
+  radius?: number;
+  style?: StyleProp<ViewStyle>;
+};
 
 /** Translucent, so it is visible on both the background and a card. */
-export function SkeletonBlock({ width, height = 14, radius = radii.badge, style }: SkeletonBlockProps) {
+export function SkeletonBlock({
+  width,
+  height = 14,
+  radius = radii.badge,
+  style,
+}: SkeletonBlockProps) {
   const { colors } = useTheme();
   const backgroundColor = applyOpacity(colors.text, 0.1);
   return <View style={[{ width, height, borderRadius: radius, backgroundColor }, style]} />;

@@ -23,9 +23,20 @@ export function SlantedFill({ color, slantedEdge, hasYardLines = false, style }:
   const isRight = slantedEdge === 'right';
   return (
     <View aria-hidden style={[styles.layer, style]}>
-      <View style={[styles.rectangle, isRight ? styles.insetRight : styles.insetLeft, { backgroundColor: color }]} />
+      <View
+        style={[
+          styles.rectangle,
+          isRight ? styles.insetRight : styles.insetLeft,
+          { backgroundColor: color },
+        ]}
+      />
       <View style={[styles.edge, { [slantedEdge]: 0 }]}>
-        <Svg width="100%" height="100%" viewBox={`0 0 ${SLANT_WIDTH + 1} 100`} preserveAspectRatio="none">
+        <Svg
+          width="100%"
+          height="100%"
+          viewBox={`0 0 ${SLANT_WIDTH + 1} 100`}
+          preserveAspectRatio="none"
+        >
           <Polygon points={EDGE_POINTS[slantedEdge]} fill={color} />
         </Svg>
       </View>

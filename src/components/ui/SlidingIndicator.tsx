@@ -7,7 +7,9 @@ type SlidingIndicatorProps = { offset: number; width: number; style: StyleProp<V
 
 /** The selection marker of a row of options. It animates to `offset` from the row's start. */
 export function SlidingIndicator({ offset, width, style }: SlidingIndicatorProps) {
-  const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: withTiming(offset, transition) }] }));
+  const animatedStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(offset, transition) }],
+  }));
   return <Animated.View style={[styles.indicator, { width }, style, animatedStyle]} />;
 }
 

@@ -37,7 +37,19 @@ function getKeyboardType({ min, step }: NumberRange) {
   return step === 1 ? 'number-pad' : 'decimal-pad';
 }
 
-export function Stepper({ label, description, isLabelHidden = false, value, onChange, onValidityChange, min, max, step = 1, formatValue = formatPoints, isDisabled = false }: StepperProps) {
+export function Stepper({
+  label,
+  description,
+  isLabelHidden = false,
+  value,
+  onChange,
+  onValidityChange,
+  min,
+  max,
+  step = 1,
+  formatValue = formatPoints,
+  isDisabled = false,
+}: StepperProps) {
   const styles = useStyles();
   const [draft, setDraft] = useState<string | null>(null);
   const [isFocused, setIsFocused] = useState(false);
@@ -74,7 +86,13 @@ export function Stepper({ label, description, isLabelHidden = false, value, onCh
       <View style={styles.row}>
         {!isLabelHidden && <RowContent title={label} subtitle={description} />}
         <View style={[styles.control, hasError && styles.invalid]}>
-          <IconButton icon="remove" label={`Decrease ${label}`} isDisabled={isDisabled || value <= min} onPress={() => stepValue(-step)} style={isLabelHidden && styles.largeButton} />
+          <IconButton
+            icon="remove"
+            label={`Decrease ${label}`}
+            isDisabled={isDisabled || value <= min}
+            onPress={() => stepValue(-step)}
+            style={isLabelHidden && styles.largeButton}
+          />
           <BaseTextInput
             aria-label={label}
             value={draft ?? formatValue(value)}
@@ -87,7 +105,13 @@ export function Stepper({ label, description, isLabelHidden = false, value, onCh
             selectTextOnFocus
             style={[styles.input, isLabelHidden && styles.largeInput]}
           />
-          <IconButton icon="add" label={`Increase ${label}`} isDisabled={isDisabled || value >= max} onPress={() => stepValue(step)} style={isLabelHidden && styles.largeButton} />
+          <IconButton
+            icon="add"
+            label={`Increase ${label}`}
+            isDisabled={isDisabled || value >= max}
+            onPress={() => stepValue(step)}
+            style={isLabelHidden && styles.largeButton}
+          />
         </View>
       </View>
       <FieldError message={hasError ? describeRange(range) : undefined} />
@@ -99,9 +123,22 @@ const useStyles = createThemedStyles(({ colors }) => ({
   field: { gap: spacing.xs },
   centered: { alignItems: 'center' },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  control: { flexDirection: 'row', borderWidth: 1, borderColor: colors.border, borderRadius: radii.button, backgroundColor: colors.surface },
+  control: {
+    flexDirection: 'row',
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.button,
+    backgroundColor: colors.surface,
+  },
   invalid: { borderColor: colors.error },
-  input: { width: 60, minHeight: sizes.touchTarget, padding: 0, fontFamily: fonts.display, fontSize: 22, textAlign: 'center' },
+  input: {
+    width: 60,
+    minHeight: sizes.touchTarget,
+    padding: 0,
+    fontFamily: fonts.display,
+    fontSize: 22,
+    textAlign: 'center',
+  },
   largeInput: { width: 112, fontSize: 40 },
   largeButton: { width: 64, height: 64 },
 }));

@@ -13,13 +13,25 @@ type SwitchRowProps = Omit<RowContentProps, 'color'> & {
 };
 
 /** The whole row toggles the switch, which alone is smaller than a touch target. */
-export function SwitchRow({ value, onChange, isDisabled = false, ...contentProps }: SwitchRowProps) {
+export function SwitchRow({
+  value,
+  onChange,
+  isDisabled = false,
+  ...contentProps
+}: SwitchRowProps) {
   const styles = useRowStyles();
   const { colors } = useTheme();
 
   return (
     <View style={styles.row}>
-      <Touchable accessible={false} role="none" tabIndex={-1} disabled={isDisabled} onPress={() => onChange(!value)} style={labelStyles.label}>
+      <Touchable
+        accessible={false}
+        role="none"
+        tabIndex={-1}
+        disabled={isDisabled}
+        onPress={() => onChange(!value)}
+        style={labelStyles.label}
+      >
         <RowContent color={isDisabled ? 'textSecondary' : 'text'} {...contentProps} />
       </Touchable>
       <Switch

@@ -32,7 +32,12 @@ export function TabBar<Key extends string>({ items, selectedKey, onSelect }: Tab
       )}
       <View role="tablist" style={styles.row}>
         {items.map((item) => (
-          <TabBarButton key={item.key} item={item} isSelected={item.key === selectedKey} onPress={() => onSelect(item.key)} />
+          <TabBarButton
+            key={item.key}
+            item={item}
+            isSelected={item.key === selectedKey}
+            onPress={() => onSelect(item.key)}
+          />
         ))}
       </View>
     </View>
@@ -40,7 +45,14 @@ export function TabBar<Key extends string>({ items, selectedKey, onSelect }: Tab
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  bar: { position: 'absolute', right: 0, bottom: 0, left: 0, borderTopWidth: 1, borderTopColor: colors.border },
+  bar: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    left: 0,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
   // Keeps the labels at 4.5:1 over any content, also on Android, where the view is not blurred.
   tint: { flex: 1, backgroundColor: applyOpacity(colors.background, 0.8) },
   row: { flexDirection: 'row', height: sizes.tabBar },

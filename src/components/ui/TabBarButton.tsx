@@ -23,7 +23,13 @@ export function TabBarButton({ item, isSelected, onPress }: TabBarButtonProps) {
   const color = isSelected ? 'text' : 'textSecondary';
 
   return (
-    <Touchable role="tab" aria-label={badgeCount > 0 ? `${label}, ${badgeCount} new` : label} aria-selected={isSelected} onPress={onPress} style={styles.button}>
+    <Touchable
+      role="tab"
+      aria-label={badgeCount > 0 ? `${label}, ${badgeCount} new` : label}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={styles.button}
+    >
       <Icon name={isSelected ? selectedIcon : icon} size={24} color={color} />
       <AppText variant="footnote" color={color} maxFontSizeMultiplier={1.3} numberOfLines={1}>
         {label}
@@ -40,6 +46,22 @@ export function TabBarButton({ item, isSelected, onPress }: TabBarButtonProps) {
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, paddingTop: spacing.xs },
-  badge: { position: 'absolute', top: spacing.xs, left: '50%', alignItems: 'center', minWidth: 16, marginLeft: spacing.xs, paddingHorizontal: spacing.xs, borderRadius: radii.full, backgroundColor: palette.highlight },
+  button: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingTop: spacing.xs,
+  },
+  badge: {
+    position: 'absolute',
+    top: spacing.xs,
+    left: '50%',
+    alignItems: 'center',
+    minWidth: 16,
+    marginLeft: spacing.xs,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.full,
+    backgroundColor: palette.highlight,
+  },
 });

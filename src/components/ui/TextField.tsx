@@ -18,7 +18,16 @@ export type TextFieldProps = Omit<BaseTextInputProps, 'style'> & {
   characterLimit?: number;
 };
 
-export function TextField({ label, isLabelHidden = false, hint, error, characterLimit, onFocus, onBlur, ...inputProps }: TextFieldProps) {
+export function TextField({
+  label,
+  isLabelHidden = false,
+  hint,
+  error,
+  characterLimit,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps) {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   const characterCount = Array.from(inputProps.value ?? '').length;
@@ -41,7 +50,13 @@ export function TextField({ label, isLabelHidden = false, hint, error, character
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, inputProps.multiline && styles.multiline, isFocused && styles.focused, Boolean(error) && styles.invalid, inputProps.editable === false && styles.disabled]}
+        style={[
+          styles.input,
+          inputProps.multiline && styles.multiline,
+          isFocused && styles.focused,
+          Boolean(error) && styles.invalid,
+          inputProps.editable === false && styles.disabled,
+        ]}
         {...inputProps}
       />
       {Boolean(error || hint || characterLimit) && (
@@ -55,7 +70,10 @@ export function TextField({ label, isLabelHidden = false, hint, error, character
             ) : null}
           </View>
           {characterLimit !== undefined && (
-            <AppText variant="caption" color={characterCount > characterLimit ? 'error' : 'textSecondary'}>
+            <AppText
+              variant="caption"
+              color={characterCount > characterLimit ? 'error' : 'textSecondary'}
+            >
               {characterCount} / {characterLimit}
             </AppText>
           )}
@@ -67,8 +85,20 @@ export function TextField({ label, isLabelHidden = false, hint, error, character
 
 const useStyles = createThemedStyles(({ colors }) => ({
   field: { gap: spacing.xs },
-  input: { minHeight: sizes.input, paddingHorizontal: spacing.lg, borderWidth: 1, borderColor: colors.borderStrong, borderRadius: radii.input, backgroundColor: colors.surface },
-  multiline: { minHeight: 128, maxHeight: 220, paddingVertical: spacing.md, textAlignVertical: 'top' },
+  input: {
+    minHeight: sizes.input,
+    paddingHorizontal: spacing.lg,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+    borderRadius: radii.input,
+    backgroundColor: colors.surface,
+  },
+  multiline: {
+    minHeight: 128,
+    maxHeight: 220,
+    paddingVertical: spacing.md,
+    textAlignVertical: 'top',
+  },
   focused: { borderColor: colors.text },
   invalid: { borderColor: colors.error },
   disabled: { opacity: opacities.disabled },

@@ -14,7 +14,11 @@ type Toast = { showSuccess: (message: string) => void; showError: (message: stri
 
 function ToastAnimation({ children }: PropsWithChildren) {
   return (
-    <Animated.View entering={FadeInUp.duration(transition.duration)} exiting={FadeOut.duration(transition.duration)} style={styles.animation}>
+    <Animated.View
+      entering={FadeInUp.duration(transition.duration)}
+      exiting={FadeOut.duration(transition.duration)}
+      style={styles.animation}
+    >
       {children}
     </Animated.View>
   );
@@ -38,7 +42,11 @@ export function useToast(): Toast {
   return useMemo(() => {
     function showToast(tone: ToastTone, message: string) {
       closeAll();
-      show({ placement: 'top', duration: DURATIONS_MS[tone], render: () => <ToastCard tone={tone} message={message} /> });
+      show({
+        placement: 'top',
+        duration: DURATIONS_MS[tone],
+        render: () => <ToastCard tone={tone} message={message} />,
+      });
     }
     return {
       showSuccess: (message) => showToast('success', message),

@@ -29,7 +29,16 @@ export function ToastCard({ tone, message }: { tone: ToastTone; message: string 
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginHorizontal: spacing.gutter, paddingHorizontal: spacing.lg, paddingVertical: spacing.md, borderRadius: radii.button, boxShadow: '0 6px 16px rgba(0, 0, 0, 0.25)' },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginHorizontal: spacing.gutter,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.button,
+    boxShadow: '0 6px 16px rgba(0, 0, 0, 0.25)',
+  },
   success: { backgroundColor: colors.text },
   error: { backgroundColor: colors.error },
   message: { flexShrink: 1 },

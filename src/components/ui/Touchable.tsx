@@ -1,4 +1,10 @@
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { opacities, sizes } from '@/constants/theme';
 
@@ -6,7 +12,13 @@ export type TouchableProps = Omit<PressableProps, 'style'> & { style?: StyleProp
 
 /** The base of every control: a button role, a minimum touch target and pressed feedback. */
 export function Touchable({ style, ...pressableProps }: TouchableProps) {
-  return <Pressable role="button" style={({ pressed }) => [styles.target, style, pressed && styles.pressed]} {...pressableProps} />;
+  return (
+    <Pressable
+      role="button"
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      {...pressableProps}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

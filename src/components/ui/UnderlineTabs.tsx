@@ -14,7 +14,11 @@ type UnderlineTabsProps<Value> = {
   onChange: (value: Value) => void;
 };
 
-export function UnderlineTabs<Value extends string>({ tabs, value, onChange }: UnderlineTabsProps<Value>) {
+export function UnderlineTabs<Value extends string>({
+  tabs,
+  value,
+  onChange,
+}: UnderlineTabsProps<Value>) {
   const styles = useStyles();
   const [layouts, setLayouts] = useState<Partial<Record<string, LayoutRectangle>>>({});
   const selectedLayout = layouts[value];
@@ -29,16 +33,30 @@ export function UnderlineTabs<Value extends string>({ tabs, value, onChange }: U
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(tab.value)}
-            onLayout={({ nativeEvent: { layout } }) => setLayouts((current) => ({ ...current, [tab.value]: layout }))}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setLayouts((current) => ({ ...current, [tab.value]: layout }))
+            }
             style={styles.tab}
           >
-            <AppText variant="tab" color={isSelected ? 'text' : 'textSecondary'} maxFontSizeMultiplier={1.4} numberOfLines={1} style={isSelected && styles.selectedLabel}>
+            <AppText
+              variant="tab"
+              color={isSelected ? 'text' : 'textSecondary'}
+              maxFontSizeMultiplier={1.4}
+              numberOfLines={1}
+              style={isSelected && styles.selectedLabel}
+            >
               {tab.label}
             </AppText>
           </Touchable>
         );
       })}
-      {selectedLayout && <SlidingIndicator offset={selectedLayout.x + spacing.md} width={selectedLayout.width - 2 * spacing.md} style={styles.underline} />}
+      {selectedLayout && (
+        <SlidingIndicator
+          offset={selectedLayout.x + spacing.md}
+          width={selectedLayout.width - 2 * spacing.md}
+          style={styles.underline}
+        />
+      )}
     </View>
   );
 }

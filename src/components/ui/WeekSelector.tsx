@@ -38,7 +38,9 @@ export function WeekSelector({ weeks, selectedWeek, onSelect }: WeekSelectorProp
   const chipWidths = weeks.map(({ label }) => getChipWidth(label, fontScale));
   const selectedIndex = weeks.findIndex(({ week }) => week === selectedWeek);
   const selectedWidth = chipWidths[selectedIndex] ?? 0;
-  const selectedOffset = chipWidths.slice(0, selectedIndex).reduce<number>((sum, width) => sum + width, spacing.gutter);
+  const selectedOffset = chipWidths
+    .slice(0, selectedIndex)
+    .reduce<number>((sum, width) => sum + width, spacing.gutter);
 
   useEffect(() => {
     if (viewportWidth === 0 || selectedWidth === 0) {
@@ -50,13 +52,35 @@ export function WeekSelector({ weeks, selectedWeek, onSelect }: WeekSelectorProp
   }, [selectedOffset, selectedWidth, viewportWidth, isMotionReduced]);
 
   return (
-    <ScrollView ref={scrollViewRef} horizontal role="tablist" aria-label="Weeks" showsHorizontalScrollIndicator={false} onLayout={(event) => setViewportWidth(event.nativeEvent.layout.width)} style={styles.scrollView} contentContainerStyle={styles.content}>
-      {selectedIndex >= 0 && <SlidingIndicator offset={selectedOffset} width={selectedWidth} style={styles.outline} />}
+    <ScrollView
+      ref={scrollViewRef}
+      horizontal
+      role="tablist"
+      aria-label="Weeks"
+      showsHorizontalScrollIndicator={false}
+      onLayout={(event) => setViewportWidth(event.nativeEvent.layout.width)}
+      style={styles.scrollView}
+      contentContainerStyle={styles.content}
+    >
+      {selectedIndex >= 0 && (
+        <SlidingIndicator offset={selectedOffset} width={selectedWidth} style={styles.outline} />
+      )}
       {weeks.map(({ week, label }, index) => {
         const isSelected = index === selectedIndex;
         return (
-          <Touchable key={week} role="tab" aria-selected={isSelected} onPress={() => onSelect(week)} style={[styles.chip, { width: chipWidths[index] }]}>
-            <AppText variant={isSelected ? 'label' : 'bodyLarge'} color={isSelected ? 'text' : 'textSecondary'} maxFontSizeMultiplier={MAX_FONT_SCALE} numberOfLines={1}>
+          <Touchable
+            key={week}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onSelect(week)}
+            style={[styles.chip, { width: chipWidths[index] }]}
+          >
+            <AppText
+              variant={isSelected ? 'label' : 'bodyLarge'}
+              color={isSelected ? 'text' : 'textSecondary'}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              numberOfLines={1}
+            >
               {label}
             </AppText>
           </Touchable>
@@ -70,5 +94,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
   scrollView: { flexGrow: 0, flexShrink: 0 },
   content: { paddingHorizontal: spacing.gutter },
   chip: { alignItems: 'center', justifyContent: 'center' },
-  outline: { top: spacing.xs, bottom: spacing.xs, borderWidth: 1, borderColor: colors.text, borderRadius: radii.button, backgroundColor: colors.surface },
+  outline: {
+    top: spacing.xs,
+    bottom: spacing.xs,
+    borderWidth: 1,
+    borderColor: colors.text,
+    borderRadius: radii.button,
+    backgroundColor: colors.surface,
+  },
 }));

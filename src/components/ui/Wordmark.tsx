@@ -14,9 +14,18 @@ type WordmarkProps = {
 export function Wordmark({ layout = 'inline', color = 'text' }: WordmarkProps) {
   const isStacked = layout === 'stacked';
   return (
-    <View accessible role="img" aria-label="Hashmark" style={isStacked ? styles.stacked : styles.inline}>
+    <View
+      accessible
+      role="img"
+      aria-label="Hashmark"
+      style={isStacked ? styles.stacked : styles.inline}
+    >
       <LogoMark size={isStacked ? 76 : 22} color={color} />
-      <AppText allowFontScaling={false} color={color} style={isStacked ? styles.stackedName : styles.inlineName}>
+      <AppText
+        allowFontScaling={false}
+        color={color}
+        style={isStacked ? styles.stackedName : styles.inlineName}
+      >
         HASHMARK
       </AppText>
     </View>

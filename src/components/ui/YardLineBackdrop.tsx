@@ -21,9 +21,20 @@ export function YardLineBackdrop({ color, variant = 'solid' }: YardLineBackdropP
 
   return (
     <View style={[styles.layer, { backgroundColor: color }]}>
-      {variant === 'header' && <LinearGradient colors={[mixColors(color, palette.scrim, 0.35), color]} style={styles.layer} />}
+      {variant === 'header' && (
+        <LinearGradient
+          colors={[mixColors(color, palette.scrim, 0.35), color]}
+          style={styles.layer}
+        />
+      )}
       <YardLines />
-      {variant === 'hero' && <LinearGradient colors={[applyOpacity(colors.background, 0), colors.background]} locations={[fadeStart, 1]} style={styles.layer} />}
+      {variant === 'hero' && (
+        <LinearGradient
+          colors={[applyOpacity(colors.background, 0), colors.background]}
+          locations={[fadeStart, 1]}
+          style={styles.layer}
+        />
+      )}
     </View>
   );
 }

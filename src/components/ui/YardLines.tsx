@@ -9,7 +9,10 @@ const LINE_HEIGHT = 1000;
 const LINE_SLANT = 190;
 
 // One path that is larger than any screen; the SVG viewport clips it, so nothing is measured.
-const LINES_PATH = Array.from({ length: LINE_COUNT }, (_, index) => `M${(index + 1) * LINE_SPACING} 0l${-LINE_SLANT} ${LINE_HEIGHT}`).join('');
+const LINES_PATH = Array.from(
+  { length: LINE_COUNT },
+  (_, index) => `M${(index + 1) * LINE_SPACING} 0l${-LINE_SLANT} ${LINE_HEIGHT}`,
+).join('');
 
 /** Faint slanted lines that fill the parent view. */
 export function YardLines() {
