@@ -1,0 +1,48 @@
+from collections.abc import AsyncIterator
+from contextlib import AsyncExitStack, asynccontextmanager
+
+from fastapi import FastAPI
+from fastapi.routing import APIRoute
+from pydantic.alias_generators import to_camel
+
+from hashmark.core.database import create_engine
+from hashmark.core.dependencies import Runtime
+from hashmark.core.error_handlers import ErrorBody, add_error_handlers
+from hashmark.core.services import Services
+from hashmark.core.settings import Settings
+from hashmark.jobs import create_scheduler
+from hashmark.routes import ROUTERS
+
+
+def get_operation_id(route: APIRoute) -> str:
+    return to_camel(route.name)
+
+
+def create_app(settings: Settings, services: Services, *, should_run_jobs: bool = True) -> FastAPI:
+    runtime = Runtime(settings, services, create_engine(settings.database_url))
+
+    @asynccontextmanager
+    async def lifespan(_: FastAPI) -> AsyncIterator[None]:
+        async with AsyncExitStack() as stack:
+            stack.push_async_callback(runtime.engine.dispose)
+            if should_run_jobs:
+                scheduler = create_scheduler(runtime)
+                scheduler.start()
+                stack.callback(scheduler.shutdown)
+            yield
+
+    app = FastAPI(
+        title="Hashmark",
+        version="1.0.0",
+        lifespan=lifespan,
+        generate_unique_id_function=get_operation_id,
+        responses={"default": {"model": ErrorBody}},
+        # The interactive pages load their scripts from a third party.
+        docs_url=None,
+        redoc_url=None,
+    )
+    app.state.runtime = runtime
+    add_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app

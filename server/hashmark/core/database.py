@@ -1,0 +1,46 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from functools import partial
+from typing import Any
+
+import asyncpg
+from sqlalchemy import CursorResult, TextClause
+from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+CONNECTION_POOL_SIZE = 10
+CONNECT_TIMEOUT_SECONDS = 5
+
+
+def create_engine(database_url: str) -> AsyncEngine:
+    # asyncpg parses the address itself, so that libpq options such as sslmode apply.
+    connect = partial(
+        asyncpg.connect,
+        database_url,
+        timeout=CONNECT_TIMEOUT_SECONDS,
+        server_settings={"jit": "off"},
+    )
+    return create_async_engine(
+        "postgresql+asyncpg://",
+        async_creator=connect,
+        pool_size=CONNECTION_POOL_SIZE,
+        max_overflow=0,
+        hide_parameters=True,
+    )
+
+
+@asynccontextmanager
+async def open_transaction(engine: AsyncEngine) -> AsyncIterator[AsyncSession]:
+    """Yield a session that commits on exit and rolls back on an exception."""
+    async with AsyncSession(engine, expire_on_commit=False) as session:
+        yield session
+        await session.commit()
+
+
+async def execute_sql(
+    session: AsyncSession, statement: TextClause, **parameters: object
+) -> CursorResult[Any]:
+    """Run a textual statement after the session's pending changes."""
+    await session.flush()
+    connection = await session.connection()
+    return await connection.execute(statement, parameters)

@@ -1,0 +1,36 @@
+from http import HTTPStatus
+
+
+class ApiError(Exception):
+    """A refusal. `message` is for the user, `detail` for the programmer."""
+
+    status: HTTPStatus
+
+    def __init__(self, code: str, message: str, detail: str, **fields: object) -> None:
+        """`fields` are further members of `ErrorBody`, such as `game_ids`."""
+        super().__init__(detail)
+        self.code = code
+        self.message = message
+        self.detail = detail
+        self.fields = fields
+        self.headers: dict[str, str] = {}
+
+
+class UnauthorizedError(ApiError):
+    status = HTTPStatus.UNAUTHORIZED
+
+
+class ForbiddenError(ApiError):
+    status = HTTPStatus.FORBIDDEN
+
+
+class NotFoundError(ApiError):
+    status = HTTPStatus.NOT_FOUND
+
+
+class ConflictError(ApiError):
+    status = HTTPStatus.CONFLICT
+
+
+class InvalidInputError(ApiError):
+    status = HTTPStatus.UNPROCESSABLE_ENTITY

@@ -1,0 +1,19 @@
+"""The outside world, as an entry point hands it to `create_app`."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+from typing import Protocol
+
+from hashmark.core.clock import Clock
+
+
+class Mailer(Protocol):
+    async def send_mail(self, *, recipient: str, subject: str, body: str) -> None: ...
+
+
+@dataclass(frozen=True)
+class Services:
+    clock: Clock
+    mailer: Mailer
+    generate_sign_in_code: Callable[[str], str]
+    """Takes the e-mail address and returns six digits."""

@@ -1,0 +1,23 @@
+"""Scheduled jobs. Each queries what is due and claims it, so every worker can run them all."""
+
+from collections.abc import Awaitable, Callable
+from typing import NamedTuple
+
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
+
+from hashmark.core.dependencies import Runtime
+
+
+class Job(NamedTuple):
+    run: Callable[[Runtime], Awaitable[None]]
+    interval_seconds: int
+
+
+JOBS: list[Job] = []
+
+
+def create_scheduler(runtime: Runtime) -> AsyncIOScheduler:
+    scheduler = AsyncIOScheduler(timezone="UTC", job_defaults={"misfire_grace_time": None})
+    for job in JOBS:
+        scheduler.add_job(job.run, "interval", args=[runtime], seconds=job.interval_seconds)
+    return scheduler

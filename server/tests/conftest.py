@@ -1,0 +1,42 @@
+import os
+
+import pytest
+from fastapi.testclient import TestClient
+
+from dev.databases import DEFAULT_DATABASE_URL, create_temporary_database
+from hashmark.application import create_app
+from hashmark.core.services import Services
+from hashmark.core.settings import Settings
+from tests.support.server import FEED_TOKEN, SIGN_IN_CODE, Server
+from tests.support.stand_ins import FakeClock, RecordingMailer
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    with create_temporary_database(os.environ.get("DATABASE_URL", DEFAULT_DATABASE_URL)) as url:
+        yield url
+
+
+@pytest.fixture(scope="session")
+def running_server(database_url):
+    clock, mailer = FakeClock(), RecordingMailer()
+    settings = Settings(database_url=database_url, secret_key="k" * 32, feed_token=FEED_TOKEN)
+    services = Services(clock=clock, mailer=mailer, generate_sign_in_code=lambda _: SIGN_IN_CODE)
+    with TestClient(create_app(settings, services, should_run_jobs=False)) as client:
+        yield Server(client, clock, mailer)
+
+
+@pytest.fixture
+def server(running_server):
+    running_server.reset()
+    return running_server
+
+
+@pytest.fixture
+def commissioner(server):
+    return server.sign_in("Dana")
+
+
+@pytest.fixture
+def member(server):
+    return server.sign_in("Wen")

@@ -1,0 +1,97 @@
+from dataclasses import dataclass
+from functools import partial
+
+from fastapi.testclient import TestClient
+from sqlalchemy import text
+from sqlmodel import SQLModel
+
+from hashmark.auth.models import UserSession
+from hashmark.auth.tokens import encode_token
+from hashmark.core.database import open_transaction
+from hashmark.jobs import JOBS
+from hashmark.users.models import User
+from tests.support.stand_ins import START_TIME, FakeClock, RecordingMailer
+
+FEED_TOKEN = "test-feed-token"
+SIGN_IN_CODE = "012345"
+
+
+@dataclass
+class ApiUser:
+    """A signed-in client. A call with `expect` asserts that status and returns the JSON body."""
+
+    client: TestClient
+    token: str
+    id: str | None = None
+
+    def request(self, method, path, *, expect=None, headers=None, **options):
+        headers = {"Authorization": f"Bearer {self.token}", **(headers or {})}
+        response = self.client.request(method, path, headers=headers, **options)
+        if expect is None:
+            return response
+        assert response.status_code == expect, response.text
+        return response.json() if response.content else None
+
+    def __getattr__(self, method):
+        if method not in {"get", "post", "put", "patch", "delete"}:
+            raise AttributeError(method)
+        return partial(self.request, method.upper())
+
+    def read(self, path, **query):
+        return self.request("GET", path, params=query, expect=200)
+
+
+@dataclass
+class Server:
+    """The application under test, with its stand-ins."""
+
+    client: TestClient
+    clock: FakeClock
+    mailer: RecordingMailer
+
+    @property
+    def runtime(self):
+        return self.client.app.state.runtime
+
+    @property
+    def feed(self):
+        return ApiUser(self.client, FEED_TOKEN)
+
+    def run_in_transaction(self, function):
+        """Return `await function(session)`, committed."""
+
+        async def run_function():
+            async with open_transaction(self.runtime.engine) as session:
+                return await function(session)
+
+        return self.client.portal.call(run_function)
+
+    def run_jobs(self):
+        for job in JOBS:
+            self.client.portal.call(job.run, self.runtime)
+
+    def sign_in(self, name):
+        """Create a user with this display name and the address `<name>@example.com`."""
+        now = self.clock.get_time()
+        email = f"{name.lower().replace(' ', '.')}@example.com"
+        user = User(email=email, display_name=name, created_at=now)
+        user_session = UserSession(user_id=user.id, created_at=now)
+
+        async def insert_rows(session):
+            session.add(user)
+            await session.flush()
+            session.add(user_session)
+
+        self.run_in_transaction(insert_rows)
+        token = encode_token(session_id=user_session.id, settings=self.runtime.settings, now=now)
+        return ApiUser(self.client, token, str(user.id))
+
+    def reset(self):
+        async def delete_rows(session):
+            connection = await session.connection()
+            for table in reversed(SQLModel.metadata.sorted_tables):
+                await connection.execute(text(f'DELETE FROM "{table.name}"'))
+
+        self.run_in_transaction(delete_rows)
+        self.clock.time = START_TIME
+        self.mailer.messages.clear()
