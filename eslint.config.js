@@ -1,5 +1,5 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', '**/expo-env.d.ts', 'server', '**/schema.d.ts']),

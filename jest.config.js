@@ -34,5 +34,5 @@ function createProject(platform) {
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
   // The first test of a cold run waits for Babel to compile the whole app.
-  testTimeout: 120_000,
+  testTimeout: 300_000,
 };
