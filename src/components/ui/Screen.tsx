@@ -21,6 +21,8 @@ type ScreenProps = {
   /** Removes the gutter and the top inset, for content that extends under the status bar. */
   isFullBleed?: boolean;
   hasTabBar?: boolean;
+  /** The space to keep between the focused field and the keyboard, or the footer above it. */
+  keyboardOffset?: number;
   onRefresh?: () => Promise<unknown>;
   contentStyle?: StyleProp<ViewStyle>;
 };
@@ -32,6 +34,7 @@ export function Screen({
   isScrollable = true,
   isFullBleed = false,
   hasTabBar = false,
+  keyboardOffset = spacing.xxl,
   onRefresh,
   contentStyle,
 }: ScreenProps) {
@@ -47,7 +50,7 @@ export function Screen({
       {header}
       {isScrollable ? (
         <KeyboardAwareScrollView
-          bottomOffset={(footer ? footerHeight : 0) + spacing.xxl}
+          bottomOffset={(footer ? footerHeight : 0) + keyboardOffset}
           keyboardShouldPersistTaps="handled"
           refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
           contentContainerStyle={[

@@ -1,0 +1,36 @@
+import { focusManager, useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { useEffect, useSyncExternalStore } from 'react';
+
+import { useServices } from '@/contexts/ServicesContext';
+import { invalidatePool, queryKeys } from '@/services/query/queryKeys';
+import { connectRealtime } from '@/services/realtime';
+import { useSessionStore } from '@/store/sessionStore';
+
+import { useIsOnline } from './useIsOnline';
+
+/** Refetches a pool's queries when the server announces a change, while in the foreground. */
+export function useRealtime(): void {
+  const { openSocket } = useServices();
+  const queryClient = useQueryClient();
+  const token = useSessionStore((session) => session.token);
+  const isOnline = useIsOnline();
+  const isForeground = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+
+  useEffect(() => {
+    if (!token || !isOnline || !isForeground) return;
+    return connectRealtime({
+      openSocket,
+      token,
+      onPoolChange: (poolId) => invalidateChangedQueries(queryClient, poolId),
+    });
+  }, [openSocket, queryClient, token, isOnline, isForeground]);
+}
+
+function invalidateChangedQueries(queryClient: QueryClient, poolId: string | null): void {
+  if (poolId === null) {
+    void queryClient.invalidateQueries();
+    return;
+  }
+  void invalidatePool(queryClient, poolId);
+  void queryClient.invalidateQueries({ queryKey: queryKeys.notifications });
+}
