@@ -8,6 +8,7 @@ from pydantic.alias_generators import to_camel
 from hashmark.core.database import create_engine
 from hashmark.core.dependencies import Runtime
 from hashmark.core.error_handlers import ErrorBody, add_error_handlers
+from hashmark.core.server_time import ServerTimeMiddleware
 from hashmark.core.services import Services
 from hashmark.core.settings import Settings
 from hashmark.jobs import create_scheduler
@@ -43,6 +44,7 @@ def create_app(settings: Settings, services: Services, *, should_run_jobs: bool 
     )
     app.state.runtime = runtime
     add_error_handlers(app)
+    app.add_middleware(ServerTimeMiddleware, clock=services.clock)
     for router in ROUTERS:
         app.include_router(router)
     return app

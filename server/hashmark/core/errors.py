@@ -34,3 +34,19 @@ class ConflictError(ApiError):
 
 class InvalidInputError(ApiError):
     status = HTTPStatus.UNPROCESSABLE_ENTITY
+
+
+class RetryableError(ApiError):
+    """A refusal that tells the client when to repeat the request."""
+
+    def __init__(self, code: str, message: str, detail: str, *, retry_after_seconds: int) -> None:
+        super().__init__(code, message, detail)
+        self.headers["Retry-After"] = str(retry_after_seconds)
+
+
+class TooManyRequestsError(RetryableError):
+    status = HTTPStatus.TOO_MANY_REQUESTS
+
+
+class ServiceUnavailableError(RetryableError):
+    status = HTTPStatus.SERVICE_UNAVAILABLE

@@ -7,8 +7,17 @@ from typing import Protocol
 from hashmark.core.clock import Clock
 
 
+class MailUnavailableError(Exception):
+    """The mail server did not take the message. A later attempt may succeed."""
+
+
+class RecipientRefusedError(Exception):
+    """The mail server permanently refused the recipient's address."""
+
+
 class Mailer(Protocol):
-    async def send_mail(self, *, recipient: str, subject: str, body: str) -> None: ...
+    async def send_mail(self, *, recipient: str, subject: str, body: str, html_body: str) -> None:
+        """Raises `MailUnavailableError` or `RecipientRefusedError`."""
 
 
 @dataclass(frozen=True)

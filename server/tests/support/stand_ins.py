@@ -20,5 +20,5 @@ class FakeClock:
 class RecordingMailer:
     messages: list = field(default_factory=list)
 
-    async def send_mail(self, *, recipient, subject, body):
+    async def send_mail(self, *, recipient, subject, body, html_body):
         self.messages.append({"recipient": recipient, "subject": subject, "body": body})
