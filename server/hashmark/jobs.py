@@ -5,7 +5,9 @@ from typing import NamedTuple
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
+from hashmark.auth.sessions import delete_expired_credentials
 from hashmark.core.dependencies import Runtime
+from hashmark.core.rate_limits import delete_expired_attempts
 
 
 class Job(NamedTuple):
@@ -13,7 +15,10 @@ class Job(NamedTuple):
     interval_seconds: int
 
 
-JOBS: list[Job] = []
+JOBS: list[Job] = [
+    Job(delete_expired_attempts, interval_seconds=600),
+    Job(delete_expired_credentials, interval_seconds=600),
+]
 
 
 def create_scheduler(runtime: Runtime) -> AsyncIOScheduler:

@@ -1,3 +1,11 @@
 from fastapi import APIRouter
 
-ROUTERS: list[APIRouter] = []
+from hashmark.account.router import router as account_router
+from hashmark.auth.router import router as auth_router
+from hashmark.health.router import router as health_router
+
+ROUTERS: list[APIRouter] = [
+    health_router,
+    auth_router,
+    account_router,
+]

@@ -11,6 +11,16 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "rate_limit_attempts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("key", sa.LargeBinary(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_rate_limit_attempts")),
+    )
+    op.create_index(
+        op.f("ix_rate_limit_attempts_key"), "rate_limit_attempts", ["key"], unique=False
+    )
+    op.create_table(
         "schedules",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("league_id", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
@@ -27,6 +37,18 @@ def upgrade() -> None:
         sa.Column("pool_id", sa.Uuid(), nullable=False),
         sa.Column("game_ids", sa.ARRAY(sa.Uuid()), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_scoring_jobs")),
+    )
+    op.create_table(
+        "sign_in_codes",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("email_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("code_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sign_in_codes")),
+    )
+    op.create_index(
+        op.f("ix_sign_in_codes_email_hash"), "sign_in_codes", ["email_hash"], unique=False
     )
     op.create_table(
         "users",
@@ -723,5 +745,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_games_schedule_id_week"), table_name="games")
     op.drop_table("games")
     op.drop_table("users")
+    op.drop_index(op.f("ix_sign_in_codes_email_hash"), table_name="sign_in_codes")
+    op.drop_table("sign_in_codes")
     op.drop_table("scoring_jobs")
     op.drop_table("schedules")
+    op.drop_index(op.f("ix_rate_limit_attempts_key"), table_name="rate_limit_attempts")
+    op.drop_table("rate_limit_attempts")
