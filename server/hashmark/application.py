@@ -8,7 +8,7 @@ from pydantic.alias_generators import to_camel
 from hashmark.core.database import create_engine
 from hashmark.core.dependencies import Runtime
 from hashmark.core.error_handlers import ErrorBody, add_error_handlers
-from hashmark.core.server_time import ServerTimeMiddleware
+from hashmark.core.middleware import build_middleware
 from hashmark.core.services import Services
 from hashmark.core.settings import Settings
 from hashmark.jobs import create_scheduler
@@ -36,6 +36,7 @@ def create_app(settings: Settings, services: Services, *, should_run_jobs: bool 
         title="Hashmark",
         version="1.0.0",
         lifespan=lifespan,
+        middleware=build_middleware(services.clock),
         generate_unique_id_function=get_operation_id,
         responses={"default": {"model": ErrorBody}},
         # The interactive pages load their scripts from a third party.
@@ -44,7 +45,6 @@ def create_app(settings: Settings, services: Services, *, should_run_jobs: bool 
     )
     app.state.runtime = runtime
     add_error_handlers(app)
-    app.add_middleware(ServerTimeMiddleware, clock=services.clock)
     for router in ROUTERS:
         app.include_router(router)
     return app

@@ -5,11 +5,15 @@ from typing import Any
 
 import asyncpg
 from sqlalchemy import CursorResult, TextClause
+from sqlalchemy.exc import DBAPIError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 CONNECTION_POOL_SIZE = 10
 CONNECT_TIMEOUT_SECONDS = 5
+# Connection exception, transaction rollback (deadlock), insufficient resources, shutdown.
+TRANSIENT_SQLSTATE_CLASSES = ("08", "40", "53", "57")
 
 
 def create_engine(database_url: str) -> AsyncEngine:
@@ -44,3 +48,12 @@ async def execute_sql(
     await session.flush()
     connection = await session.connection()
     return await connection.execute(statement, parameters)
+
+
+def is_transient_database_error(error: Exception) -> bool:
+    """Whether repeating the transaction may succeed."""
+    if isinstance(error, DBAPIError):
+        sqlstate = getattr(error.orig, "sqlstate", None) or ""
+        return error.connection_invalidated or sqlstate.startswith(TRANSIENT_SQLSTATE_CLASSES)
+    # SQLAlchemy does not wrap the errors of opening a connection.
+    return isinstance(error, PoolTimeoutError | OSError | asyncpg.PostgresError)

@@ -4,9 +4,12 @@ from uuid import UUID
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from starlette.exceptions import HTTPException
 
-from hashmark.core.errors import ApiError, InvalidInputError, NotFoundError
+from hashmark.core.errors import ApiError, InvalidInputError, MethodNotAllowedError, NotFoundError
+from hashmark.core.request_guard import build_too_large_error
 from hashmark.core.schemas import ApiModel
+from hashmark.core.validation_errors import convert_validation_error
 
 
 class ErrorBody(ApiModel):
@@ -24,15 +27,25 @@ def build_error_response(error: ApiError) -> JSONResponse:
     return JSONResponse(content, HTTPStatus(error.status), error.headers)
 
 
-def convert_validation_error(error: RequestValidationError) -> ApiError:
-    problems = error.errors()
-    detail = "; ".join(
-        f"{'.'.join(map(str, problem['loc']))}: {problem['msg']}" for problem in problems
-    )
-    # Ids are opaque to clients, so a malformed one is merely unknown.
-    if any(problem["loc"][0] == "path" and "uuid" in problem["type"] for problem in problems):
-        return NotFoundError("not_found", "Not found", detail)
-    return InvalidInputError("invalid_input", "Check what you entered and try again", detail)
+def convert_http_exception(request: Request, exception: HTTPException) -> ApiError:
+    """Convert a refusal by the router, the body parser or the body limit."""
+    match exception.status_code:
+        case HTTPStatus.NOT_FOUND:
+            return NotFoundError("not_found", "Not found", "No route matches the path")
+        case HTTPStatus.METHOD_NOT_ALLOWED:
+            error = MethodNotAllowedError(
+                "method_not_allowed",
+                "That action isn't available",
+                f"The route does not accept method={request.method}",
+            )
+            error.headers.update(exception.headers or {})
+            return error
+        case HTTPStatus.REQUEST_ENTITY_TOO_LARGE:
+            return build_too_large_error(request.headers)
+        case _:
+            return InvalidInputError(
+                "invalid_input", "We couldn't read what was sent. Try again.", exception.detail
+            )
 
 
 def add_error_handlers(app: FastAPI) -> None:
@@ -43,3 +56,7 @@ def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(_: Request, error: RequestValidationError) -> JSONResponse:
         return build_error_response(convert_validation_error(error))
+
+    @app.exception_handler(HTTPException)
+    async def handle_http_exception(request: Request, exception: HTTPException) -> JSONResponse:
+        return build_error_response(convert_http_exception(request, exception))

@@ -36,6 +36,18 @@ class InvalidInputError(ApiError):
     status = HTTPStatus.UNPROCESSABLE_ENTITY
 
 
+class ContentTooLargeError(ApiError):
+    status = HTTPStatus.REQUEST_ENTITY_TOO_LARGE
+
+
+class InternalError(ApiError):
+    status = HTTPStatus.INTERNAL_SERVER_ERROR
+
+
+class MethodNotAllowedError(ApiError):
+    status = HTTPStatus.METHOD_NOT_ALLOWED
+
+
 class RetryableError(ApiError):
     """A refusal that tells the client when to repeat the request."""
 
