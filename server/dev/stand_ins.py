@@ -11,5 +11,5 @@ def generate_dev_sign_in_code(email: str) -> str:
 
 
 class PrintingMailer:
-    async def send_mail(self, *, recipient: str, subject: str, body: str) -> None:
+    async def send_mail(self, *, recipient: str, subject: str, body: str, html_body: str) -> None:
         print(f"Mail to {recipient}: {subject}\n{body}", flush=True)
