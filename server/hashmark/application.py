@@ -12,6 +12,7 @@ from hashmark.core.middleware import build_middleware
 from hashmark.core.services import Services
 from hashmark.core.settings import Settings
 from hashmark.jobs import create_scheduler
+from hashmark.realtime.listener import RealtimeListener
 from hashmark.routes import ROUTERS
 
 
@@ -21,11 +22,13 @@ def get_operation_id(route: APIRoute) -> str:
 
 def create_app(settings: Settings, services: Services, *, should_run_jobs: bool = True) -> FastAPI:
     runtime = Runtime(settings, services, create_engine(settings.database_url))
+    realtime_listener = RealtimeListener(settings.database_url)
 
     @asynccontextmanager
     async def lifespan(_: FastAPI) -> AsyncIterator[None]:
         async with AsyncExitStack() as stack:
             stack.push_async_callback(runtime.engine.dispose)
+            await stack.enter_async_context(realtime_listener.run_in_background())
             if should_run_jobs:
                 scheduler = create_scheduler(runtime)
                 scheduler.start()
@@ -44,6 +47,7 @@ def create_app(settings: Settings, services: Services, *, should_run_jobs: bool 
         redoc_url=None,
     )
     app.state.runtime = runtime
+    app.state.realtime_listener = realtime_listener
     add_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

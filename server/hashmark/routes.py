@@ -3,9 +3,11 @@ from fastapi import APIRouter
 from hashmark.account.router import router as account_router
 from hashmark.auth.router import router as auth_router
 from hashmark.health.router import router as health_router
+from hashmark.realtime.router import router as realtime_router
 
 ROUTERS: list[APIRouter] = [
     health_router,
     auth_router,
     account_router,
+    realtime_router,
 ]
