@@ -5,7 +5,7 @@ import os
 from pydantic import SecretStr
 
 from dev.databases import DEFAULT_DATABASE_URL
-from dev.stand_ins import PrintingMailer, generate_dev_sign_in_code
+from dev.stand_ins import PrintingMailer, PrintingPushSender, generate_dev_sign_in_code
 from hashmark.core.clock import SystemClock
 from hashmark.core.services import Services
 from hashmark.core.settings import Settings
@@ -26,5 +26,6 @@ def create_dev_services() -> Services:
     return Services(
         clock=SystemClock(),
         mailer=PrintingMailer(),
+        push_sender=PrintingPushSender(),
         generate_sign_in_code=generate_dev_sign_in_code,
     )

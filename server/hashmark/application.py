@@ -28,6 +28,7 @@ def create_app(settings: Settings, services: Services, *, should_run_jobs: bool 
     async def lifespan(_: FastAPI) -> AsyncIterator[None]:
         async with AsyncExitStack() as stack:
             stack.push_async_callback(runtime.engine.dispose)
+            stack.push_async_callback(services.push_sender.close)
             await stack.enter_async_context(realtime_listener.run_in_background())
             if should_run_jobs:
                 scheduler = create_scheduler(runtime)

@@ -8,6 +8,8 @@ from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from hashmark.auth.sessions import delete_expired_credentials
 from hashmark.core.dependencies import Runtime
 from hashmark.core.rate_limits import delete_expired_attempts
+from hashmark.notifications.delivery import deliver_pushes
+from hashmark.notifications.inbox import prune_notifications
 
 
 class Job(NamedTuple):
@@ -18,6 +20,8 @@ class Job(NamedTuple):
 JOBS: list[Job] = [
     Job(delete_expired_attempts, interval_seconds=600),
     Job(delete_expired_credentials, interval_seconds=600),
+    Job(prune_notifications, interval_seconds=3600),
+    Job(deliver_pushes, interval_seconds=2),
 ]
 
 

@@ -3,6 +3,7 @@ from fastapi import APIRouter
 from hashmark.account.router import router as account_router
 from hashmark.auth.router import router as auth_router
 from hashmark.health.router import router as health_router
+from hashmark.notifications.router import router as notifications_router
 from hashmark.realtime.router import router as realtime_router
 
 ROUTERS: list[APIRouter] = [
@@ -10,4 +11,5 @@ ROUTERS: list[APIRouter] = [
     auth_router,
     account_router,
     realtime_router,
+    notifications_router,
 ]

@@ -8,7 +8,7 @@ from hashmark.application import create_app
 from hashmark.core.services import Services
 from hashmark.core.settings import Settings
 from tests.support.server import FEED_TOKEN, SIGN_IN_CODE, Server
-from tests.support.stand_ins import FakeClock, RecordingMailer
+from tests.support.stand_ins import FakeClock, RecordingMailer, RecordingPushSender
 
 
 @pytest.fixture(scope="session")
@@ -21,7 +21,12 @@ def database_url():
 def running_server(database_url):
     clock, mailer = FakeClock(), RecordingMailer()
     settings = Settings(database_url=database_url, secret_key="k" * 32, feed_token=FEED_TOKEN)
-    services = Services(clock=clock, mailer=mailer, generate_sign_in_code=lambda _: SIGN_IN_CODE)
+    services = Services(
+        clock=clock,
+        mailer=mailer,
+        push_sender=RecordingPushSender(),
+        generate_sign_in_code=lambda _: SIGN_IN_CODE,
+    )
     with TestClient(create_app(settings, services, should_run_jobs=False)) as client:
         yield Server(client, clock, mailer)
 

@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from typing import Protocol
 
 from hashmark.core.clock import Clock
+from hashmark.core.push import PushSender
 
 
 class MailUnavailableError(Exception):
@@ -24,5 +25,6 @@ class Mailer(Protocol):
 class Services:
     clock: Clock
     mailer: Mailer
+    push_sender: PushSender
     generate_sign_in_code: Callable[[str], str]
     """Takes the e-mail address and returns six digits."""

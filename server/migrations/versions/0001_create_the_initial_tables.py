@@ -11,6 +11,21 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "push_deliveries",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("notification_id", sa.BigInteger(), nullable=False),
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_push_deliveries")),
+    )
+    op.create_index(
+        op.f("ix_push_deliveries_next_attempt_at"),
+        "push_deliveries",
+        ["next_attempt_at"],
+        unique=False,
+    )
+    op.create_table(
         "rate_limit_attempts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("key", sa.LargeBinary(), nullable=False),
@@ -161,6 +176,26 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
     )
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "devices",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "platform",
+            sa.Enum("ios", "android", name="deviceplatform", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["user_sessions.id"],
+            name=op.f("fk_devices_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_devices")),
+        sa.UniqueConstraint("session_id", name=op.f("uq_devices_session_id")),
+        sa.UniqueConstraint("token", name=op.f("uq_devices_token")),
+    )
     op.create_table(
         "pools",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -400,7 +435,7 @@ def upgrade() -> None:
         sa.Column("week", sa.Integer(), nullable=True),
         sa.Column("invite_code", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
         sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
-        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.Column("read_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
         sa.ForeignKeyConstraint(
             ["pool_id"], ["pools.id"], name=op.f("fk_notifications_pool_id"), ondelete="CASCADE"
@@ -410,7 +445,12 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
     )
-    op.create_index(op.f("ix_notifications_pool_id"), "notifications", ["pool_id"], unique=False)
+    op.create_index(
+        op.f("ix_notifications_pool_id_created_at"),
+        "notifications",
+        ["pool_id", "created_at"],
+        unique=False,
+    )
     op.create_index(
         op.f("ix_notifications_user_id_id"), "notifications", ["user_id", "id"], unique=False
     )
@@ -722,7 +762,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_adjustments_created_by_id"), table_name="adjustments")
     op.drop_table("adjustments")
     op.drop_index(op.f("ix_notifications_user_id_id"), table_name="notifications")
-    op.drop_index(op.f("ix_notifications_pool_id"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_pool_id_created_at"), table_name="notifications")
     op.drop_table("notifications")
     op.drop_index(op.f("ix_memberships_user_id"), table_name="memberships")
     op.drop_table("memberships")
@@ -738,6 +778,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_pools_next_lock_at"), table_name="pools")
     op.drop_index(op.f("ix_pools_commissioner_id"), table_name="pools")
     op.drop_table("pools")
+    op.drop_table("devices")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
     op.drop_table("teams")
@@ -751,3 +792,5 @@ def downgrade() -> None:
     op.drop_table("schedules")
     op.drop_index(op.f("ix_rate_limit_attempts_key"), table_name="rate_limit_attempts")
     op.drop_table("rate_limit_attempts")
+    op.drop_index(op.f("ix_push_deliveries_next_attempt_at"), table_name="push_deliveries")
+    op.drop_table("push_deliveries")

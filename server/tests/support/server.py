@@ -54,6 +54,10 @@ class Server:
         return self.client.app.state.runtime
 
     @property
+    def push_sender(self):
+        return self.runtime.services.push_sender
+
+    @property
     def feed(self):
         return ApiUser(self.client, FEED_TOKEN)
 
@@ -95,3 +99,5 @@ class Server:
         self.run_in_transaction(delete_rows)
         self.clock.time = START_TIME
         self.mailer.messages.clear()
+        self.push_sender.messages.clear()
+        self.push_sender.replies.clear()
