@@ -88,7 +88,7 @@ async def consume_code(session: AsyncSession, *, runtime: Runtime, email: str, c
         remaining_count = MAX_FAILED_ATTEMPTS_PER_CODE - stored_code.failed_attempt_count
         advice = "Check it and try again." if remaining_count else "Request a new one."
         error = UnauthorizedError(
-            "wrong_code",
+            "invalid_code",
             f"That code isn't right. {advice}",
             f"code does not match the newest code of email; attempts left: {remaining_count}",
         )
