@@ -14,6 +14,7 @@ from hashmark.core.settings import Settings
 from hashmark.jobs import create_scheduler
 from hashmark.realtime.listener import RealtimeListener
 from hashmark.routes import ROUTERS
+from hashmark.web_pages.router import static_files
 
 
 def get_operation_id(route: APIRoute) -> str:
@@ -52,4 +53,5 @@ def create_app(settings: Settings, services: Services, *, should_run_jobs: bool 
     add_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
+    app.mount("/static", static_files)
     return app
