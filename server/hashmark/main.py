@@ -14,6 +14,7 @@ from hashmark.core.logs import configure_logging
 from hashmark.core.services import Services
 from hashmark.core.settings import MailSettings, Settings
 from hashmark.core.smtp_mailer import SmtpMailer
+from hashmark.notifications.senders.platform import PushSettings, create_push_sender
 
 logger = logging.getLogger(__name__)
 
@@ -24,6 +25,7 @@ def create_production_app() -> FastAPI:
     services = Services(
         clock=clock,
         mailer=SmtpMailer(MailSettings(), clock),
+        push_sender=create_push_sender(PushSettings(), clock),
         generate_sign_in_code=generate_random_code,
     )
     return create_app(settings, services)

@@ -8,9 +8,10 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from hashmark.core.database import open_transaction
 from hashmark.core.dependencies import Pagination, Runtime
 from hashmark.core.errors import NotFoundError
+from hashmark.formats.types import FormatKey
 from hashmark.notifications.models import Notification
 from hashmark.notifications.schemas import NotificationPage, NotificationPublic
-from hashmark.pools.models import Membership, MembershipStatus
+from hashmark.pools.models import Membership, MembershipStatus, Pool
 from hashmark.users.models import User
 
 RETENTION_PERIOD = timedelta(days=60)
@@ -27,10 +28,13 @@ IS_RECIPIENT_ACTIVE = (
 )
 
 
-def build_notification_public(notification: Notification) -> NotificationPublic:
+def build_notification_public(
+    notification: Notification, pool_format: FormatKey
+) -> NotificationPublic:
     return NotificationPublic(
         id=str(notification.id),
         pool_id=notification.pool_id,
+        pool_format=pool_format,
         kind=notification.kind,
         title=notification.title,
         body=notification.body,
@@ -47,15 +51,16 @@ async def list_user_notifications(
     is_visible = (col(Notification.user_id) == user.id) & IS_RECIPIENT_ACTIVE
     counts = select(func.count(), func.count(col(Notification.read_at))).where(is_visible)
     total_count, read_count = (await session.exec(counts)).one()
-    notifications = await session.exec(
-        select(Notification)
+    rows = await session.exec(
+        select(Notification, col(Pool.format))
+        .join(Pool)
         .where(is_visible)
         .order_by(col(Notification.id).desc())
         .offset(pagination.offset)
         .limit(pagination.limit)
     )
     return NotificationPage(
-        items=[build_notification_public(notification) for notification in notifications],
+        items=[build_notification_public(*row) for row in rows],
         total_count=total_count,
         unread_count=total_count - read_count,
     )

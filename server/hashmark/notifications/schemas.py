@@ -5,6 +5,7 @@ from pydantic import Field
 
 from hashmark.core.push import DevicePlatform
 from hashmark.core.schemas import ApiModel, Page
+from hashmark.formats.types import FormatKey
 from hashmark.notifications.models import NotificationKind
 
 
@@ -17,6 +18,7 @@ class DeviceUpdate(ApiModel):
 class NotificationPublic(ApiModel):
     id: str
     pool_id: UUID
+    pool_format: FormatKey
     kind: NotificationKind
     title: str
     body: str

@@ -455,6 +455,41 @@ def upgrade() -> None:
         op.f("ix_notifications_user_id_id"), "notifications", ["user_id", "id"], unique=False
     )
     op.create_table(
+        "pool_messages",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("pool_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("body", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"],
+            ["users.id"],
+            name=op.f("fk_pool_messages_author_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["pool_id"], ["pools.id"], name=op.f("fk_pool_messages_pool_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pool_messages")),
+    )
+    op.create_index(
+        op.f("ix_pool_messages_author_id"), "pool_messages", ["author_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_pool_messages_pool_id_id"), "pool_messages", ["pool_id", "id"], unique=False
+    )
+    op.create_table(
+        "reminder_checks",
+        sa.Column("pool_id", sa.Uuid(), nullable=False),
+        sa.Column("pool_version", sa.Integer(), nullable=False),
+        sa.Column("next_check_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("fingerprint", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["pool_id"], ["pools.id"], name=op.f("fk_reminder_checks_pool_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("pool_id", name=op.f("pk_reminder_checks")),
+    )
+    op.create_table(
         "adjustments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("pool_id", sa.Uuid(), nullable=False),
@@ -761,6 +796,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_adjustments_entry_id"), table_name="adjustments")
     op.drop_index(op.f("ix_adjustments_created_by_id"), table_name="adjustments")
     op.drop_table("adjustments")
+    op.drop_table("reminder_checks")
+    op.drop_index(op.f("ix_pool_messages_pool_id_id"), table_name="pool_messages")
+    op.drop_index(op.f("ix_pool_messages_author_id"), table_name="pool_messages")
+    op.drop_table("pool_messages")
     op.drop_index(op.f("ix_notifications_user_id_id"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_pool_id_created_at"), table_name="notifications")
     op.drop_table("notifications")
