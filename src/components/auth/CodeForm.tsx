@@ -42,7 +42,7 @@ export function CodeForm({ email, onChangeEmail }: CodeFormProps) {
     <>
       <AuthHeading
         title="Check your e-mail"
-        message={`Enter the code we sent to ${email}. It works for 10 minutes.`}
+        message={`Enter the code we sent to ${email}.\nIt works for 10 minutes.`}
       />
       <CodeInput
         label="Sign-in code"
