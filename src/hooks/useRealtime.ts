@@ -5,6 +5,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { invalidatePool, queryKeys } from '@/services/query/queryKeys';
 import { connectRealtime } from '@/services/realtime';
 import { useSessionStore } from '@/store/sessionStore';
+import { coalesceCalls } from '@/utils/coalesceCalls';
 
 import { useIsOnline } from './useIsOnline';
 
@@ -21,16 +22,18 @@ export function useRealtime(): void {
     return connectRealtime({
       openSocket,
       token,
-      onPoolChange: (poolId) => invalidateChangedQueries(queryClient, poolId),
+      // Each invalidation cancels the fetch before it, so a burst of them would show nothing.
+      onPoolChange: coalesceCalls((poolId: string | null) =>
+        refetchChangedQueries(queryClient, poolId),
+      ),
     });
   }, [openSocket, queryClient, token, isOnline, isForeground]);
 }
 
-function invalidateChangedQueries(queryClient: QueryClient, poolId: string | null): void {
-  if (poolId === null) {
-    void queryClient.invalidateQueries();
-    return;
-  }
-  void invalidatePool(queryClient, poolId);
-  void queryClient.invalidateQueries({ queryKey: queryKeys.notifications });
+function refetchChangedQueries(queryClient: QueryClient, poolId: string | null): Promise<unknown> {
+  if (poolId === null) return queryClient.invalidateQueries();
+  return Promise.all([
+    invalidatePool(queryClient, poolId),
+    queryClient.invalidateQueries({ queryKey: queryKeys.notifications }),
+  ]);
 }

@@ -151,6 +151,18 @@ describe('live updates', () => {
     expect(await screen.findByText('Name: Sam')).toBeOnTheScreen();
   });
 
+  it('turn a burst of messages into two refetches', async () => {
+    const { server, services } = await renderLoadedProbe();
+    server.requests.length = 0;
+    await act(async () => {
+      [2, 3, 4, 5].forEach((poolVersion) =>
+        services.sockets[0]!.emitMessage({ poolId: 'pool-1', poolVersion }),
+      );
+    });
+    await advanceTime(1000);
+    expect(server.getRequests('get', '/me')).toHaveLength(2);
+  });
+
   it('leave other pools alone', async () => {
     const { services, user } = await renderLoadedProbe();
     user!.displayName = 'Sam';
