@@ -14,8 +14,6 @@ type SessionState = {
   token: string | null;
   /** The owner of the data on this phone. It outlives an expired token, as pending picks do. */
   user: User | null;
-  /** The device token registered with the server, which sign-out asks it to delete. */
-  pushToken: string | null;
   /** The path of a link that was opened while signed out. */
   pendingPath: string | null;
 };
@@ -28,13 +26,12 @@ export const useSessionStore = create<SessionState>()(
       isRestored: false,
       token: null,
       user: null,
-      pushToken: null,
       pendingPath: null,
     }),
     {
       name: 'hashmark.session',
       storage: createJSONStorage(() => AsyncStorage),
-      partialize: ({ user, pushToken, pendingPath }) => ({ user, pushToken, pendingPath }),
+      partialize: ({ user, pendingPath }) => ({ user, pendingPath }),
       skipHydration: true,
     },
   ),
@@ -85,6 +82,6 @@ export async function expireSession(tokenStorage: TokenStorage, token: string | 
 
 /** Removes the session and everything that belongs to its user from this phone. */
 export async function endSession(tokenStorage: TokenStorage): Promise<void> {
-  useSessionStore.setState({ token: null, user: null, pushToken: null, pendingPath: null });
+  useSessionStore.setState({ token: null, user: null, pendingPath: null });
   await Promise.all([tokenStorage.deleteToken(), clearUserData()]);
 }

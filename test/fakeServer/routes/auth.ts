@@ -11,7 +11,16 @@ export function installAuthRoutes(server: FakeServerCore) {
 
   function addUser(fields: Partial<FakeUser> = {}): FakeUser {
     const id = `user-${usersByEmail.size + 1}`;
-    const user = { id, email: `${id}@example.com`, displayName: 'Dana', ...fields } as FakeUser;
+    const user: FakeUser = {
+      id,
+      email: `${id}@example.com`,
+      displayName: 'Dana',
+      isEarlyReminderEnabled: true,
+      isFinalReminderEnabled: true,
+      isResultsPushEnabled: true,
+      isMessagePushEnabled: true,
+      ...fields,
+    };
     usersByEmail.set(user.email, user);
     return user;
   }
@@ -30,8 +39,15 @@ export function installAuthRoutes(server: FakeServerCore) {
   function verifyCode({ body }) {
     const email = body.email.toLowerCase();
     const isExpired = (codeExpiryByEmail.get(email) ?? 0) <= server.getNow().getTime();
-    if (isExpired || body.code !== SIGN_IN_CODE) {
-      return createErrorResponse(401, 'invalid_code', 'That code is wrong or has expired');
+    if (isExpired) {
+      return createErrorResponse(401, 'code_expired', 'That code has expired. Request a new one.');
+    }
+    if (body.code !== SIGN_IN_CODE) {
+      return createErrorResponse(
+        401,
+        'wrong_code',
+        "That code isn't right. Check it and try again.",
+      );
     }
     codeExpiryByEmail.delete(email);
     const user = usersByEmail.get(email) ?? addUser({ email, displayName: null });
