@@ -40,7 +40,7 @@ export function ScreenHeader({
   const actionsWidth = actions.length * sizes.touchTarget;
 
   return (
-    <View style={{ paddingTop: top }}>
+    <View style={{ paddingTop: top, paddingBottom: backdropColor ? spacing.xs : 0 }}>
       {backdropColor ? (
         <>
           <StatusBar style="light" />

@@ -19,6 +19,6 @@ export function SkeletonBlock({
   style,
 }: SkeletonBlockProps) {
   const { colors } = useTheme();
-  const backgroundColor = applyOpacity(colors.text, 0.1);
+  const backgroundColor = applyOpacity(colors.text, 0.12);
   return <View style={[{ width, height, borderRadius: radius, backgroundColor }, style]} />;
 }

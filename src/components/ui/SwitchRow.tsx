@@ -1,10 +1,16 @@
-import { StyleSheet, Switch, View } from 'react-native';
+import { selectionAsync } from 'expo-haptics';
+import { View } from 'react-native';
 
-import { palette, spacing } from '@/constants/theme';
-import { useTheme } from '@/contexts/ThemeContext';
+import { opacities, palette, radii } from '@/constants/theme';
+import { createThemedStyles } from '@/contexts/ThemeContext';
 
 import { RowContent, useRowStyles, type RowContentProps } from './RowContent';
+import { SlidingIndicator } from './SlidingIndicator';
 import { Touchable } from './Touchable';
+
+const TRACK_WIDTH = 50;
+const THUMB_SIZE = 24;
+const THUMB_INSET = 3;
 
 type SwitchRowProps = Omit<RowContentProps, 'color'> & {
   value: boolean;
@@ -12,42 +18,29 @@ type SwitchRowProps = Omit<RowContentProps, 'color'> & {
   isDisabled?: boolean;
 };
 
-/** The whole row toggles the switch, which alone is smaller than a touch target. */
-export function SwitchRow({
-  value,
-  onChange,
-  isDisabled = false,
-  ...contentProps
-}: SwitchRowProps) {
-  const styles = useRowStyles();
-  const { colors } = useTheme();
+/** The whole row is the switch: one touch target and one screen-reader element. */
+export function SwitchRow({ value, onChange, isDisabled = false, ...contentProps }: SwitchRowProps) {
+  const styles = useStyles();
+  const rowStyles = useRowStyles();
+
+  function handlePress() {
+    void selectionAsync();
+    onChange(!value);
+  }
 
   return (
-    <View style={styles.row}>
-      <Touchable
-        accessible={false}
-        role="none"
-        tabIndex={-1}
-        disabled={isDisabled}
-        onPress={() => onChange(!value)}
-        style={labelStyles.label}
-      >
-        <RowContent color={isDisabled ? 'textSecondary' : 'text'} {...contentProps} />
-      </Touchable>
-      <Switch
-        aria-label={contentProps.title}
-        value={value}
-        onValueChange={onChange}
-        disabled={isDisabled}
-        hitSlop={spacing.sm}
-        thumbColor={palette.white}
-        trackColor={{ false: colors.borderStrong, true: colors.success }}
-        ios_backgroundColor={colors.borderStrong}
-      />
-    </View>
+    <Touchable role="switch" aria-label={contentProps.title} accessibilityHint={contentProps.subtitle} aria-checked={value} disabled={isDisabled} onPress={handlePress} style={rowStyles.row}>
+      <RowContent color={isDisabled ? 'textSecondary' : 'text'} {...contentProps} />
+      <View style={[styles.track, value && styles.checkedTrack, isDisabled && styles.disabled]}>
+        <SlidingIndicator offset={value ? TRACK_WIDTH - THUMB_SIZE - THUMB_INSET : THUMB_INSET} width={THUMB_SIZE} style={styles.thumb} />
+      </View>
+    </Touchable>
   );
 }
 
-const labelStyles = StyleSheet.create({
-  label: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-});
+const useStyles = createThemedStyles(({ colors }) => ({
+  track: { width: TRACK_WIDTH, height: THUMB_SIZE + 2 * THUMB_INSET, borderRadius: radii.full, backgroundColor: colors.borderStrong },
+  checkedTrack: { backgroundColor: colors.success },
+  disabled: { opacity: opacities.disabled },
+  thumb: { top: THUMB_INSET, height: THUMB_SIZE, borderRadius: radii.full, backgroundColor: palette.white },
+}));

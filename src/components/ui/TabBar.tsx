@@ -54,6 +54,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopColor: colors.border,
   },
   // Keeps the labels at 4.5:1 over any content, also on Android, where the view is not blurred.
-  tint: { flex: 1, backgroundColor: applyOpacity(colors.background, 0.8) },
+  tint: { flex: 1, backgroundColor: applyOpacity(colors.background, 0.88) },
   row: { flexDirection: 'row', height: sizes.tabBar },
 }));
