@@ -27,7 +27,10 @@ describe.each([themes.light, themes.dark])('in the $scheme theme', ({ colors }) 
     expect(getContrastRatio(colors.textOnColor, color)).toBeGreaterThanOrEqual(4.5);
   });
 
-  it.each(['highlight', 'gold', 'silver', 'bronze'] as const)('shows text on %s at 4.5:1', (name) => {
-    expect(getContrastRatio(colors.textOnHighlight, palette[name])).toBeGreaterThanOrEqual(4.5);
-  });
+  it.each(['highlight', 'gold', 'silver', 'bronze'] as const)(
+    'shows text on %s at 4.5:1',
+    (name) => {
+      expect(getContrastRatio(colors.textOnHighlight, palette[name])).toBeGreaterThanOrEqual(4.5);
+    },
+  );
 });

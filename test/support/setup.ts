@@ -9,10 +9,24 @@ jest.mock('react-native-keyboard-controller', () =>
 );
 // expo-router's testing library installs this mock, which lacks hooks that the app uses.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+// The real provider, without the package's other components, which Babel would have to compile.
+jest.mock('@gluestack-ui/themed', () =>
+  jest.requireActual('@gluestack-ui/themed/build/components/Provider'),
+);
 
-// @gluestack-ui/themed reads React Native's deprecated SafeAreaView on import, in every test file.
+const IGNORED_WARNINGS = [
+  // @gluestack-ui/toast renders React Native's deprecated SafeAreaView.
+  'SafeAreaView has been deprecated',
+  // @gorhom/bottom-sheet looks up a native view, and the test renderer has none.
+  "Couldn't find the scrollable node handle id",
+];
 const logWarning = console.warn;
 console.warn = (message, ...details) => {
-  if (!String(message).startsWith('SafeAreaView has been deprecated'))
+  if (!IGNORED_WARNINGS.some((prefix) => String(message).startsWith(prefix))) {
     logWarning(message, ...details);
+  }
 };

@@ -1,4 +1,10 @@
-import { formatCountdown, formatDate, formatDayHeading, formatKickoff, formatTimeAgo } from '@/utils/formatTime';
+import {
+  formatCountdown,
+  formatDate,
+  formatDayHeading,
+  formatKickoff,
+  formatTimeAgo,
+} from '@/utils/formatTime';
 
 // Timestamps without an offset are local, so the expectations hold in every time zone.
 const NOW = '2026-11-08T13:24:00';

@@ -3,7 +3,9 @@ import { getContrastRatio } from '@/utils/color';
 import { getTeamColors } from '@/utils/teamColors';
 
 const CHANNEL_VALUES = ['00', '11', '2e', '55', '77', '99', 'bb', 'ee', 'ff'];
-const SAMPLED_COLORS = CHANNEL_VALUES.flatMap((red) => CHANNEL_VALUES.flatMap((green) => CHANNEL_VALUES.map((blue) => `#${red}${green}${blue}`)));
+const SAMPLED_COLORS = CHANNEL_VALUES.flatMap((red) =>
+  CHANNEL_VALUES.flatMap((green) => CHANNEL_VALUES.map((blue) => `#${red}${green}${blue}`)),
+);
 
 function createTeam(primaryColor) {
   return { primaryColor, secondaryColor: '#ffb612' };
@@ -22,6 +24,10 @@ describe.each([themes.light, themes.dark])('in the $scheme theme', (theme) => {
   });
 
   it('leaves a color with sufficient contrast unchanged', () => {
-    expect(getTeamColors(createTeam('#c8102e'), theme)).toEqual({ fill: '#c8102e', text: '#ffffff', ring: '#ffb612' });
+    expect(getTeamColors(createTeam('#c8102e'), theme)).toEqual({
+      fill: '#c8102e',
+      text: '#ffffff',
+      ring: '#ffb612',
+    });
   });
 });

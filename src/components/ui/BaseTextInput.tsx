@@ -17,7 +17,14 @@ export type BaseTextInputProps = TextInputProps & { ref?: Ref<TextInput> };
  * The themed, unframed input under every field. Inside a sheet it reports its focus, as the
  * bottom-sheet documentation requires of a custom input, so that the sheet clears the keyboard.
  */
-export function BaseTextInput({ value, onChangeText, onFocus, onBlur, style, ...inputProps }: BaseTextInputProps) {
+export function BaseTextInput({
+  value,
+  onChangeText,
+  onFocus,
+  onBlur,
+  style,
+  ...inputProps
+}: BaseTextInputProps) {
   const { scheme, colors } = useTheme();
   const sheetKeyboardState = useBottomSheetInternal(true)?.animatedKeyboardState;
   const [displayedValue, setDisplayedValue] = useOptimistic(value);

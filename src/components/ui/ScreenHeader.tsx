@@ -9,6 +9,8 @@ import { AppText } from './AppText';
 import { IconButton, type IconButtonProps } from './IconButton';
 import { YardLineBackdrop } from './YardLineBackdrop';
 
+const MAX_LARGE_TITLE_LENGTH = 22;
+
 export type HeaderAction = Pick<
   IconButtonProps,
   'icon' | 'label' | 'onPress' | 'size' | 'isDisabled'
@@ -64,10 +66,10 @@ export function ScreenHeader({
           {title ? (
             <AppText
               role="heading"
-              variant="heading"
+              variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'label' : 'heading'}
               color={color}
               align="center"
-              numberOfLines={1}
+              numberOfLines={2}
             >
               {title}
             </AppText>

@@ -19,7 +19,12 @@ type SwitchRowProps = Omit<RowContentProps, 'color'> & {
 };
 
 /** The whole row is the switch: one touch target and one screen-reader element. */
-export function SwitchRow({ value, onChange, isDisabled = false, ...contentProps }: SwitchRowProps) {
+export function SwitchRow({
+  value,
+  onChange,
+  isDisabled = false,
+  ...contentProps
+}: SwitchRowProps) {
   const styles = useStyles();
   const rowStyles = useRowStyles();
 
@@ -29,18 +34,40 @@ export function SwitchRow({ value, onChange, isDisabled = false, ...contentProps
   }
 
   return (
-    <Touchable role="switch" aria-label={contentProps.title} accessibilityHint={contentProps.subtitle} aria-checked={value} disabled={isDisabled} onPress={handlePress} style={rowStyles.row}>
+    <Touchable
+      role="switch"
+      aria-label={contentProps.title}
+      accessibilityHint={contentProps.subtitle}
+      aria-checked={value}
+      disabled={isDisabled}
+      onPress={handlePress}
+      style={rowStyles.row}
+    >
       <RowContent color={isDisabled ? 'textSecondary' : 'text'} {...contentProps} />
       <View style={[styles.track, value && styles.checkedTrack, isDisabled && styles.disabled]}>
-        <SlidingIndicator offset={value ? TRACK_WIDTH - THUMB_SIZE - THUMB_INSET : THUMB_INSET} width={THUMB_SIZE} style={styles.thumb} />
+        <SlidingIndicator
+          offset={value ? TRACK_WIDTH - THUMB_SIZE - THUMB_INSET : THUMB_INSET}
+          width={THUMB_SIZE}
+          style={styles.thumb}
+        />
       </View>
     </Touchable>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  track: { width: TRACK_WIDTH, height: THUMB_SIZE + 2 * THUMB_INSET, borderRadius: radii.full, backgroundColor: colors.borderStrong },
+  track: {
+    width: TRACK_WIDTH,
+    height: THUMB_SIZE + 2 * THUMB_INSET,
+    borderRadius: radii.full,
+    backgroundColor: colors.borderStrong,
+  },
   checkedTrack: { backgroundColor: colors.success },
   disabled: { opacity: opacities.disabled },
-  thumb: { top: THUMB_INSET, height: THUMB_SIZE, borderRadius: radii.full, backgroundColor: palette.white },
+  thumb: {
+    top: THUMB_INSET,
+    height: THUMB_SIZE,
+    borderRadius: radii.full,
+    backgroundColor: palette.white,
+  },
 }));

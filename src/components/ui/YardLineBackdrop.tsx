@@ -21,7 +21,12 @@ export function YardLineBackdrop({ color, variant = 'solid' }: YardLineBackdropP
 
   return (
     <View style={[styles.layer, { backgroundColor: color }]}>
-      {hasShadedTop && <LinearGradient colors={[mixColors(color, palette.scrim, 0.35), color]} style={styles.layer} />}
+      {hasShadedTop && (
+        <LinearGradient
+          colors={[mixColors(color, palette.scrim, 0.35), color]}
+          style={styles.layer}
+        />
+      )}
       <YardLines />
       {variant === 'hero' && <HeroEdge />}
     </View>
@@ -33,7 +38,13 @@ function HeroEdge() {
   const { scheme, colors } = useTheme();
 
   if (scheme === 'dark') {
-    return <LinearGradient colors={[applyOpacity(colors.background, 0), colors.background]} locations={[0.35, 1]} style={styles.layer} />;
+    return (
+      <LinearGradient
+        colors={[applyOpacity(colors.background, 0), colors.background]}
+        locations={[0.35, 1]}
+        style={styles.layer}
+      />
+    );
   }
   return (
     <View aria-hidden style={styles.slant}>

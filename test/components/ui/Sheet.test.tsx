@@ -13,7 +13,13 @@ function RenameSheet({ isBusy }) {
   return (
     <>
       <Button label="Open" onPress={() => setIsOpen(true)} />
-      <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title="Rename" isBusy={isBusy} hasUnsavedChanges={name !== ''}>
+      <Sheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title="Rename"
+        isBusy={isBusy}
+        hasUnsavedChanges={name !== ''}
+      >
         <TextField label="Name" value={name} onChangeText={setName} />
       </Sheet>
     </>
@@ -25,7 +31,10 @@ async function renderSheet({ isBusy = false } = {}) {
   render(<RenameSheet isBusy={isBusy} />, { wrapper: UiProviders });
   await screen.findByText('Rename');
   const handleBackPress = addBackListener.mock.lastCall?.[1];
-  return { pressBackButton: () => act(() => void handleBackPress?.({ type: 'hardwareBackPress', timeStamp: 0 })) };
+  return {
+    pressBackButton: () =>
+      act(() => void handleBackPress?.({ type: 'hardwareBackPress', timeStamp: 0 })),
+  };
 }
 
 it('closes on the back button', async () => {

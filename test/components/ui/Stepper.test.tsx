@@ -13,18 +13,29 @@ function enterText(text) {
   fireEvent.changeText(screen.getByLabelText('Spread'), text);
 }
 
-it.each([['Increase Spread', -3], ['Decrease Spread', -4]])('applies one step on "%s"', (name, expected) => {
+it.each([
+  ['Increase Spread', -3],
+  ['Decrease Spread', -4],
+])('applies one step on "%s"', (name, expected) => {
   const { onChange } = renderStepper(-3.5);
   fireEvent.press(screen.getByRole('button', { name }));
   expect(onChange).toHaveBeenCalledWith(expected);
 });
 
-it.each([['Increase Spread', 30], ['Decrease Spread', -30]])('disables "%s" at %d', (name, value) => {
+it.each([
+  ['Increase Spread', 30],
+  ['Decrease Spread', -30],
+])('disables "%s" at %d', (name, value) => {
   renderStepper(value);
   expect(screen.getByRole('button', { name })).toBeDisabled();
 });
 
-it.each([['-7.5', -7.5], ['−7,5', -7.5], ['+3', 3], ['-0', 0]])('accepts the typed text "%s"', (text, expected) => {
+it.each([
+  ['-7.5', -7.5],
+  ['−7,5', -7.5],
+  ['+3', 3],
+  ['-0', 0],
+])('accepts the typed text "%s"', (text, expected) => {
   const { onChange } = renderStepper(1);
   enterText(text);
   expect(onChange).toHaveBeenCalledWith(expected);
