@@ -1,3 +1,5 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -30,3 +32,6 @@ console.warn = (message, ...details) => {
     logWarning(message, ...details);
   }
 };
+
+// The app loads this font before its first render. Otherwise each icon updates outside act().
+beforeAll(() => Ionicons.loadFont());
