@@ -10,6 +10,7 @@ from hashmark.core.dependencies import Runtime
 from hashmark.core.rate_limits import delete_expired_attempts
 from hashmark.notifications.delivery import deliver_pushes
 from hashmark.notifications.inbox import prune_notifications
+from hashmark.standings.jobs import drain_scoring_jobs, process_due_locks
 
 
 class Job(NamedTuple):
@@ -18,6 +19,8 @@ class Job(NamedTuple):
 
 
 JOBS: list[Job] = [
+    Job(drain_scoring_jobs, interval_seconds=1),
+    Job(process_due_locks, interval_seconds=1),
     Job(delete_expired_attempts, interval_seconds=600),
     Job(delete_expired_credentials, interval_seconds=600),
     Job(prune_notifications, interval_seconds=3600),

@@ -7,6 +7,7 @@ from dev.databases import DEFAULT_DATABASE_URL, create_temporary_database
 from hashmark.application import create_app
 from hashmark.core.services import Services
 from hashmark.core.settings import Settings
+from tests.support.league import create_league
 from tests.support.server import FEED_TOKEN, SIGN_IN_CODE, Server
 from tests.support.stand_ins import FakeClock, RecordingMailer, RecordingPushSender
 
@@ -45,3 +46,8 @@ def commissioner(server):
 @pytest.fixture
 def member(server):
     return server.sign_in("Wen")
+
+
+@pytest.fixture
+def league(server):
+    return create_league(server)

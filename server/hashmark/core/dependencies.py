@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncEngine
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from hashmark.core.database import open_transaction
-from hashmark.core.schemas import MAX_PAGE_SIZE, MAX_WEEK
+from hashmark.core.schemas import MAX_PAGE_SIZE, MAX_WEEK, Page
 from hashmark.core.services import Services
 from hashmark.core.settings import Settings
 
@@ -52,6 +52,9 @@ class Pagination:
 
     def slice_items(self, items: Sequence[ItemT]) -> list[ItemT]:
         return list(items[self.offset : self.offset + self.limit])
+
+    def build_page(self, items: Sequence[ItemT]) -> Page[ItemT]:
+        return Page(items=self.slice_items(items), total_count=len(items))
 
 
 async def get_pagination(

@@ -1,8 +1,9 @@
 """The base of all request and response models, and the field types that they share."""
 
+from datetime import UTC, datetime
 from typing import Annotated, Generic, TypeVar
 
-from pydantic import BaseModel, ConfigDict, Field, StringConstraints
+from pydantic import AwareDatetime, BaseModel, ConfigDict, Field, StringConstraints
 from pydantic.alias_generators import to_camel
 
 MAX_WEEK = 99
@@ -16,6 +17,9 @@ MultilineText = Annotated[str, StringConstraints(strip_whitespace=True, pattern=
 ShortName = Annotated[SingleLineText, Field(min_length=1, max_length=30)]
 LongName = Annotated[SingleLineText, Field(min_length=1, max_length=60)]
 WeekNumber = Annotated[int, Field(ge=0, le=MAX_WEEK)]
+Kickoff = Annotated[
+    AwareDatetime, Field(ge=datetime(1900, 1, 1, tzinfo=UTC), lt=datetime(2200, 1, 1, tzinfo=UTC))
+]
 
 ItemT = TypeVar("ItemT")
 
@@ -27,6 +31,7 @@ class ApiModel(BaseModel):
         serialize_by_alias=True,
         from_attributes=True,
         allow_inf_nan=False,
+        use_attribute_docstrings=True,
     )
 
 

@@ -1,7 +1,7 @@
 from abc import ABC, abstractmethod
 from collections import Counter
 from collections.abc import Collection, Sequence
-from typing import ClassVar
+from typing import ClassVar, TypeVar
 
 from hashmark.core.text import format_count
 from hashmark.formats.types import (
@@ -16,6 +16,8 @@ from hashmark.formats.types import (
     RulesText,
     Selection,
 )
+
+GameT = TypeVar("GameT", bound=GameState)
 
 
 def get_outcome(lead: float) -> Outcome:
@@ -95,8 +97,8 @@ class PoolFormat(ABC):
                 )
 
     def list_due_games(
-        self, picks: Sequence[Selection], games: Collection[GameState], options: FormatOptions
-    ) -> list[GameState]:
+        self, picks: Sequence[Selection], games: Collection[GameT], options: FormatOptions
+    ) -> list[GameT]:
         """Return the open games of a week that could still complete `picks`."""
         if len(picks) >= self.get_pick_limit(options, len(games)):
             return []

@@ -23,6 +23,18 @@ class GameSource(NamedTuple):
         """Whether the game has left the week in which it is listed here."""
         return self.snapshot is not None and self.snapshot.week != self.game.week
 
+    @property
+    def is_result_overridden(self) -> bool:
+        return self.override is not None and self.override.status is not None
+
+    @property
+    def follows_feed_line(self) -> bool:
+        override = self.override
+        return override is None or (override.commissioner_line, override.frozen_line) == (
+            None,
+            None,
+        )
+
 
 @dataclass(frozen=True, kw_only=True)
 class PoolGame(GameState):

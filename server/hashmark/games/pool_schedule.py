@@ -11,6 +11,7 @@ from uuid import UUID
 from hashmark.core.errors import NotFoundError
 from hashmark.formats.types import GameStatus
 from hashmark.games.pool_game import PoolGame
+from hashmark.leagues.models import Game
 
 WEEK_ADVANCE_LEAD_TIME = timedelta(hours=48)
 
@@ -33,6 +34,10 @@ class PoolWeek:
         scheduled_games = [game.source.game for game in self.games if not game.source.is_moved]
         round_names = (game.round_name for game in scheduled_games if game.round_name)
         return next(round_names, f"Week {self.number}")
+
+    @cached_property
+    def is_playoff(self) -> bool:
+        return all(game.source.game.is_playoff and not game.source.is_moved for game in self.games)
 
     @cached_property
     def games_by_id(self) -> dict[UUID, PoolGame]:
@@ -99,6 +104,10 @@ class PoolSchedule:
             )
         return week
 
+    def find_scheduled_game(self, game: Game) -> PoolGame | None:
+        week = self.find_week(game.week)
+        return week.games_by_id.get(game.id) if week else None
+
     def get_game(self, game_id: UUID) -> PoolGame:
         game = next((game for game in self.iterate_games() if game.id == game_id), None)
         if game is None:
@@ -128,6 +137,12 @@ class PoolSchedule:
     @property
     def last_started_week(self) -> PoolWeek | None:
         return next((week for week in reversed(self.weeks) if week.has_started), None)
+
+    @property
+    def latest_week_number(self) -> int:
+        """The week that a commissioner's action is dated to."""
+        weeks = filter(None, (self.current_week, self.last_started_week))
+        return max((week.number for week in weeks), default=1)
 
     @property
     def next_lock_time(self) -> datetime | None:

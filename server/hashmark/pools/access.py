@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from hashmark.core.errors import ForbiddenError, NotFoundError
+from hashmark.core.errors import ConflictError, ForbiddenError, NotFoundError
 from hashmark.pools.models import Entry, Membership, MembershipStatus, Pool
 from hashmark.users.models import User
 
@@ -45,6 +45,14 @@ class PoolAccess:
         is_proxy = self.is_commissioner and self.pool.allows_proxy_picks
         if not (self.owns_entry(entry) or is_proxy):
             raise build_foreign_entry_error(entry)
+
+    def require_active_entry(self, entry: Entry) -> None:
+        if entry.is_eliminated:
+            raise ConflictError(
+                "entry_eliminated",
+                "This entry is out and can't pick",
+                f"entryId={entry.id} was eliminated in week={entry.eliminated_week}",
+            )
 
 
 @dataclass(frozen=True)

@@ -1,5 +1,6 @@
 """Route dependencies that check membership and role. The `Write` ones also lock the pool."""
 
+from dataclasses import replace
 from typing import Annotated
 from uuid import UUID
 
@@ -16,12 +17,13 @@ from hashmark.pools.access import (
     find_member_pool,
     get_member_pool,
 )
-from hashmark.pools.locking import lock_pool_shared, lock_pools
+from hashmark.pools.locking import lock_pool_shared, lock_pools, lock_schedule_shared
 from hashmark.pools.models import Entry
 from hashmark.users.models import User
 
 PoolId = Annotated[UUID, Path(alias="poolId")]
 EntryId = Annotated[UUID, Path(alias="entryId")]
+GameId = Annotated[UUID, Path(alias="gameId")]
 
 
 async def get_member_read_access(
@@ -91,6 +93,14 @@ async def get_entry_write_access(
 EntryWrite = Annotated[EntryAccess, Depends(get_entry_write_access)]
 
 
+async def get_commissioner_entry_write_access(access: EntryWrite) -> EntryAccess:
+    access.require_commissioner()
+    return access
+
+
+CommissionerEntryWrite = Annotated[EntryAccess, Depends(get_commissioner_entry_write_access)]
+
+
 async def get_pick_write_access(
     entry_id: EntryId, session: SessionDep, user: CurrentUser, runtime: RuntimeDep
 ) -> EntryAccess:
@@ -104,7 +114,8 @@ async def get_pick_write_access(
         session, entry_id=entry_id, entry=entry, user=user, runtime=runtime
     )
     access.require_entry_player(access.entry)
-    return access
+    await lock_schedule_shared(session, schedule_id=access.pool.schedule_id)
+    return replace(access, now=runtime.get_time())
 
 
 PickWrite = Annotated[EntryAccess, Depends(get_pick_write_access)]

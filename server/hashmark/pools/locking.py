@@ -20,8 +20,8 @@ LOCK_EXCLUSIVE = text("SELECT pg_advisory_xact_lock(key) FROM unnest(CAST(:keys 
 LOCK_SHARED = text("SELECT pg_advisory_xact_lock_shared(:key)")
 
 
-def get_lock_key(pool_id: UUID) -> int:
-    return int.from_bytes(pool_id.bytes[:8], signed=True)
+def get_lock_key(row_id: UUID) -> int:
+    return int.from_bytes(row_id.bytes[:8], signed=True)
 
 
 async def lock_pools(session: AsyncSession, *, pool_ids: Collection[UUID]) -> Sequence[Pool]:
@@ -39,3 +39,12 @@ async def lock_pools(session: AsyncSession, *, pool_ids: Collection[UUID]) -> Se
 
 async def lock_pool_shared(session: AsyncSession, *, pool_id: UUID) -> None:
     await execute_sql(session, LOCK_SHARED, key=get_lock_key(pool_id))
+
+
+async def lock_schedule(session: AsyncSession, *, schedule_id: UUID) -> None:
+    """Hold back the pick saves of every pool on a schedule, while a game changes its week."""
+    await execute_sql(session, LOCK_EXCLUSIVE, keys=[get_lock_key(schedule_id)])
+
+
+async def lock_schedule_shared(session: AsyncSession, *, schedule_id: UUID) -> None:
+    await execute_sql(session, LOCK_SHARED, key=get_lock_key(schedule_id))

@@ -33,7 +33,7 @@ class Pool(Table, table=True):
     __table_args__ = (
         CheckConstraint("max_entries BETWEEN 1 AND 5", name="max_entries_range"),
         CheckConstraint("start_week <= end_week", name="week_order"),
-        CheckConstraint("(format = 'box') = (box_game_id IS NOT NULL)", name="box_has_game"),
+        CheckConstraint("format = 'box' OR box_game_id IS NULL", name="box_game_format"),
     )
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
@@ -50,7 +50,9 @@ class Pool(Table, table=True):
     max_entries: int
     start_week: int | None
     end_week: int | None
-    """Either bound is None on a private schedule that plays all of its weeks."""
+    """None leaves that end open, so that the pool takes in weeks that are loaded later."""
+    includes_playoffs: bool
+    """Whether an open end takes in playoff weeks too."""
     against_spread: bool
     td_picks_per_week: int
     box_squares_per_member: int
@@ -72,6 +74,8 @@ class Pool(Table, table=True):
     active_entry_count: int = 0
     next_lock_at: datetime | None = Field(default=None, index=True)
     """The first lock that scoring has not processed yet."""
+    scored_weeks: list[int] = Field(default_factory=list, sa_type=ARRAY(Integer))
+    """The weeks that have rows in `week_totals`: one for every entry."""
     announced_periods: list[int] = Field(default_factory=list, sa_type=ARRAY(Integer))
     """The weeks, or Box quarters, for which "Results posted" has gone out."""
 

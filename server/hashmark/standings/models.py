@@ -22,7 +22,10 @@ class WeekTotal(Totals, table=True):
     """An entry's row in one week's table, and its season totals through that week."""
 
     __tablename__ = "week_totals"
-    __table_args__ = (Index(None, "pool_id", "week", "rank"),)
+    __table_args__ = (
+        Index(None, "pool_id", "week", "rank"),
+        Index("ix_week_totals_winners", "pool_id", postgresql_where="is_week_winner"),
+    )
 
     entry_id: UUID = Field(foreign_key="entries.id", ondelete="CASCADE", primary_key=True)
     week: int = Field(primary_key=True)

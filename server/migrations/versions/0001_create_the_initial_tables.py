@@ -237,6 +237,7 @@ def upgrade() -> None:
         sa.Column("max_entries", sa.Integer(), nullable=False),
         sa.Column("start_week", sa.Integer(), nullable=True),
         sa.Column("end_week", sa.Integer(), nullable=True),
+        sa.Column("includes_playoffs", sa.Boolean(), nullable=False),
         sa.Column("against_spread", sa.Boolean(), nullable=False),
         sa.Column("td_picks_per_week", sa.Integer(), nullable=False),
         sa.Column("box_squares_per_member", sa.Integer(), nullable=False),
@@ -255,9 +256,10 @@ def upgrade() -> None:
         sa.Column("entry_count", sa.Integer(), nullable=False),
         sa.Column("active_entry_count", sa.Integer(), nullable=False),
         sa.Column("next_lock_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("scored_weeks", sa.ARRAY(sa.Integer()), nullable=False),
         sa.Column("announced_periods", sa.ARRAY(sa.Integer()), nullable=False),
         sa.CheckConstraint(
-            "(format = 'box') = (box_game_id IS NOT NULL)", name=op.f("ck_pools_box_has_game")
+            "format = 'box' OR box_game_id IS NULL", name=op.f("ck_pools_box_game_format")
         ),
         sa.CheckConstraint("max_entries BETWEEN 1 AND 5", name=op.f("ck_pools_max_entries_range")),
         sa.CheckConstraint("start_week <= end_week", name=op.f("ck_pools_week_order")),
@@ -772,9 +774,19 @@ def upgrade() -> None:
         ["pool_id", "week", "rank"],
         unique=False,
     )
+    op.create_index(
+        "ix_week_totals_winners",
+        "week_totals",
+        ["pool_id"],
+        unique=False,
+        postgresql_where="is_week_winner",
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(
+        "ix_week_totals_winners", table_name="week_totals", postgresql_where="is_week_winner"
+    )
     op.drop_index(op.f("ix_week_totals_pool_id_week_rank"), table_name="week_totals")
     op.drop_table("week_totals")
     op.drop_index(op.f("ix_standings_pool_id_rank"), table_name="standings")

@@ -9,6 +9,7 @@ from hashmark.auth.models import UserSession
 from hashmark.auth.tokens import encode_token
 from hashmark.core.database import open_transaction
 from hashmark.jobs import JOBS
+from hashmark.standings.jobs import drain_scoring_jobs, process_due_locks
 from hashmark.users.models import User
 from tests.support.stand_ins import START_TIME, FakeClock, RecordingMailer
 
@@ -73,6 +74,10 @@ class Server:
     def run_jobs(self):
         for job in JOBS:
             self.client.portal.call(job.run, self.runtime)
+
+    def run_scoring_jobs(self):
+        self.client.portal.call(drain_scoring_jobs, self.runtime)
+        self.client.portal.call(process_due_locks, self.runtime)
 
     def sign_in(self, name):
         """Create a user with this display name and the address `<name>@example.com`."""

@@ -1,0 +1,62 @@
+"""Scoring that no request does: after a feed import, and when the clock passes a lock."""
+
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import text
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from hashmark.core.database import execute_sql, open_transaction
+from hashmark.core.dependencies import Runtime
+from hashmark.pools.locking import lock_pools
+from hashmark.pools.models import Pool
+from hashmark.standings.scoring import score_pools
+
+BATCH_SIZE = 200
+
+INSERT_JOBS = text("""
+    INSERT INTO scoring_jobs (pool_id, game_ids)
+    SELECT id, CAST(:game_ids AS uuid[]) FROM pools WHERE schedule_id = :schedule_id
+""")
+CLAIM_JOBS = text("""
+    DELETE FROM scoring_jobs
+    WHERE id = ANY(ARRAY(
+        SELECT id FROM scoring_jobs ORDER BY id LIMIT :batch_size FOR UPDATE SKIP LOCKED
+    ))
+    RETURNING pool_id, game_ids
+""")
+
+
+async def enqueue_scoring_jobs(
+    session: AsyncSession, *, schedule_id: UUID, game_ids: Collection[UUID]
+) -> None:
+    await execute_sql(session, INSERT_JOBS, schedule_id=schedule_id, game_ids=list(game_ids))
+
+
+async def drain_scoring_jobs(runtime: Runtime) -> None:
+    """Score batches until no job is free. A crash rolls back a batch together with its claim."""
+    while True:
+        async with open_transaction(runtime.engine) as session:
+            jobs = (await execute_sql(session, CLAIM_JOBS, batch_size=BATCH_SIZE)).all()
+            if not jobs:
+                return
+            pools = await lock_pools(session, pool_ids={job.pool_id for job in jobs})
+            game_ids = {game_id for job in jobs for game_id in job.game_ids}
+            await score_pools(session, pools=pools, game_ids=game_ids, now=runtime.get_time())
+
+
+async def process_due_locks(runtime: Runtime) -> None:
+    """Eliminate Survivor entries that missed a week, and tell clients that a game has locked."""
+    while True:
+        async with open_transaction(runtime.engine) as session:
+            is_due = col(Pool.next_lock_at) <= runtime.get_time()
+            pool_ids = (await session.exec(select(Pool.id).where(is_due).limit(BATCH_SIZE))).all()
+            if not pool_ids:
+                return
+            pools = await lock_pools(session, pool_ids=pool_ids)
+            now = runtime.get_time()
+            # Another worker may have processed some while this one waited for their locks.
+            due_pools = [pool for pool in pools if pool.next_lock_at and pool.next_lock_at <= now]
+            if due_pools:
+                await score_pools(session, pools=due_pools, game_ids=(), now=now)

@@ -1,0 +1,94 @@
+"""What one scoring run has to redo in one pool."""
+
+from collections.abc import Collection
+from dataclasses import dataclass, field
+from uuid import UUID
+
+from hashmark.box.state import BoxState
+from hashmark.games.pool_game import PoolGame
+from hashmark.games.pool_schedule import PoolSchedule, PoolWeek
+from hashmark.picks.saving import get_prediction_game
+from hashmark.pools.models import Pool
+from hashmark.standings.ranking import RankedWeek
+
+
+@dataclass
+class ScoringPlan:
+    pool: Pool
+    schedule: PoolSchedule
+    box: BoxState | None
+    changed_games: dict[int, list[PoolGame]] = field(default_factory=dict)
+    """By week: the games whose picks are graded again."""
+    first_ranked_week: int | None = None
+    """Ranks are redone from this week on. None leaves every table as it is."""
+
+    def rank_from(self, week: int) -> None:
+        if self.first_ranked_week is None or week < self.first_ranked_week:
+            self.first_ranked_week = week
+
+    def add_games(self, week: PoolWeek, games: list[PoolGame]) -> None:
+        if games:
+            self.changed_games.setdefault(week.number, []).extend(games)
+            self.rank_from(week.number)
+
+    def add_changed_games(self, game_ids: Collection[UUID] | None) -> None:
+        for week in self.schedule.weeks:
+            if game_ids is None or self.box is not None:
+                self.add_games(week, week.games)
+            else:
+                games = week.games_by_id
+                self.add_games(week, [games[id_] for id_ in games.keys() & game_ids])
+
+    def add_elimination_change(self, first_week: int) -> None:
+        """Picks after an elimination do not score, so the later weeks are graded again."""
+        self.rank_from(first_week)
+        for week in self.schedule.weeks:
+            if week.number > first_week and week.has_final_game:
+                self.add_games(week, week.games)
+
+    def update_scored_weeks(self) -> set[int]:
+        """Store which weeks have a table, and return the ones that no longer do."""
+        old_weeks = set(self.pool.scored_weeks)
+        weeks = [
+            week
+            for week in self.schedule.weeks
+            if week.has_final_game or (self.box is not None and self.box.winning_squares)
+        ]
+        for week in weeks:
+            if week.number not in old_weeks:
+                self.add_games(week, week.games)
+        self.pool.scored_weeks = [week.number for week in weeks]
+        unscored_weeks = old_weeks.difference(self.pool.scored_weeks)
+        for week_number in unscored_weeks:
+            self.rank_from(week_number)
+        return unscored_weeks
+
+    def should_rank(self, week: int) -> bool:
+        first_week = self.first_ranked_week
+        return first_week is not None and week >= first_week and week in self.pool.scored_weeks
+
+    def is_week_complete(self, week: PoolWeek) -> bool:
+        can_score = self.pool.rules.can_score
+        return week.has_final_game and all(can_score(game.result) for game in week.playable_games)
+
+    def find_total_points(self, week: PoolWeek) -> int | None:
+        game = get_prediction_game(self.pool, week)
+        if game is None or not self.pool.rules.can_score(game.result):
+            return None
+        return (game.result.home_score or 0) + (game.result.away_score or 0)
+
+    def list_quarter_winner_ids(self) -> list[UUID]:
+        if self.box is None:
+            return []
+        claims = (self.box.claims.get((item.row, item.col)) for item in self.box.winning_squares)
+        return [claim.entry.id for claim in claims if claim]
+
+    def build_ranked_week(self, week_number: int) -> RankedWeek:
+        week = self.schedule.get_week(week_number)
+        return RankedWeek(
+            self.pool,
+            list(week.games_by_id),
+            self.is_week_complete(week),
+            self.find_total_points(week),
+            self.list_quarter_winner_ids(),
+        )

@@ -1,0 +1,87 @@
+"""Reads the season table and the week tables."""
+
+from collections.abc import Mapping
+from typing import Any
+
+from sqlalchemy import TextClause, text
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from hashmark.core.database import execute_sql
+from hashmark.core.dependencies import Pagination
+from hashmark.pools.access import PoolAccess
+from hashmark.pools.models import Entry
+from hashmark.standings.schemas import StandingPublic, StandingsPage
+
+SEASON_ROWS = """
+    SELECT *, false AS is_week_winner, NULL AS prediction_error
+    FROM standings WHERE pool_id = :pool_id
+"""
+WEEK_ROWS = """
+    SELECT *, NULL AS previous_rank, 0 AS adjustment_points
+    FROM week_totals WHERE pool_id = :pool_id AND week = :week
+"""
+UNSCORED_WEEK_ROWS = """
+    SELECT id AS entry_id, 0 AS points, 0 AS wins, 0 AS losses, 0 AS ties, 0 AS tiebreak,
+        row_number() OVER (ORDER BY elimination_sort_key DESC NULLS FIRST, sequence_number) AS rank,
+        NULL AS previous_rank, 0 AS adjustment_points,
+        false AS is_week_winner, NULL AS prediction_error
+    FROM entries WHERE pool_id = :pool_id AND NOT is_removed
+"""
+
+IS_ON_PAGE = "rank > :offset AND rank <= :offset + :limit"
+IS_MINE = "user_id = :user_id AND entries.pool_id = :pool_id"
+
+
+def build_table_query(rows_query: str, *conditions: str) -> TextClause:
+    """Select the rows that meet any condition; a UNION lets each use its own index."""
+    selects = (
+        f"""
+        SELECT entry_id, name AS entry_name, user_id IS NOT DISTINCT FROM :user_id AS is_mine,
+            eliminated_week IS NOT NULL AS eliminated, eliminated_week, is_sole_survivor,
+            rank, points, wins, losses, ties, tiebreak, previous_rank, adjustment_points,
+            is_week_winner, prediction_error
+        FROM ({rows_query}) totals JOIN entries ON entries.id = entry_id
+        WHERE NOT is_removed AND {condition}
+        """
+        for condition in conditions
+    )
+    return text(f"{' UNION '.join(selects)} ORDER BY rank")
+
+
+SELECT_SEASON_PAGE = build_table_query(SEASON_ROWS, IS_ON_PAGE, IS_MINE)
+SELECT_WEEK_PAGE = build_table_query(WEEK_ROWS, IS_ON_PAGE, IS_MINE)
+SELECT_UNSCORED_WEEK_PAGE = build_table_query(UNSCORED_WEEK_ROWS, IS_ON_PAGE, IS_MINE)
+SELECT_SEASON_ROW = build_table_query(SEASON_ROWS, "entry_id = :entry_id")
+
+
+async def select_rows(
+    session: AsyncSession, statement: TextClause, access: PoolAccess, parameters: Mapping[str, Any]
+) -> list[StandingPublic]:
+    rows = await execute_sql(
+        session, statement, pool_id=access.pool.id, user_id=access.user.id, **parameters
+    )
+    return [StandingPublic.model_validate(row._asdict()) for row in rows]
+
+
+async def load_standings_page(
+    session: AsyncSession, *, access: PoolAccess, week: int | None, pagination: Pagination
+) -> StandingsPage:
+    if week is None:
+        statement = SELECT_SEASON_PAGE
+    elif week in access.pool.scored_weeks:
+        statement = SELECT_WEEK_PAGE
+    else:
+        statement = SELECT_UNSCORED_WEEK_PAGE
+    rows = await select_rows(session, statement, access, {"week": week, **vars(pagination)})
+    return StandingsPage(
+        items=[row for row in rows if 0 < row.rank - pagination.offset <= pagination.limit],
+        total_count=access.pool.entry_count,
+        my_items=[row for row in rows if row.is_mine],
+        scored_weeks=access.pool.scored_weeks,
+    )
+
+
+async def load_standing(
+    session: AsyncSession, *, access: PoolAccess, entry: Entry
+) -> StandingPublic:
+    return (await select_rows(session, SELECT_SEASON_ROW, access, {"entry_id": entry.id}))[0]
