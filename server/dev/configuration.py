@@ -1,10 +1,10 @@
 """The settings and stand-ins that the dev entry hands to the application."""
 
-import os
-
 from pydantic import SecretStr
+from starlette.middleware.cors import CORSMiddleware
+from starlette.types import ASGIApp
 
-from dev.databases import DEFAULT_DATABASE_URL
+from dev.databases import get_database_url
 from dev.stand_ins import PrintingMailer, PrintingPushSender, generate_dev_sign_in_code
 from hashmark.core.clock import SystemClock
 from hashmark.core.services import Services
@@ -16,7 +16,7 @@ DEV_FEED_TOKEN = "dev-feed-token"
 
 def create_dev_settings() -> Settings:
     return Settings(
-        database_url=os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL,
+        database_url=get_database_url(),
         secret_key=SecretStr(DEV_SECRET_KEY),
         feed_token=SecretStr(DEV_FEED_TOKEN),
     )
@@ -28,4 +28,15 @@ def create_dev_services() -> Services:
         mailer=PrintingMailer(),
         push_sender=PrintingPushSender(),
         generate_sign_in_code=generate_dev_sign_in_code,
+    )
+
+
+def allow_browser_origins(app: ASGIApp) -> ASGIApp:
+    """Wrap the whole application, so that the browser preview can read a 500 response too."""
+    return CORSMiddleware(
+        app,
+        allow_origins=["*"],
+        allow_methods=["*"],
+        allow_headers=["*"],
+        expose_headers=["Content-Disposition", "ETag", "Retry-After", "X-Server-Time"],
     )

@@ -9,10 +9,24 @@ from uuid import uuid4
 import asyncpg
 from alembic import command
 from alembic.config import Config
+from pydantic_settings import SettingsConfigDict
 from sqlalchemy import make_url
+
+from hashmark.core.settings import DatabaseSettings
 
 DEFAULT_DATABASE_URL = "postgresql://postgres:postgres@localhost:5432/hashmark"
 SERVER_DIRECTORY = Path(__file__).parent.parent
+
+
+class DevDatabaseSettings(DatabaseSettings):
+    model_config = SettingsConfigDict(env_file=SERVER_DIRECTORY.parent / ".env", extra="ignore")
+
+    database_url: str = DEFAULT_DATABASE_URL
+
+
+def get_database_url() -> str:
+    """Return DATABASE_URL from the environment, else from the project's .env, else the default."""
+    return DevDatabaseSettings().database_url
 
 
 def replace_database_name(database_url: str, name: str) -> str:

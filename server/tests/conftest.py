@@ -1,9 +1,7 @@
-import os
-
 import pytest
 from fastapi.testclient import TestClient
 
-from dev.databases import DEFAULT_DATABASE_URL, create_temporary_database
+from dev.databases import create_temporary_database, get_database_url
 from hashmark.application import create_app
 from hashmark.core.services import Services
 from hashmark.core.settings import Settings
@@ -14,7 +12,7 @@ from tests.support.stand_ins import FakeClock, RecordingMailer, RecordingPushSen
 
 @pytest.fixture(scope="session")
 def database_url():
-    with create_temporary_database(os.environ.get("DATABASE_URL", DEFAULT_DATABASE_URL)) as url:
+    with create_temporary_database(get_database_url()) as url:
         yield url
 
 
