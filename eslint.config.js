@@ -50,6 +50,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // Playwright reads a fixture's dependencies from its first parameter, which may be empty.
+    files: ['test/e2e/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
+  {
     files: ['**/*.config.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
