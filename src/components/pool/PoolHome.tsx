@@ -1,0 +1,21 @@
+import { UnderlineTabs } from '@/components/ui/UnderlineTabs';
+import { WeekSelector } from '@/components/ui/WeekSelector';
+import { usePoolSelection } from '@/hooks/pools/usePoolSelection';
+import type { Pool } from '@/services/api/models';
+
+import { PoolTabContent } from './PoolTabContent';
+
+export function PoolHome({ pool }: { pool: Pool }) {
+  const { tabs, tab, week, entry, selectTab, selectWeek } = usePoolSelection(pool);
+  const isWeeklyTab = pool.format !== 'box' && (tab === 'field' || (tab === 'picks' && !!entry));
+
+  return (
+    <>
+      <UnderlineTabs tabs={tabs} value={tab} onChange={selectTab} />
+      {isWeeklyTab && week !== null && (
+        <WeekSelector weeks={pool.weeks} selectedWeek={week} onSelect={selectWeek} />
+      )}
+      <PoolTabContent pool={pool} tab={tab} week={week} entry={entry} />
+    </>
+  );
+}

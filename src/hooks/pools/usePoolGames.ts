@@ -1,0 +1,18 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { useApi } from '@/contexts/ApiContext';
+import { MAX_PAGE_SIZE } from '@/services/api/models';
+import { queryKeys } from '@/services/query/queryKeys';
+
+/** The week's games as an array, in kickoff order, with the pool's lines, results and locks. */
+export function usePoolGames(poolId: string, week: number) {
+  const api = useApi();
+  return useQuery({
+    queryKey: queryKeys.pool(poolId, 'games', { week }),
+    queryFn: async ({ signal }) => {
+      const query = { week, limit: MAX_PAGE_SIZE };
+      return (await api.get('/pools/{poolId}/games', { path: { poolId }, query, signal })).items;
+    },
+    meta: { isPersisted: true },
+  });
+}
