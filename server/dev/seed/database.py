@@ -18,6 +18,7 @@ from hashmark.formats.player_names import normalize_player_name
 from hashmark.leagues.models import Player, Schedule
 from hashmark.leagues.teams import resolve_teams
 from hashmark.pools.models import Pool
+from hashmark.standings.scoring import score_pools
 from hashmark.users.models import User
 
 
@@ -63,6 +64,7 @@ async def insert_seed(session: AsyncSession, *, now: datetime) -> None:
         plan.name: await insert_pool(session, plan=plan, season=season, index=index)
         for index, plan in enumerate(POOL_PLANS)
     }
+    await score_pools(session, pools=list(pools.values()), game_ids=None, now=now)
     await add_activity(session, season=season, pools=pools)
 
 

@@ -7,7 +7,6 @@ from dev.seed.kickoffs import CURRENT_WEEK
 from dev.seed.rosters import choose_likely_scorer
 from dev.seed.season import Season
 from hashmark.formats.types import GameStatus, Selection
-from hashmark.games.service import is_week_in_pool
 from hashmark.leagues.models import Game
 from hashmark.pools.models import Pool
 
@@ -24,9 +23,8 @@ class PickGenerator:
 
     def generate_pick_sets(self) -> dict[int, list[Selection]]:
         pick_sets: dict[int, list[Selection]] = {}
-        for week in range(1, (self.eliminated_week or CURRENT_WEEK) + 1):
-            if not is_week_in_pool(self.pool, week):
-                continue
+        last_week = self.eliminated_week or self.pool.end_week or CURRENT_WEEK
+        for week in range(self.pool.start_week or 1, min(last_week, CURRENT_WEEK) + 1):
             if self.pool.rules.has_elimination:
                 used_teams = {pick.team for picks in pick_sets.values() for pick in picks}
                 picks = [self.generate_survivor_pick(week, used_teams)]

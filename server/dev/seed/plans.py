@@ -15,7 +15,7 @@ class PoolPlan:
     logins: list[str]
     commissioner: str = MAIN_LOGIN
     settings: dict[str, object] = field(default_factory=dict)
-    """Values for `Pool` fields."""
+    """Values for `PoolSettings` fields."""
     second_entries: dict[str, str] = field(default_factory=dict)
     """Entry names by login."""
     box_game_index: int | None = None

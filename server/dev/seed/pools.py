@@ -8,18 +8,20 @@ from dev.seed.kickoffs import CURRENT_WEEK, WEEK_COUNT
 from dev.seed.members import DISPLAY_NAMES
 from dev.seed.plans import PoolPlan
 from dev.seed.season import Season
-from hashmark.pools.models import Entry, LockRule, Membership, Pool, Visibility
+from hashmark.pools.models import Entry, Membership, Pool
+from hashmark.pools.schemas import PoolSettings
 
 
-def build_box_settings(plan: PoolPlan, season: Season) -> dict[str, object]:
+def build_settings(plan: PoolPlan, season: Season) -> PoolSettings:
     if plan.box_game_index is None:
-        return {}
-    game = season.get_game(week=CURRENT_WEEK, index=plan.box_game_index)
-    return {"box_game_id": game.id, "start_week": game.week, "end_week": game.week}
+        defaults: dict[str, object] = {"start_week": 1, "end_week": WEEK_COUNT}
+    else:
+        defaults = {"box_game_id": season.get_game(week=CURRENT_WEEK, index=plan.box_game_index).id}
+    return PoolSettings.model_validate(defaults | plan.settings)
 
 
 def build_pool(plan: PoolPlan, season: Season, *, index: int) -> Pool:
-    pool = Pool(
+    return Pool(
         id=derive_id(plan.name),
         name=plan.name,
         format=plan.format,
@@ -27,26 +29,9 @@ def build_pool(plan: PoolPlan, season: Season, *, index: int) -> Pool:
         commissioner_id=derive_id(plan.commissioner),
         invite_code=plan.invite_code,
         created_at=season.start_time - timedelta(days=14, hours=-index),
-        lock_rule=LockRule.PER_GAME,
-        visibility=Visibility.AFTER_LOCK,
-        max_entries=1,
-        start_week=1,
-        end_week=WEEK_COUNT,
-        against_spread=False,
-        td_picks_per_week=3,
-        box_squares_per_member=5,
-        box_game_id=None,
-        box_includes_overtime=False,
-        note="",
-        early_reminder_hours=24,
-        final_reminder_hours=1,
-        allows_proxy_picks=False,
-        has_weekly_tiebreak=False,
-        auto_pick_week_limit=0,
-        has_projections=False,
-        has_quick_picks=False,
+        includes_playoffs=False,
+        **build_settings(plan, season).model_dump(by_alias=False),
     )
-    return pool.sqlmodel_update(build_box_settings(plan, season) | plan.settings)
 
 
 def build_memberships(plan: PoolPlan, pool: Pool) -> list[Membership]:
