@@ -2,15 +2,18 @@ from fastapi import APIRouter
 
 from hashmark.account.router import router as account_router
 from hashmark.auth.router import router as auth_router
+from hashmark.feed.router import router as feed_router
 from hashmark.field.router import router as field_router
 from hashmark.games.router import router as games_router
 from hashmark.grid.router import router as grid_router
 from hashmark.health.router import router as health_router
+from hashmark.league_seasons.router import router as league_seasons_router
 from hashmark.messages.router import router as messages_router
 from hashmark.notifications.router import router as notifications_router
 from hashmark.overview.router import router as overview_router
 from hashmark.picks.router import router as picks_router
 from hashmark.pool_setup.router import router as pool_setup_router
+from hashmark.private_schedules.router import router as private_schedules_router
 from hashmark.realtime.router import router as realtime_router
 from hashmark.results.router import router as results_router
 from hashmark.standings.router import router as standings_router
@@ -32,4 +35,7 @@ ROUTERS: list[APIRouter] = [
     field_router,
     grid_router,
     results_router,
+    feed_router,
+    league_seasons_router,
+    private_schedules_router,
 ]

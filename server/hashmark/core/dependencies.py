@@ -1,7 +1,7 @@
 from collections.abc import AsyncIterator, Sequence
 from dataclasses import dataclass
 from datetime import datetime
-from typing import Annotated, TypeVar
+from typing import Annotated, Protocol, TypeVar
 
 from fastapi import Depends, Path, Query
 from fastapi.requests import HTTPConnection
@@ -14,6 +14,15 @@ from hashmark.core.services import Services
 from hashmark.core.settings import Settings
 
 ItemT = TypeVar("ItemT")
+
+
+class DatabaseRuntime(Protocol):
+    """The part of `Runtime` that the command line has too."""
+
+    @property
+    def engine(self) -> AsyncEngine: ...
+
+    def get_time(self) -> datetime: ...
 
 
 @dataclass(frozen=True)

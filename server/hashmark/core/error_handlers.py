@@ -12,11 +12,20 @@ from hashmark.core.schemas import ApiModel
 from hashmark.core.validation_errors import convert_validation_error
 
 
+class RowError(ApiModel):
+    """What is wrong in one row of an imported file."""
+
+    row: int
+    column: str | None = None
+    cause: str
+
+
 class ErrorBody(ApiModel):
     code: str
     message: str
     detail: str
     game_ids: list[UUID] | None = None
+    row_errors: list[RowError] | None = None
 
 
 def build_error_response(error: ApiError) -> JSONResponse:

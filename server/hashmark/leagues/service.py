@@ -6,7 +6,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from hashmark.core.errors import NotFoundError
 from hashmark.leagues.models import Game, Schedule, Team
-from hashmark.leagues.schemas import TeamPublic
+from hashmark.leagues.schemas import GamePublic, TeamPublic
 
 TeamsByAbbreviation = dict[str, TeamPublic]
 
@@ -49,3 +49,10 @@ async def load_teams_by_schedule(
 
 async def load_teams(session: AsyncSession, *, schedule_id: UUID) -> TeamsByAbbreviation:
     return (await load_teams_by_schedule(session, schedule_ids=[schedule_id]))[schedule_id]
+
+
+def build_schedule_game(game: Game, teams: TeamsByAbbreviation) -> GamePublic:
+    """Return `game` as its schedule states it, without any pool's line or result."""
+    return GamePublic.model_validate(
+        {**game.model_dump(), "home": teams[game.home_team], "away": teams[game.away_team]}
+    )

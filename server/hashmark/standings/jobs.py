@@ -8,7 +8,7 @@ from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from hashmark.core.database import execute_sql, open_transaction
-from hashmark.core.dependencies import Runtime
+from hashmark.core.dependencies import DatabaseRuntime, Runtime
 from hashmark.pools.locking import lock_pools
 from hashmark.pools.models import Pool
 from hashmark.standings.scoring import score_pools
@@ -34,7 +34,7 @@ async def enqueue_scoring_jobs(
     await execute_sql(session, INSERT_JOBS, schedule_id=schedule_id, game_ids=list(game_ids))
 
 
-async def drain_scoring_jobs(runtime: Runtime) -> None:
+async def drain_scoring_jobs(runtime: DatabaseRuntime) -> None:
     """Score batches until no job is free. A crash rolls back a batch together with its claim."""
     while True:
         async with open_transaction(runtime.engine) as session:
