@@ -10,6 +10,7 @@ from hashmark.core.dependencies import Runtime
 from hashmark.core.rate_limits import delete_expired_attempts
 from hashmark.notifications.delivery import deliver_pushes
 from hashmark.notifications.inbox import prune_notifications
+from hashmark.reminders.scheduled import send_due_reminders
 from hashmark.standings.jobs import drain_scoring_jobs, process_due_locks
 
 
@@ -24,6 +25,7 @@ JOBS: list[Job] = [
     Job(delete_expired_attempts, interval_seconds=600),
     Job(delete_expired_credentials, interval_seconds=600),
     Job(prune_notifications, interval_seconds=3600),
+    Job(send_due_reminders, interval_seconds=15),
     Job(deliver_pushes, interval_seconds=2),
 ]
 

@@ -15,6 +15,7 @@ from hashmark.picks.router import router as picks_router
 from hashmark.pool_setup.router import router as pool_setup_router
 from hashmark.private_schedules.router import router as private_schedules_router
 from hashmark.realtime.router import router as realtime_router
+from hashmark.reminders.router import router as reminders_router
 from hashmark.results.router import router as results_router
 from hashmark.standings.router import router as standings_router
 from hashmark.web_pages.router import router as web_pages_router
@@ -38,4 +39,5 @@ ROUTERS: list[APIRouter] = [
     feed_router,
     league_seasons_router,
     private_schedules_router,
+    reminders_router,
 ]

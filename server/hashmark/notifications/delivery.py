@@ -51,6 +51,7 @@ async def claim_pushes(session: AsyncSession, *, now: datetime) -> list[ClaimedP
     is_deliverable = (col(Notification.id) == PushDelivery.notification_id) & IS_RECIPIENT_ACTIVE
     statement = (
         select(PushDelivery, Notification, Device)
+        .select_from(PushDelivery)
         .outerjoin(Notification, is_deliverable)
         .outerjoin(Device, col(Device.id) == PushDelivery.device_id)
         .where(is_claimed)

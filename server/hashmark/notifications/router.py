@@ -9,7 +9,7 @@ from hashmark.notifications.devices import save_device
 from hashmark.notifications.inbox import list_user_notifications, mark_all_read, mark_one_read
 from hashmark.notifications.schemas import DeviceUpdate, NotificationPage
 
-NotificationId = Annotated[int, Path(alias="notificationId", ge=1, le=2**53)]
+NotificationId = Annotated[str, Path(alias="notificationId", pattern="^[0-9]{1,18}$")]
 
 router = APIRouter(tags=["notifications"])
 
@@ -39,4 +39,6 @@ async def mark_all_notifications_read(
 async def mark_notification_read(
     notification_id: NotificationId, session: SessionDep, user: CurrentUser, runtime: RuntimeDep
 ) -> None:
-    await mark_one_read(session, user=user, notification_id=notification_id, now=runtime.get_time())
+    await mark_one_read(
+        session, user=user, notification_id=int(notification_id), now=runtime.get_time()
+    )

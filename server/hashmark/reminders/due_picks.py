@@ -1,0 +1,82 @@
+"""Which members have picks due, and the reminders that tell them."""
+
+from collections import defaultdict
+from collections.abc import Iterable, Mapping, Sequence
+from dataclasses import dataclass, field
+from datetime import datetime
+from uuid import UUID
+
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from hashmark.core.text import format_count
+from hashmark.games.pool_schedule import PoolWeek
+from hashmark.notifications.models import NotificationKind
+from hashmark.notifications.outbox import NotificationDraft
+from hashmark.picks.progress import build_progress, load_selections
+from hashmark.pools.models import Entry, Pool
+from hashmark.reminders.timing import format_duration
+
+
+@dataclass
+class DueMember:
+    """A member's due picks in one pool, across their entries."""
+
+    pool: Pool
+    user_id: UUID
+    weeks_by_lock_time: dict[datetime, PoolWeek] = field(default_factory=dict)
+    pick_counts_by_week: dict[int, int] = field(default_factory=lambda: defaultdict(int))
+
+
+async def list_due_members(
+    session: AsyncSession, *, pools: Sequence[Pool], weeks: Mapping[UUID, Sequence[PoolWeek]]
+) -> list[DueMember]:
+    """Return the members who have picks due in `weeks`, which is keyed by pool id."""
+    pools_by_id = {pool.id: pool for pool in pools}
+    entry_filter = col(Entry.pool_id).in_(pools_by_id) & ~col(Entry.is_removed)
+    week_numbers = {week.number for pool in pools for week in weeks[pool.id]}
+    selections = await load_selections(session, entry_filter=entry_filter, weeks=week_numbers)
+    members: dict[tuple[UUID, UUID], DueMember] = {}
+    for entry in await session.exec(select(Entry).where(entry_filter)):
+        if entry.user_id is None:
+            continue
+        pool = pools_by_id[entry.pool_id]
+        for week in weeks[pool.id]:
+            progress = build_progress(pool, entry, week, selections[entry.id, week.number])
+            if not progress.due_games:
+                continue
+            member = members.setdefault((pool.id, entry.user_id), DueMember(pool, entry.user_id))
+            member.weeks_by_lock_time |= {game.lock_time: week for game in progress.due_games}
+            member.pick_counts_by_week[week.number] += progress.due_pick_count
+    return list(members.values())
+
+
+def build_reminder_drafts(
+    reminders: Iterable[tuple[DueMember, NotificationKind]], now: datetime
+) -> list[NotificationDraft]:
+    """Return one draft for each group of members whose reminders read the same."""
+    drafts = []
+    recipients: dict[tuple[UUID, NotificationKind, datetime, str], list[UUID]] = {}
+    for member, kind in reminders:
+        lock_time = min(member.weeks_by_lock_time)
+        week = member.weeks_by_lock_time[lock_time]
+        body = (
+            f"{week.label}: you have "
+            f"{format_count(member.pick_counts_by_week[week.number], 'pick')} due. "
+            f"The next lock is in {format_duration(lock_time - now)}."
+        )
+        key = (member.pool.id, kind, lock_time, body)
+        if key not in recipients:
+            recipients[key] = []
+            drafts.append(
+                NotificationDraft(
+                    pool=member.pool,
+                    kind=kind,
+                    body=body,
+                    user_ids=recipients[key],
+                    week=week.number,
+                    expires_at=lock_time,
+                )
+            )
+        recipients[key].append(member.user_id)
+    return drafts
