@@ -12,13 +12,13 @@ from hashmark.notifications.outbox import NotificationDraft, enqueue_notificatio
 from hashmark.pools.access import PoolAccess
 from hashmark.pools.models import Membership, Pool
 from hashmark.realtime.publisher import publish_pool_changes
-from hashmark.users.models import User
+from hashmark.users.models import ANONYMOUS_NAME, User
 
 
 def build_message_public(message: PoolMessage, author: User | None) -> MessagePublic:
     return MessagePublic(
         id=str(message.id),
-        author_name=author.public_name if author else "Former member",
+        author_name=author.public_name if author else ANONYMOUS_NAME,
         body=message.body,
         created_at=message.created_at,
     )

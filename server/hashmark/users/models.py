@@ -5,6 +5,9 @@ from sqlmodel import Field
 
 from hashmark.core.tables import Table
 
+ANONYMOUS_NAME = "Former member"
+"""What members see in place of a person whose account is deleted."""
+
 
 class User(Table, table=True):
     __tablename__ = "users"

@@ -1,6 +1,5 @@
 """The two pages that people open in a browser. Neither reads the database."""
 
-import re
 from http import HTTPStatus
 
 from fastapi import APIRouter
@@ -8,6 +7,7 @@ from fastapi.responses import HTMLResponse
 from fastapi.staticfiles import StaticFiles
 
 from hashmark.core.templates import create_template_environment
+from hashmark.pools.invite_codes import CODE_ALPHABET, CODE_LENGTH, normalize_invite_code
 
 SECURITY_HEADERS = {
     "Content-Security-Policy": (
@@ -31,8 +31,8 @@ def render_page(name: str, *, status: HTTPStatus = HTTPStatus.OK, **context: str
 @router.get("/join/{code}")
 async def show_invite_page(code: str) -> HTMLResponse:
     """Checks only the form of `code`, so that the page cannot be used to find pools."""
-    invite_code = re.sub(r"[\s-]", "", code).upper()
-    if not re.fullmatch(r"[A-Z0-9]{6}", invite_code):
+    invite_code = normalize_invite_code(code)
+    if len(invite_code) != CODE_LENGTH or not set(invite_code).issubset(CODE_ALPHABET):
         return render_page("invalid_invite.html", status=HTTPStatus.NOT_FOUND)
     return render_page("invite.html", invite_code=invite_code)
 
