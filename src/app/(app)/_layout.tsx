@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 
 import { SignedInGuard } from '@/components/navigation/SignedInGuard';
 import { useUserQuery } from '@/hooks/auth/useUserQuery';
+import { usePickSync } from '@/hooks/picks/usePickSync';
 import { useRealtime } from '@/hooks/useRealtime';
 
 // Puts My Pools under a screen that a link opens, so that Back has somewhere to go.
@@ -19,6 +20,7 @@ export default function SignedInLayout() {
 function SignedInStack() {
   useUserQuery();
   useRealtime();
+  usePickSync();
 
   return (
     <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>

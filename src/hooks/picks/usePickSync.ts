@@ -1,0 +1,33 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+
+import { useToast } from '@/components/ui/Toast';
+import { useApi } from '@/contexts/ApiContext';
+import { useServices } from '@/contexts/ServicesContext';
+import { startPickSync } from '@/services/picks/pickSync';
+import { describeRejectionCount } from '@/utils/picks/syncStatus';
+import type { RejectedPick } from '@/utils/picks/types';
+
+/** Sends pending picks for as long as the user is signed in, whichever screen is open. */
+export function usePickSync(): void {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const { reportError } = useServices().crashReporter;
+  const toast = useToast();
+
+  const showRejections = useEffectEvent((rejections: RejectedPick[]) => {
+    toast.showError(describeRejectionCount(rejections.length));
+  });
+
+  useEffect(() => {
+    const controller = new AbortController();
+    startPickSync({
+      api,
+      queryClient,
+      signal: controller.signal,
+      onRejection: (rejections) => showRejections(rejections),
+      reportError,
+    }).catch(reportError);
+    return () => controller.abort();
+  }, [api, queryClient, reportError]);
+}

@@ -1,0 +1,39 @@
+import { queryOptions, type QueryClient } from '@tanstack/react-query';
+
+import type { PickSet, PickSetId } from '@/utils/picks/types';
+
+import type { Api } from '../api/types';
+import { queryKeys } from '../query/queryKeys';
+
+export const PICK_SET_ROUTE = '/entries/{entryId}/weeks/{week}/picks';
+
+export function getPickSetQueryKey({ poolId, entryId, week }: PickSetId) {
+  return queryKeys.pool(poolId, 'picks', { entryId, week });
+}
+
+export function getCachedPickSet(queryClient: QueryClient, id: PickSetId): PickSet | undefined {
+  return queryClient.getQueryData<PickSet>(getPickSetQueryKey(id));
+}
+
+/** Returns the response to `sendRequest`, unless a later revision was cached while it was slow. */
+export async function requestLatestPickSet(
+  queryClient: QueryClient,
+  id: PickSetId,
+  sendRequest: () => Promise<PickSet>,
+): Promise<PickSet> {
+  const cachedBefore = getCachedPickSet(queryClient, id);
+  const received = await sendRequest();
+  const cached = getCachedPickSet(queryClient, id);
+  const isOvertaken = cached && cached !== cachedBefore && cached.revision > received.revision;
+  return isOvertaken ? cached : received;
+}
+
+export function buildPickSetQuery(api: Api, id: PickSetId) {
+  const path = { entryId: id.entryId, week: id.week };
+  return queryOptions({
+    queryKey: getPickSetQueryKey(id),
+    queryFn: ({ client, signal }) =>
+      requestLatestPickSet(client, id, () => api.get(PICK_SET_ROUTE, { path, signal })),
+    meta: { isPersisted: true },
+  });
+}

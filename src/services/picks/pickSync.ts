@@ -1,0 +1,87 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+
+import { restorePendingPicks, settleEdit, usePendingPicksStore } from '@/store/pendingPicks';
+import type { PendingEdit } from '@/utils/picks/types';
+
+import { sendEdit, type SyncContext } from './sendEdit';
+import { ApiError, ConnectionError } from '../api/errors';
+
+const INITIAL_RETRY_DELAY_MS = 1000;
+const MAX_RETRY_DELAY_MS = 30_000;
+const MAX_CONSECUTIVE_CONFLICTS = 5;
+
+type PickSyncOptions = SyncContext & { reportError: (error: unknown) => void };
+
+/** The jitter spreads the retries of the phones that one outage has failed together. */
+function getRetryDelay(failureCount: number): number {
+  const delayMs = Math.min(MAX_RETRY_DELAY_MS, INITIAL_RETRY_DELAY_MS * 2 ** failureCount);
+  return delayMs * (0.5 + Math.random() / 2);
+}
+
+function getNextEdit(entryId: string): PendingEdit | undefined {
+  return usePendingPicksStore.getState().edits.find(({ target }) => target.entryId === entryId);
+}
+
+/**
+ * Sends the pending edits until `signal` aborts. An entry has one request in flight, and its weeks
+ * go in the order they were edited, because a Survivor team freed in one may be picked in another.
+ */
+export async function startPickSync({ reportError, ...context }: PickSyncOptions): Promise<void> {
+  const { signal } = context;
+  const activeEntryIds = new Set<string>();
+  const retries = new Map<string, { failureCount: number; timer: ReturnType<typeof setTimeout> }>();
+
+  /** Returns false if an edit is still pending after too many conflicts. */
+  async function sendEdits(entryId: string): Promise<boolean> {
+    let conflictCount = 0;
+    for (let edit = getNextEdit(entryId); edit && !signal.aborted; edit = getNextEdit(entryId)) {
+      if (conflictCount === MAX_CONSECUTIVE_CONFLICTS) return false;
+      conflictCount = (await sendEdit(context, edit)) === 'conflict' ? conflictCount + 1 : 0;
+    }
+    return true;
+  }
+
+  function scheduleRetry(entryId: string) {
+    const edit = getNextEdit(entryId);
+    if (!edit || signal.aborted) return;
+    settleEdit(edit.target, { ...edit, hasFailed: true });
+    const failureCount = retries.get(entryId)?.failureCount ?? 0;
+    const timer = setTimeout(() => syncEntry(entryId), getRetryDelay(failureCount));
+    retries.set(entryId, { failureCount: failureCount + 1, timer });
+  }
+
+  async function syncEntry(entryId: string) {
+    if (activeEntryIds.has(entryId) || !onlineManager.isOnline()) return;
+    activeEntryIds.add(entryId);
+    clearTimeout(retries.get(entryId)?.timer);
+    const isSent = await sendEdits(entryId).catch((error: unknown) => {
+      if (!(error instanceof ApiError || error instanceof ConnectionError)) reportError(error);
+      return false;
+    });
+    activeEntryIds.delete(entryId);
+    if (isSent) retries.delete(entryId);
+    else scheduleRetry(entryId);
+  }
+
+  function syncAllEntries() {
+    usePendingPicksStore.getState().edits.forEach(({ target }) => syncEntry(target.entryId));
+  }
+
+  await restorePendingPicks();
+  if (signal.aborted) return;
+
+  const subscriptions = [
+    usePendingPicksStore.subscribe(({ edits }, previousState) => {
+      edits
+        .filter((edit) => !previousState.edits.some((old) => old.selections === edit.selections))
+        .forEach(({ target }) => syncEntry(target.entryId));
+    }),
+    onlineManager.subscribe(syncAllEntries),
+    focusManager.subscribe(syncAllEntries),
+  ];
+  signal.addEventListener('abort', () => {
+    subscriptions.forEach((unsubscribe) => unsubscribe());
+    retries.forEach(({ timer }) => clearTimeout(timer));
+  });
+  syncAllEntries();
+}

@@ -1,0 +1,132 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { z } from 'zod';
+
+import { findEdit, settleEdit, usePendingPicksStore } from '@/store/pendingPicks';
+import { listRejections, resolveConflict } from '@/utils/picks/conflicts';
+import { applyEdit, trimEdit } from '@/utils/picks/pendingEdits';
+import { buildSelection } from '@/utils/picks/selections';
+import type { PendingEdit, PickSet, PickSetId, RejectedPick } from '@/utils/picks/types';
+
+import {
+  getCachedPickSet,
+  getPickSetQueryKey,
+  PICK_SET_ROUTE,
+  requestLatestPickSet,
+} from './pickSetQuery';
+import { ApiError, UNEXPECTED_RESPONSE_CODE } from '../api/errors';
+import { MAX_PAGE_SIZE } from '../api/models';
+import type { Api } from '../api/types';
+import { invalidatePool, queryKeys } from '../query/queryKeys';
+
+const RESOLVABLE_CODES = ['revision_conflict', 'picks_locked', 'game_not_playable'];
+const REFUSAL_STATUSES = [403, 404, 409, 413, 422];
+
+const gameIdsSchema = z.array(z.string()).catch([]);
+
+export type SyncContext = {
+  api: Api;
+  queryClient: QueryClient;
+  /** Aborted when the session ends, after which no response may reach the store. */
+  signal: AbortSignal;
+  onRejection: (rejections: RejectedPick[]) => void;
+};
+
+/** The stored edit includes the taps that were made during the request. */
+function getStoredEdit({ signal }: SyncContext, id: PickSetId): PendingEdit | undefined {
+  return signal.aborted ? undefined : findEdit(usePendingPicksStore.getState().edits, id);
+}
+
+async function cacheResponse(
+  { queryClient }: SyncContext,
+  id: PickSetId,
+  sendRequest: () => Promise<PickSet>,
+): Promise<PickSet> {
+  const pickSet = await requestLatestPickSet(queryClient, id, sendRequest);
+  queryClient.setQueryData(getPickSetQueryKey(id), pickSet);
+  return pickSet;
+}
+
+function fetchPickSet(context: SyncContext, id: PickSetId): Promise<PickSet> {
+  const path = { entryId: id.entryId, week: id.week };
+  return cacheResponse(context, id, () => context.api.get(PICK_SET_ROUTE, { path }));
+}
+
+async function saveEdit(context: SyncContext, edit: PendingEdit): Promise<void> {
+  const { api, queryClient } = context;
+  const { target } = edit;
+  const saved = getCachedPickSet(queryClient, target) ?? (await fetchPickSet(context, target));
+  const picks = applyEdit(saved.picks, edit).map(buildSelection);
+  await cacheResponse(context, target, () =>
+    api.put(PICK_SET_ROUTE, {
+      path: { entryId: target.entryId, week: target.week },
+      body: { picks, revision: saved.revision },
+    }),
+  );
+
+  const storedEdit = getStoredEdit(context, target);
+  if (!storedEdit) return;
+  settleEdit(target, trimEdit(storedEdit, picks));
+  // The pool and My Pools hold the count of picks due.
+  void queryClient.invalidateQueries({ queryKey: queryKeys.pool(target.poolId), exact: true });
+  void queryClient.invalidateQueries({ queryKey: queryKeys.pools });
+}
+
+async function rebaseEdit(context: SyncContext, id: PickSetId, error: ApiError): Promise<void> {
+  const [saved, { items: games }] = await Promise.all([
+    fetchPickSet(context, id),
+    context.api.get('/pools/{poolId}/games', {
+      path: { poolId: id.poolId },
+      query: { week: id.week, limit: MAX_PAGE_SIZE },
+    }),
+  ]);
+  const storedEdit = getStoredEdit(context, id);
+  if (!storedEdit) return;
+  const refusedGameIds = gameIdsSchema.parse(error.extra.gameIds);
+  const { edit, rejections } = resolveConflict(storedEdit, { saved, games, refusedGameIds });
+  settleEdit(id, edit, rejections);
+  reportRejections(context, id, rejections);
+}
+
+function rejectEdit(context: SyncContext, edit: PendingEdit, error: ApiError): void {
+  const { target, selections } = edit;
+  // A tap during the request may have corrected the cause, so the newer edit gets its own attempt.
+  if (getStoredEdit(context, target)?.selections !== selections) return;
+  const kept = getCachedPickSet(context.queryClient, target)?.picks.map(buildSelection) ?? [];
+  const rejections = listRejections(edit, { intended: selections, kept }, () => error.message);
+  settleEdit(target, undefined, rejections);
+  reportRejections(context, target, rejections);
+}
+
+function reportRejections(context: SyncContext, id: PickSetId, rejections: RejectedPick[]): void {
+  if (rejections.length === 0) return;
+  context.onRejection(rejections);
+  void invalidatePool(context.queryClient, id.poolId);
+}
+
+/** A proxy's error page says nothing about the picks, whatever its status. */
+function isRefusal(error: unknown): error is ApiError {
+  return (
+    error instanceof ApiError &&
+    error.code !== UNEXPECTED_RESPONSE_CODE &&
+    REFUSAL_STATUSES.includes(error.status)
+  );
+}
+
+/** Sends `edit` once and updates the store. Throws, with the edit still pending, to be retried. */
+export async function sendEdit(
+  context: SyncContext,
+  edit: PendingEdit,
+): Promise<'settled' | 'conflict'> {
+  try {
+    await saveEdit(context, edit);
+    return 'settled';
+  } catch (error) {
+    if (!isRefusal(error)) throw error;
+    if (RESOLVABLE_CODES.includes(error.code)) {
+      await rebaseEdit(context, edit.target, error);
+      return 'conflict';
+    }
+    rejectEdit(context, edit, error);
+    return 'settled';
+  }
+}

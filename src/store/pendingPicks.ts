@@ -1,0 +1,97 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+import { combineEdits, getEditedGameIds, getPickSetKey } from '@/utils/picks/pendingEdits';
+import { getSlotKey } from '@/utils/picks/selections';
+import type { PendingEdit, PickSetId, RejectedPick } from '@/utils/picks/types';
+
+import { getUserStorageKey, registerUserStore } from './userData';
+
+type PendingPicksState = {
+  /** One per entry and week, ordered by their latest change. */
+  edits: PendingEdit[];
+  rejections: RejectedPick[];
+};
+
+function isSamePickSet(first: PickSetId, second: PickSetId): boolean {
+  return getPickSetKey(first) === getPickSetKey(second);
+}
+
+export function findEdit(edits: PendingEdit[], id: PickSetId): PendingEdit | undefined {
+  return edits.find(({ target }) => isSamePickSet(target, id));
+}
+
+function appendEdit(edits: PendingEdit[], edit: PendingEdit): PendingEdit[] {
+  const earlierEdit = findEdit(edits, edit.target);
+  return [...edits.filter((other) => other !== earlierEdit), combineEdits(earlierEdit, edit)];
+}
+
+export const usePendingPicksStore = create<PendingPicksState>()(
+  persist((): PendingPicksState => ({ edits: [], rejections: [] }), {
+    name: getUserStorageKey('pendingPicks'),
+    storage: createJSONStorage(() => AsyncStorage),
+    skipHydration: true,
+    // The default would discard an edit that was made while storage was being read.
+    merge: (storedState, state) => {
+      const { edits = [], rejections = [] } = (storedState ?? {}) as Partial<PendingPicksState>;
+      return {
+        edits: state.edits.reduce(appendEdit, edits),
+        rejections: state.rejections.reduce(appendRejection, rejections),
+      };
+    },
+  }),
+);
+
+registerUserStore(usePendingPicksStore);
+
+/** Adds the stored edits to those in memory. */
+export async function restorePendingPicks(): Promise<void> {
+  await usePendingPicksStore.persist.rehydrate();
+  // Hydration does not write, and an edit made during it has overwritten the stored value.
+  usePendingPicksStore.setState({});
+}
+
+export function getRejectionKey({ target, selection }: RejectedPick): string {
+  return `${getPickSetKey(target)}/${getSlotKey(selection)}`;
+}
+
+function appendRejection(rejections: RejectedPick[], rejection: RejectedPick): RejectedPick[] {
+  const key = getRejectionKey(rejection);
+  return [...rejections.filter((other) => getRejectionKey(other) !== key), rejection];
+}
+
+export function recordEdit(edit: PendingEdit): void {
+  usePendingPicksStore.setState(({ edits }) => ({ edits: appendEdit(edits, edit) }));
+}
+
+/** Replaces the edit of pick set `id`, or deletes it if `edit` is undefined. */
+export function settleEdit(
+  id: PickSetId,
+  edit: PendingEdit | undefined,
+  rejections: RejectedPick[] = [],
+): void {
+  usePendingPicksStore.setState((state) => ({
+    edits: state.edits.flatMap((other) => (isSamePickSet(other.target, id) ? (edit ?? []) : other)),
+    rejections: rejections.reduce(appendRejection, state.rejections),
+  }));
+}
+
+export function dismissRejections(poolId: string): void {
+  usePendingPicksStore.setState(({ rejections }) => ({
+    rejections: rejections.filter(({ target }) => target.poolId !== poolId),
+  }));
+}
+
+/** Counts the picks on the edited games. An edit that only removes picks counts as one. */
+export function countPendingPicks(edits: PendingEdit[]): number {
+  return edits.reduce((total, edit) => {
+    const gameIds = getEditedGameIds(edit);
+    const selections = edit.selections.filter(({ gameId }) => gameIds.has(gameId));
+    return total + Math.max(1, selections.length);
+  }, 0);
+}
+
+export function selectPendingPickCount({ edits }: PendingPicksState): number {
+  return countPendingPicks(edits);
+}

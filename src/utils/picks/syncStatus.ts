@@ -1,0 +1,19 @@
+import { getEarliestLockTime } from './games';
+import type { PendingEdit } from './types';
+import { pluralize } from '../formatText';
+import { formatCountdown } from '../formatTime';
+
+const LOCK_WARNING_MS = 60 * 60 * 1000;
+
+/** "1 pick wasn’t saved", "2 picks weren’t saved" */
+export function describeRejectionCount(count: number): string {
+  return `${pluralize(count, 'pick wasn’t', 'picks weren’t')} saved`;
+}
+
+/** Returns a warning when a game of `edits` locks within the hour, or has locked. */
+export function describeLockRisk(edits: PendingEdit[], now: number): string | undefined {
+  const lockTime = getEarliestLockTime(edits.flatMap((edit) => edit.games));
+  if (lockTime === undefined || lockTime - now > LOCK_WARNING_MS) return undefined;
+  if (lockTime <= now) return 'A game locked before your pick for it could be sent.';
+  return `A pending pick locks in ${formatCountdown(lockTime, now)}. It only counts if it’s sent before then.`;
+}

@@ -1,0 +1,38 @@
+import type { PoolFormat } from '@/constants/formats';
+import type { PoolGame } from '@/services/api/models';
+import type { Schema } from '@/services/api/types';
+
+export type PickSet = Schema<'PickSetPublic'>;
+export type SavedPick = Schema<'PickPublic'>;
+export type Selection = Schema<'SelectionPublic'>;
+export type Team = Schema<'TeamPublic'>;
+
+/** A pick as the screen shows it: the saved one, or the pending edit that covers it. */
+export type DisplayedPick = SavedPick & { isPending: boolean };
+
+export type PickSetId = { poolId: string; entryId: string; week: number };
+
+/** A pick set, with what is needed to merge and describe its edits when no pool is cached. */
+export type PickTarget = PickSetId & { format: PoolFormat; poolName: string };
+
+export type EditedGame = Pick<PoolGame, 'id' | 'away' | 'home' | 'lockTime'>;
+
+/** The edits to one pick set that the server has not confirmed. */
+export type PendingEdit = {
+  target: PickTarget;
+  /** The whole pick set as the user last saw it. */
+  selections: Selection[];
+  /** The games whose selections the user changed. */
+  games: EditedGame[];
+  /** Whether the last attempt to send this edit failed and is waiting for a retry. */
+  hasFailed?: boolean;
+};
+
+export type RejectedPick = {
+  target: PickTarget;
+  game: EditedGame;
+  selection: Selection;
+  /** True when the refused edit was the removal of `selection`. */
+  isRemoval: boolean;
+  reason: string;
+};
