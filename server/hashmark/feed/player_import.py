@@ -1,7 +1,9 @@
 import asyncio
 from collections.abc import Mapping, Sequence
 from datetime import datetime
+from uuid import uuid4
 
+from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -41,6 +43,36 @@ def collapse_rows(
     return rows_by_key
 
 
+async def upsert_players(
+    session: AsyncSession, *, schedule: Schedule, rows_by_key: Mapping[PlayerKey, PlayerRow]
+) -> None:
+    """Write in bulk: a league's roster as ORM objects would block the event loop for a second."""
+    statement = insert(Player)
+    upsert = statement.on_conflict_do_update(
+        index_elements=["schedule_id", "team", "name_key"],
+        set_={"name": statement.excluded.name, "position": statement.excluded.position},
+    )
+    values = [
+        {
+            "id": uuid4(),
+            "schedule_id": schedule.id,
+            "team": team,
+            "name": row.name,
+            "name_key": name_key,
+            "position": row.position,
+        }
+        for (team, name_key), row in rows_by_key.items()
+    ]
+    if values:
+        connection = await session.connection()
+        await connection.execute(upsert, values)
+
+
+def build_player_change(kind: ChangeKind, row: PlayerRow, team_name: str) -> ImportChange:
+    description = " · ".join(filter(None, [team_name, row.position]))
+    return ImportChange(kind=kind, title=row.name, description=description, kickoff=None)
+
+
 async def import_players(
     session: AsyncSession, *, schedule: Schedule, source: ImportSource, now: datetime
 ) -> ImportReport:
@@ -50,43 +82,32 @@ async def import_players(
     table.raise_errors()
 
     rows_by_key = collapse_rows(rows, abbreviations)
-    players = await session.exec(select(Player).where(Player.schedule_id == schedule.id))
-    players_by_key = {(player.team, player.name_key): player for player in players}
-    check_player_count(len(players_by_key.keys() | rows_by_key.keys()))
+    statement = select(Player.team, Player.name_key, Player.name, Player.position)
+    players = await session.exec(statement.where(Player.schedule_id == schedule.id))
+    stored_values = {
+        (team, name_key): (name, position) for team, name_key, name, position in players
+    }
+    check_player_count(len(stored_values.keys() | rows_by_key.keys()))
 
-    created_players, updated_players = [], []
-    for (team, name_key), row in rows_by_key.items():
-        player = players_by_key.get((team, name_key))
-        if player is None:
-            player = Player(
-                schedule_id=schedule.id,
-                team=team,
-                name=row.name,
-                name_key=name_key,
-                position=row.position,
-            )
-            created_players.append(player)
-        elif (player.name, player.position) != (row.name, row.position or player.position):
-            player.name, player.position = row.name, row.position or player.position
-            updated_players.append(player)
-    session.add_all(created_players)
+    created_rows = {key: row for key, row in rows_by_key.items() if key not in stored_values}
+    updated_rows = {}
+    for key, (name, position) in stored_values.items():
+        row = rows_by_key.get(key)
+        if row and (row.name, row.position or position) != (name, position):
+            updated_rows[key] = row._replace(position=row.position or position)
+    await upsert_players(session, schedule=schedule, rows_by_key=updated_rows | created_rows)
 
     teams = await load_teams(session, schedule_id=schedule.id)
-    changes = [(ChangeKind.UPDATED, player) for player in updated_players]
-    changes += [(ChangeKind.CREATED, player) for player in created_players]
+    changes = [(ChangeKind.UPDATED, row) for row in updated_rows.values()]
+    changes += [(ChangeKind.CREATED, row) for row in created_rows.values()]
     return ImportReport(
-        created_count=len(created_players),
-        updated_count=len(updated_players),
+        created_count=len(created_rows),
+        updated_count=len(updated_rows),
         unchanged_count=len(rows_by_key) - len(changes),
         ignored_line_count=0,
         ignored_columns=table.header.list_ignored_columns(),
         changes=[
-            ImportChange(
-                kind=kind,
-                title=player.name,
-                description=" · ".join(filter(None, [teams[player.team].name, player.position])),
-                kickoff=None,
-            )
-            for kind, player in changes[:MAX_LISTED_CHANGE_COUNT]
+            build_player_change(kind, row, teams[row.team].name)
+            for kind, row in changes[:MAX_LISTED_CHANGE_COUNT]
         ],
     )

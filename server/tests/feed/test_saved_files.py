@@ -1,6 +1,7 @@
 """Files as people, spreadsheets and operating systems save them."""
 
 import io
+import unicodedata
 import zipfile
 from datetime import UTC, date, datetime, time
 
@@ -38,6 +39,7 @@ def build_kickoff_file(*kickoffs):
     "content",
     [
         pytest.param(PLAIN_TEXT.encode("utf-8-sig"), id="utf-8 with BOM"),
+        pytest.param(unicodedata.normalize("NFD", PLAIN_TEXT).encode(), id="decomposed accents"),
         pytest.param(PLAIN_TEXT.encode("cp1252"), id="windows-1252"),
         pytest.param(PLAIN_TEXT.replace(",", "\t").encode("utf-16"), id="utf-16 with tabs"),
         pytest.param(PLAIN_TEXT.replace(",", ";").encode(), id="semicolons"),
@@ -86,6 +88,18 @@ def test_kickoff_spelling_is_read(text):
 )
 def test_doubtful_kickoff_is_refused(text):
     assert read_error(build_kickoff_file(text), **EASTERN).fields["row_errors"][0].row == 2
+
+
+def test_morning_time_does_not_prove_a_24_hour_clock():
+    error = read_error(build_kickoff_file("2030-09-08 09:30", "2030-09-08 4:25"), **EASTERN)
+
+    assert error.fields["row_errors"][0].cause == "“2030-09-08 4:25” needs AM or PM"
+
+
+def test_evening_time_proves_a_24_hour_clock():
+    rows = read_rows(build_kickoff_file("2030-09-08 17:00", "2030-09-09 1:15"), timezone="UTC")
+
+    assert rows[1].kickoff == datetime(2030, 9, 9, 1, 15, tzinfo=UTC)
 
 
 def test_kickoff_without_zone_asks_for_time_zone():

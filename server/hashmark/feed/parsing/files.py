@@ -2,9 +2,11 @@
 
 import csv
 import io
+import unicodedata
 import zipfile
 from collections.abc import Iterable, Iterator
 from datetime import datetime, time
+from functools import cache
 from math import inf
 from typing import NamedTuple
 
@@ -22,6 +24,8 @@ MAX_ROW_NUMBER = 3 * MAX_DATA_ROW_COUNT
 """Bounds the work that empty rows cause, which do not count as data."""
 MAX_COLUMN_COUNT = 100
 MAX_SHEET_COUNT = 20
+MAX_CELL_LENGTH = 200
+"""Longer than any valid value, so a cell that is cut to it is still refused."""
 
 ZIP_SIGNATURE = b"PK\x03\x04"
 TEXT_ENCODINGS = ["utf_8", "utf_16", "cp1252"]
@@ -49,11 +53,17 @@ def build_unreadable_file_error(detail: str) -> InvalidInputError:
     )
 
 
+def clean_cell(text: str) -> str:
+    return unicodedata.normalize("NFC", " ".join(text.split())[:MAX_CELL_LENGTH])
+
+
 def number_rows(rows: Iterable[list[str]]) -> Iterator[FileRow]:
-    """Yield the rows that have text, with each run of whitespace reduced to one space."""
-    for number, cells in enumerate(rows, start=1):
-        if "".join(cells).strip():
-            yield FileRow(number, [" ".join(cell.split()) for cell in cells[:MAX_COLUMN_COUNT]])
+    """Yield the rows that have text."""
+    # Most values repeat, and a workbook can refer to one long text from every cell.
+    clean_cached_cell = cache(clean_cell)
+    for number, row in enumerate(rows, start=1):
+        if any(row) and any(cells := list(map(clean_cached_cell, row[:MAX_COLUMN_COUNT]))):
+            yield FileRow(number, cells)
         if number > MAX_ROW_NUMBER:
             raise build_too_many_rows_error()
 

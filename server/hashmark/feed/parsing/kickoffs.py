@@ -12,8 +12,9 @@ from hashmark.feed.parsing.tables import CellError, ImportTable
 
 KICKOFF_FIELDS = ("kickoff", "date", "time")
 KICKOFF_YEARS = range(1990, 2101)
-TWELVE_HOUR_PATTERN = re.compile(r"(?<![\d:])(1[0-2]|[1-9]):\d\d(?!\d|[:\d ]*[AaPp]\.?([Mm]|$))")
-EARLIEST_MORNING_HOUR = 8
+# The hour of a time such as 1:00 that has no leading zero and no AM or PM.
+BARE_HOUR_PATTERN = re.compile(r"(?<![\d:+-])([1-9]):\d\d(?!\d|[:\d ]*[AaPp]\.?([Mm]|$))")
+HOUR_OF_24_PATTERN = re.compile(r"(?<![\d:+-])(00?|1[3-9]|2[0-3]):\d\d")
 
 
 def join_kickoff_cells(table: ImportTable, row: FileRow) -> str:
@@ -41,16 +42,11 @@ def detect_is_day_first(table: ImportTable) -> bool:
 def check_twelve_hour_times(table: ImportTable) -> None:
     """Refuse "1:00" where no other time shows that the file uses the 24-hour clock."""
     texts = {row.number: join_kickoff_cells(table, row) for row in table.rows}
-    hours = {}
-    has_24_hour_time = False
+    if any(HOUR_OF_24_PATTERN.search(text) for text in texts.values()):
+        return
     for row_number, text in texts.items():
-        if match := TWELVE_HOUR_PATTERN.search(text):
-            hours[row_number] = int(match[1])
-        elif re.search(r"(?<![\d:+-])(0\d?|1[3-9]|2[0-3]):\d\d(?![:\d ]*[AaPp])", text):
-            has_24_hour_time = True
-    for row_number, hour in hours.items():
-        if hour <= EARLIEST_MORNING_HOUR and not has_24_hour_time:
-            cause = f"{quote_text(texts[row_number])} needs AM or PM"
+        if BARE_HOUR_PATTERN.search(text):
+            cause = f"{quote_text(text)} needs AM or PM"
             table.add_error(row_number, get_time_field(table), cause)
 
 
