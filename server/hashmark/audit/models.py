@@ -15,6 +15,7 @@ class AuditAction(StrEnum):
     COMMISSIONER_CHANGED = "commissionerChanged"
     MEMBER_REMOVED = "memberRemoved"
     MEMBER_RESTORED = "memberRestored"
+    MEMBER_LEFT = "memberLeft"
     ENTRY_ADDED = "entryAdded"
     ENTRY_ASSIGNED = "entryAssigned"
     ENTRY_RENAMED = "entryRenamed"
@@ -47,7 +48,7 @@ class AuditAction(StrEnum):
 
 
 class AuditEvent(Table, table=True):
-    """A commissioner's action. Every member can read it, so it never holds a pick.
+    """A change to a pool. Every member can read it, so it never holds a pick.
 
     People and entries are referenced by id, so that deleting an account anonymizes them.
     """

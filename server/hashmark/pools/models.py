@@ -120,6 +120,8 @@ class Entry(Table, table=True):
 
     # Scoring derives the rest from picks, results and the two marks above.
     eliminated_week: int | None = None
+    previous_eliminated_week: int | None = None
+    """`eliminated_week` before its latest change. An earlier week means a corrected result."""
     elimination_sort_key: int | None = None
     """Among eliminated entries, a higher key ranks first."""
     revived_week: int | None = None
@@ -128,3 +130,12 @@ class Entry(Table, table=True):
     @property
     def is_eliminated(self) -> bool:
         return self.eliminated_week is not None
+
+    @property
+    def is_marked_eliminated(self) -> bool:
+        return self.marked_eliminated_week is not None
+
+    @property
+    def owner_id(self) -> UUID:
+        """The unit that per-member limits apply to. An entry without an account is its own."""
+        return self.user_id or self.id

@@ -1,5 +1,6 @@
 """Adds members and entries. Callers hold the pool's lock, then call `refresh_pools`."""
 
+from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
@@ -26,12 +27,19 @@ async def require_pool_allowance(session: AsyncSession, *, user_id: UUID) -> Non
         )
 
 
-def find_capacity_error(pool: Pool) -> ConflictError | None:
-    if pool.entry_count < MAX_ENTRIES_PER_POOL:
+def find_capacity_error(pool: Pool, *, added_count: int = 1) -> ConflictError | None:
+    if pool.entry_count + added_count <= MAX_ENTRIES_PER_POOL:
         return None
     return ConflictError(
         "pool_full", "This pool is full", f"poolId={pool.id} has {MAX_ENTRIES_PER_POOL} entries"
     )
+
+
+async def list_member_ids(session: AsyncSession, *, pool: Pool) -> Sequence[UUID]:
+    statement = select(Membership.user_id).where(
+        Membership.pool_id == pool.id, Membership.status == MembershipStatus.ACTIVE
+    )
+    return (await session.exec(statement)).all()
 
 
 async def count_member_entries(session: AsyncSession, *, pool: Pool, user_id: UUID) -> int:

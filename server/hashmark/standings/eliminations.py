@@ -119,6 +119,7 @@ async def update_eliminations(
             old_week = entry.eliminated_week
             apply_replay(entry, pool, replay)
             if old_week != entry.eliminated_week:
+                entry.previous_eliminated_week = old_week
                 changed_weeks += [w for w in (old_week, entry.eliminated_week) if w is not None]
         if changed_weeks:
             first_changed_weeks[pool.id] = min(changed_weeks)

@@ -7,6 +7,7 @@ from hashmark.core.tables import Table
 
 ANONYMOUS_NAME = "Former member"
 """What members see in place of a person whose account is deleted."""
+UNNAMED_USER_NAME = "New member"
 
 
 class User(Table, table=True):
@@ -24,4 +25,4 @@ class User(Table, table=True):
     @property
     def public_name(self) -> str:
         """What other members see. It never falls back to the e-mail address."""
-        return self.display_name or "New member"
+        return self.display_name or UNNAMED_USER_NAME

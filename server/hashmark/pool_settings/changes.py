@@ -1,0 +1,53 @@
+"""Decides which of a request's settings differ from the pool's, and whether they may."""
+
+from collections.abc import Collection
+
+from pydantic.alias_generators import to_camel
+
+from hashmark.core.errors import ConflictError
+from hashmark.formats.registry import FORMATS
+from hashmark.games.pool_schedule import PoolSchedule
+from hashmark.pool_settings.schemas import PoolUpdate
+from hashmark.pools.models import Pool
+
+ALWAYS_EDITABLE_SETTINGS = {"note", "visibility", "early_reminder_hours", "final_reminder_hours"}
+
+
+def get_format_resets(update: PoolUpdate) -> dict[str, object]:
+    """Return the values that turn off the options which a new format does not support."""
+    if "format" not in update.model_fields_set:
+        return {}
+    rules = FORMATS[update.format]
+    resets: dict[str, object] = {}
+    if not rules.supports_weekly_tiebreak:
+        resets["has_weekly_tiebreak"] = False
+    if not rules.supports_auto_pick:
+        resets["auto_pick_week_limit"] = 0
+    if rules.has_picks:
+        resets["box_game_id"] = None
+    return resets
+
+
+def find_changes(pool: Pool, schedule: PoolSchedule, update: PoolUpdate) -> dict[str, object]:
+    """Return the new values by attribute name."""
+    values = get_format_resets(update) | update.model_dump(
+        by_alias=False, exclude_unset=True, exclude={"is_confirmed"}
+    )
+    changes = {name: value for name, value in values.items() if value != getattr(pool, name)}
+
+    # A client reads an open end as the week that it resolves to, and may send that week back.
+    is_leaving_box = "format" in changes and not pool.rules.has_picks
+    if schedule.weeks and not is_leaving_box:
+        for name, week in (("start_week", schedule.weeks[0]), ("end_week", schedule.weeks[-1])):
+            if getattr(pool, name) is None and changes.get(name) == week.number:
+                del changes[name]
+    return changes
+
+
+def require_unfrozen_settings(schedule: PoolSchedule, names: Collection[str]) -> None:
+    if names and schedule.has_started:
+        raise ConflictError(
+            "settings_frozen",
+            "The pool has started, so only the note, pick visibility and reminder times can change",
+            f"{', '.join(sorted(map(to_camel, names)))} cannot change after the pool's first lock",
+        )
