@@ -95,13 +95,17 @@ class Server:
         token = encode_token(session_id=user_session.id, settings=self.runtime.settings, now=now)
         return ApiUser(self.client, token, str(user.id))
 
-    def reset(self):
-        async def delete_rows(session):
+    def execute_sql(self, *statements):
+        async def execute_statements(session):
             connection = await session.connection()
-            for table in reversed(SQLModel.metadata.sorted_tables):
-                await connection.execute(text(f'DELETE FROM "{table.name}"'))
+            for statement in statements:
+                await connection.execute(text(statement))
 
-        self.run_in_transaction(delete_rows)
+        self.run_in_transaction(execute_statements)
+
+    def reset(self):
+        tables = reversed(SQLModel.metadata.sorted_tables)
+        self.execute_sql(*(f'DELETE FROM "{table.name}"' for table in tables))
         self.clock.time = START_TIME
         self.mailer.messages.clear()
         self.push_sender.messages.clear()
