@@ -17,18 +17,22 @@ type QueryViewProps<Data> = {
 };
 
 /** True under a QueryView that shows the offline label, so that nested ones do not repeat it. */
-const HasOfflineLabelContext = createContext(false);
+export const HasOfflineLabelContext = createContext(false);
+
+/** Whether a query's cached data needs the offline label, given its last `error`. */
+export function useIsOutOfDate(error: unknown): boolean {
+  return !useIsOnline() || isTransientError(error);
+}
 
 /** Renders a query's loading, error and offline states, or `children` with its data. */
 export function QueryView<Data>({ query, skeleton, children }: QueryViewProps<Data>) {
-  const isOnline = useIsOnline();
+  const isOutOfDate = useIsOutOfDate(query.error);
   const hasOuterLabel = use(HasOfflineLabelContext);
   const { data, error, dataUpdatedAt, isFetching, isPaused, refetch } = query;
   // A refusal, such as a 404 after removal from a pool, also withdraws the cached data.
   const isRefused = error instanceof ApiError && [403, 404].includes(error.status);
 
   if (data !== undefined && !isRefused) {
-    const isOutOfDate = !isOnline || isTransientError(error);
     return (
       <HasOfflineLabelContext value={hasOuterLabel || isOutOfDate}>
         {isOutOfDate && !hasOuterLabel && <OfflineLabel updatedAt={dataUpdatedAt} />}
