@@ -4,7 +4,7 @@ import type { Schema } from '@/services/api/types';
 
 export type PickSet = Schema<'PickSetPublic'>;
 export type SavedPick = Schema<'PickPublic'>;
-export type Selection = Schema<'SelectionPublic'>;
+export type Selection = Pick<SavedPick, 'gameId' | 'team' | 'confidence' | 'margin' | 'playerName'>;
 export type Team = Schema<'TeamPublic'>;
 
 /** A pick as the screen shows it: the saved one, or the pending edit that covers it. */
