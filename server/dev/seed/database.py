@@ -11,6 +11,7 @@ from dev.seed.members import build_users
 from dev.seed.pick_rows import insert_picks
 from dev.seed.plans import POOL_PLANS, PoolPlan
 from dev.seed.pools import build_entries, build_memberships, build_pool
+from dev.seed.private_pool import add_private_pool
 from dev.seed.season import Season, generate_season
 from dev.seed.squares import add_squares
 from hashmark.core.database import create_engine, open_transaction
@@ -66,6 +67,7 @@ async def insert_seed(session: AsyncSession, *, now: datetime) -> None:
     }
     await score_pools(session, pools=list(pools.values()), game_ids=None, now=now)
     await add_activity(session, season=season, pools=pools)
+    await add_private_pool(session, now=now)
 
 
 async def is_database_empty(session: AsyncSession) -> bool:

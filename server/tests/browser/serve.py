@@ -5,6 +5,7 @@ The first line of standard output is a JSON object with `url`, `databaseUrl` and
 
 import asyncio
 import json
+import logging
 import socket
 import sys
 from dataclasses import replace
@@ -76,6 +77,8 @@ def run_server(
     database_url: Annotated[str | None, typer.Option(help="Join this database.")] = None,
     should_seed: Annotated[bool, typer.Option("--seed", help="Insert the dev seed.")] = False,
 ):
+    # On a busy machine a job outlasts its interval, and each skipped run would log a warning.
+    logging.getLogger("apscheduler.scheduler").setLevel(logging.ERROR)
     now = datetime.fromisoformat(start_time)
     clock = control.OffsetClock(now - datetime.now(UTC))
     if database_url is not None:

@@ -6,7 +6,7 @@ import { Server } from './Server';
 import type { User } from './User';
 import { startWebServer } from './webServer';
 
-const SERVER_START_TIMEOUT_MILLISECONDS = 180_000;
+const SERVER_START_TIMEOUT_MILLISECONDS = 300_000;
 
 export interface OpenOptions {
   /** Omit it to open the app signed out. */

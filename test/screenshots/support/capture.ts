@@ -11,6 +11,9 @@ import { PROJECT_DIRECTORY } from '../../e2e/support/paths';
 import type { Server } from '../../e2e/support/Server';
 import type { Pool, User } from '../../e2e/support/User';
 
+/** The status bar and the home indicator of a 390×844 phone. */
+const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
+
 interface CaptureContext {
   server: Server;
   network: Network;
@@ -54,6 +57,11 @@ const test = browserTest.extend<{ requests: RequestTracker }, { seededServer: Se
   ],
 });
 
+async function emulateSafeArea(page: Page) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
+}
+
 function fillRoute(route: string, pool?: Pool) {
   if (!pool) return route;
   return route
@@ -88,6 +96,7 @@ function declareCapture(screen: Screen, violations: string[]) {
 
     async function preparePage(page: Page) {
       requests.watchPage(page);
+      await emulateSafeArea(page);
       await page.clock.setSystemTime(server.getTime());
       for (const pattern of screen.hold ?? []) await network.holdRequests(page, pattern);
       for (const pattern of screen.fail ?? []) await network.failRequests(page, pattern);
