@@ -1,3 +1,4 @@
+import { CODE_LENGTH } from '@/constants/codes';
 import { formats } from '@/constants/formats';
 import type { Pool } from '@/services/api/models';
 
@@ -11,6 +12,12 @@ export function buildInviteMessage(pool: Pool): string {
 /** Reduces an invite link, or a message that ends with one, to its code. Other text is unchanged. */
 export function extractInviteCode(text: string): string {
   return [...text.matchAll(INVITE_LINK_PATTERN)].at(-1)?.[1] ?? text;
+}
+
+/** The code in `text`, in capitals without spaces or dashes; undefined unless it holds just one. */
+export function parseInviteCode(text: string): string | undefined {
+  const code = extractInviteCode(text).toUpperCase().replace(/[^A-Z0-9]/g, '');
+  return code.length === CODE_LENGTH ? code : undefined;
 }
 
 /** Why the pool's code admits nobody, if it does not. */

@@ -1,3 +1,4 @@
+import { EntrySwitcher } from '@/components/entries/EntrySwitcher';
 import { UnderlineTabs } from '@/components/ui/UnderlineTabs';
 import { WeekSelector } from '@/components/ui/WeekSelector';
 import { usePoolSelection } from '@/hooks/pools/usePoolSelection';
@@ -6,7 +7,7 @@ import type { Pool } from '@/services/api/models';
 import { PoolTabContent } from './PoolTabContent';
 
 export function PoolHome({ pool }: { pool: Pool }) {
-  const { tabs, tab, week, entry, selectTab, selectWeek } = usePoolSelection(pool);
+  const { tabs, tab, week, entry, selectTab, selectWeek, selectEntry } = usePoolSelection(pool);
   const isWeeklyTab = pool.format !== 'box' && (tab === 'field' || (tab === 'picks' && !!entry));
 
   return (
@@ -14,6 +15,9 @@ export function PoolHome({ pool }: { pool: Pool }) {
       <UnderlineTabs tabs={tabs} value={tab} onChange={selectTab} />
       {isWeeklyTab && week !== null && (
         <WeekSelector weeks={pool.weeks} selectedWeek={week} onSelect={selectWeek} />
+      )}
+      {tab === 'picks' && entry && pool.myEntries.length > 1 && (
+        <EntrySwitcher entries={pool.myEntries} selectedEntryId={entry.id} onSelect={selectEntry} />
       )}
       <PoolTabContent pool={pool} tab={tab} week={week} entry={entry} />
     </>

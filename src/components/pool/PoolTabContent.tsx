@@ -1,3 +1,4 @@
+import { RulesTab } from '@/components/rules/RulesTab';
 import type { PoolTab } from '@/hooks/pools/usePoolSelection';
 import type { MyEntry, Pool } from '@/services/api/models';
 
@@ -14,7 +15,7 @@ type PoolTabContentProps = {
 
 export function PoolTabContent({ pool, tab, week, entry }: PoolTabContentProps) {
   if (tab === 'rules') {
-    return null;
+    return <RulesTab pool={pool} />;
   }
   if (tab === 'standings') {
     return null;

@@ -1,11 +1,10 @@
 import { View } from 'react-native';
 
+import { CODE_LENGTH } from '@/constants/codes';
 import { radii, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 
 import { AppText } from './AppText';
-
-export const CODE_LENGTH = 6;
 
 type CodeBoxesProps = {
   code: string;

@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet, View, type TextInputProps } from 'react-native';
 
+import { CODE_LENGTH } from '@/constants/codes';
 import { spacing } from '@/constants/theme';
 
 import { BaseTextInput, type BaseTextInputProps } from './BaseTextInput';
-import { CODE_LENGTH, CodeBoxes } from './CodeBoxes';
+import { CodeBoxes } from './CodeBoxes';
 import { FieldError } from './FieldError';
 
 type CharacterSet = 'digits' | 'alphanumeric';
@@ -35,6 +36,8 @@ type CodeInputProps = Pick<BaseTextInputProps, 'ref' | 'autoFocus' | 'editable'>
   /** Called when an edit produces a new code of full length. */
   onComplete?: (code: string) => void;
   characterSet?: CharacterSet;
+  /** Finds the code in longer pasted text, such as a link. */
+  extractCode?: (text: string) => string;
   error?: string;
 };
 
@@ -45,6 +48,7 @@ export function CodeInput({
   onChange,
   onComplete,
   characterSet = 'digits',
+  extractCode = (text) => text,
   error,
   ...inputProps
 }: CodeInputProps) {
@@ -52,7 +56,7 @@ export function CodeInput({
   const { excluded, inputProps: keyboardProps } = CHARACTER_SETS[characterSet];
 
   function handleChangeText(text: string) {
-    const characters = text.toUpperCase().replace(excluded, '');
+    const characters = extractCode(text).toUpperCase().replace(excluded, '');
     // A whole code that is pasted after existing characters replaces them.
     const isAppendedCode = characters.length === value.length + CODE_LENGTH;
     const code = isAppendedCode ? characters.slice(-CODE_LENGTH) : characters.slice(0, CODE_LENGTH);

@@ -4,6 +4,8 @@ import { useApi } from '@/contexts/ApiContext';
 import type { Pool } from '@/services/api/models';
 import { queryKeys } from '@/services/query/queryKeys';
 
+import { getNextLockDelay } from './nextLockDelay';
+
 /** Starts from the pool's card in My Pools, so that it opens at once, offline too. */
 export function usePool(poolId: string) {
   const api = useApi();
@@ -14,6 +16,7 @@ export function usePool(poolId: string) {
     initialData: () =>
       queryClient.getQueryData<Pool[]>(queryKeys.pools)?.find((pool) => pool.id === poolId),
     initialDataUpdatedAt: () => queryClient.getQueryState(queryKeys.pools)?.dataUpdatedAt,
+    refetchInterval: ({ state }) => getNextLockDelay(state.data ? [state.data] : []),
     meta: { isPersisted: true },
   });
 }

@@ -5,6 +5,7 @@ export const queryKeys = {
   me: ['me'] as const,
   pools: ['pools'] as const,
   notifications: ['notifications'] as const,
+  invite: (code: string | null) => ['invite', code] as const,
   everyPool: ['pool'] as const,
   /** `pool(id)` is the pool itself; `pool(id, 'standings', { week })` is a resource inside it. */
   pool: (poolId: string, ...resource: unknown[]) => ['pool', poolId, ...resource] as const,

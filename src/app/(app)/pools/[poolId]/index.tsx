@@ -1,32 +1,34 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 
+import { PoolHeader } from '@/components/pool/PoolHeader';
 import { PoolHome } from '@/components/pool/PoolHome';
+import { PoolHomeSkeleton } from '@/components/pool/PoolHomeSkeleton';
+import { PoolNotFoundState } from '@/components/pool/PoolNotFoundState';
 import { QueryView } from '@/components/QueryView';
-import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { formats } from '@/constants/formats';
 import { usePool } from '@/hooks/pools/usePool';
+import { hasErrorCode } from '@/services/api/errors';
 
 export default function PoolRoute() {
   const router = useRouter();
   const { poolId } = useLocalSearchParams<{ poolId: string }>();
   const poolQuery = usePool(poolId);
-  const format = poolQuery.data && formats[poolQuery.data.format];
+  const plainHeader = <ScreenHeader onBack={router.back} />;
 
+  if (hasErrorCode(poolQuery.error, 'pool_not_found')) {
+    return (
+      <Screen header={plainHeader}>
+        <PoolNotFoundState />
+      </Screen>
+    );
+  }
   return (
     <Screen
       isScrollable={false}
-      header={
-        <ScreenHeader
-          title={poolQuery.data?.name}
-          subtitle={format?.label}
-          backdropColor={format?.color}
-          onBack={router.back}
-        />
-      }
+      header={poolQuery.data ? <PoolHeader pool={poolQuery.data} /> : plainHeader}
     >
-      <QueryView query={poolQuery} skeleton={<ListSkeleton />}>
+      <QueryView query={poolQuery} skeleton={<PoolHomeSkeleton />}>
         {(pool) => <PoolHome pool={pool} />}
       </QueryView>
     </Screen>

@@ -1,0 +1,30 @@
+import dayjs from 'dayjs';
+
+import { Badge } from '@/components/ui/Badge';
+import { LiveLabel } from '@/components/ui/LiveLabel';
+import { StatusLabel } from '@/components/ui/StatusLabel';
+import type { Pool } from '@/services/api/models';
+import { findBestEntry } from '@/utils/poolText';
+
+/** While a lock is this near, a member wants to know that their picks are in more than the score. */
+const NEAR_LOCK_HOURS = 12;
+
+export function PoolCardStatus({ pool, now }: { pool: Pool; now: number }) {
+  const entry = findBestEntry(pool);
+  const isBox = pool.format === 'box';
+
+  if (pool.duePickCount > 0) {
+    return <Badge label={pool.duePickCount === 1 ? 'Pick due' : `${pool.duePickCount} picks due`} />;
+  }
+  if (pool.status === 'completed') {
+    const isChampion = !isBox && entry?.rank === 1;
+    return isChampion ? <StatusLabel icon="trophy" color="warning" label="Champion" /> : null;
+  }
+
+  const canPick = !isBox && entry?.eliminated === false && pool.nextLockAt !== null;
+  const isLockNear = canPick && dayjs(pool.nextLockAt).diff(now, 'hour') < NEAR_LOCK_HOURS;
+  if (pool.liveGameCount > 0 && !isLockNear) return <LiveLabel />;
+  if (canPick) return <StatusLabel icon="checkmark-circle" color="success" label="All picks in" />;
+  if (isBox && pool.boxGame && !pool.isGridLocked) return <Badge tone="neutral" label="Grid open" />;
+  return null;
+}

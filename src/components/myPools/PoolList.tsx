@@ -1,0 +1,46 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+
+import { PullToRefresh } from '@/components/ui/PullToRefresh';
+import { SectionHeading } from '@/components/ui/SectionHeading';
+import { spacing } from '@/constants/theme';
+import { useListBottomPadding } from '@/hooks/useListBottomPadding';
+import { useServerNow } from '@/hooks/useServerNow';
+import type { Pool } from '@/services/api/models';
+import { listPoolRows } from '@/utils/poolSections';
+
+import { NoPoolsState } from './NoPoolsState';
+import { PoolCard } from './PoolCard';
+
+const COUNTDOWN_INTERVAL_MS = 10_000;
+
+type PoolListProps = { pools: Pool[]; onRefresh: () => Promise<unknown> };
+
+export function PoolList({ pools, onRefresh }: PoolListProps) {
+  const now = useServerNow(COUNTDOWN_INTERVAL_MS);
+  const paddingBottom = useListBottomPadding({ hasTabBar: true });
+
+  if (pools.length === 0) return <NoPoolsState onRefresh={onRefresh} />;
+  return (
+    <FlashList
+      data={listPoolRows(pools)}
+      keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
+      getItemType={(row) => typeof row}
+      renderItem={({ item, index }) =>
+        typeof item === 'string' ? (
+          <View style={index > 0 && styles.laterHeading}>
+            <SectionHeading title={item} />
+          </View>
+        ) : (
+          <PoolCard pool={item} now={now} />
+        )
+      }
+      // By default the list would scroll past a section that appears at its top.
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={<PullToRefresh onRefresh={onRefresh} />}
+      contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ laterHeading: { paddingTop: spacing.sm } });
