@@ -16,7 +16,9 @@ export function extractInviteCode(text: string): string {
 
 /** The code in `text`, in capitals without spaces or dashes; undefined unless it holds just one. */
 export function parseInviteCode(text: string): string | undefined {
-  const code = extractInviteCode(text).toUpperCase().replace(/[^A-Z0-9]/g, '');
+  const code = extractInviteCode(text)
+    .toUpperCase()
+    .replace(/[^A-Z0-9]/g, '');
   return code.length === CODE_LENGTH ? code : undefined;
 }
 

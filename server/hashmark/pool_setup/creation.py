@@ -99,6 +99,7 @@ async def create_pool(
     league_schedule = await load_league_schedule(session, schedule_id=schedule.id, now=now)
     if not schedule.is_private and pool.rules.has_picks:
         apply_default_weeks(pool, league_schedule)
+        pool.includes_playoffs |= request.includes_playoffs
     validate_settings(pool, league_schedule)
 
     session.add(pool)

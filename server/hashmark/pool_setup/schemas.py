@@ -24,6 +24,8 @@ class PoolCreate(PoolSettings):
     """`leagueId` and `season` are both null for a private schedule."""
     box_game: BoxGameCreate | None = None
     """The game of a Box pool on a private schedule."""
+    includes_playoffs: bool = False
+    """Without an `endWeek`: play on through the playoffs, even those not yet scheduled."""
     should_create_entry: bool = True
 
 

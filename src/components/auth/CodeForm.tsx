@@ -2,7 +2,6 @@ import { useEffect, useState } from 'react';
 import { BackHandler, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { CODE_LENGTH } from '@/components/ui/CodeBoxes';
 import { CodeInput } from '@/components/ui/CodeInput';
 import { useVerifyCode } from '@/hooks/auth/useSignIn';
 import { getErrorMessage, isTransientError } from '@/services/api/errors';

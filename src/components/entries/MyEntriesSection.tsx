@@ -29,7 +29,10 @@ export function MyEntriesSection({ pool }: { pool: Pool }) {
 
   return (
     <View>
-      <SectionHeading title="Your entries" detail={`${pool.myEntries.length} of ${pool.maxEntries}`} />
+      <SectionHeading
+        title="Your entries"
+        detail={`${pool.myEntries.length} of ${pool.maxEntries}`}
+      />
       {pool.myEntries.map((entry) => (
         <ListRow
           key={entry.id}

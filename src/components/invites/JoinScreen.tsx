@@ -73,12 +73,22 @@ export function JoinScreen({ initialCode = '' }: { initialCode?: string }) {
       />
       {hasErrorCode(error, 'code_not_found') && (
         <AppText color="textSecondary">
-          Codes never use 0, O, 1, I or L. If yours looks right, the commissioner may have replaced it.
+          Codes never use 0, O, 1, I or L. If yours looks right, the commissioner may have replaced
+          it.
         </AppText>
       )}
-      <Button label="Paste code or link" icon="clipboard-outline" variant="text" onPress={pasteCode} />
+      <Button
+        label="Paste code or link"
+        icon="clipboard-outline"
+        variant="text"
+        onPress={pasteCode}
+      />
       {preview && !error && !isPreviewDismissed && (
-        <InvitePreviewSheet code={code} preview={preview} onClose={() => setIsPreviewDismissed(true)} />
+        <InvitePreviewSheet
+          code={code}
+          preview={preview}
+          onClose={() => setIsPreviewDismissed(true)}
+        />
       )}
     </Screen>
   );

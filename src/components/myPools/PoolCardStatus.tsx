@@ -14,7 +14,9 @@ export function PoolCardStatus({ pool, now }: { pool: Pool; now: number }) {
   const isBox = pool.format === 'box';
 
   if (pool.duePickCount > 0) {
-    return <Badge label={pool.duePickCount === 1 ? 'Pick due' : `${pool.duePickCount} picks due`} />;
+    return (
+      <Badge label={pool.duePickCount === 1 ? 'Pick due' : `${pool.duePickCount} picks due`} />
+    );
   }
   if (pool.status === 'completed') {
     const isChampion = !isBox && entry?.rank === 1;
@@ -25,6 +27,7 @@ export function PoolCardStatus({ pool, now }: { pool: Pool; now: number }) {
   const isLockNear = canPick && dayjs(pool.nextLockAt).diff(now, 'hour') < NEAR_LOCK_HOURS;
   if (pool.liveGameCount > 0 && !isLockNear) return <LiveLabel />;
   if (canPick) return <StatusLabel icon="checkmark-circle" color="success" label="All picks in" />;
-  if (isBox && pool.boxGame && !pool.isGridLocked) return <Badge tone="neutral" label="Grid open" />;
+  if (isBox && pool.boxGame && !pool.isGridLocked)
+    return <Badge tone="neutral" label="Grid open" />;
   return null;
 }

@@ -29,7 +29,12 @@ export function MembershipSection({ pool }: { pool: Pool }) {
           onPress={() => router.navigate(`/pools/${pool.id}/history`)}
         />
       )}
-      <ListRow icon="exit-outline" title="Leave pool" isDestructive onPress={() => setIsLeaving(true)} />
+      <ListRow
+        icon="exit-outline"
+        title="Leave pool"
+        isDestructive
+        onPress={() => setIsLeaving(true)}
+      />
       {isLeaving && <LeavePoolSheet pool={pool} onClose={() => setIsLeaving(false)} />}
     </View>
   );

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from './AppText';
@@ -5,7 +6,7 @@ import { Icon, type IconName } from './Icon';
 import { RowContent, useRowStyles } from './RowContent';
 import { Touchable } from './Touchable';
 
-export type Option<Value> = { value: Value; label: string; description?: string; icon?: IconName };
+export type Option<Value> = { value: Value; label: string; description?: string; icon?: IconName; leading?: ReactNode };
 
 type OptionListProps<Value> = {
   label: string;
@@ -42,6 +43,7 @@ export function OptionList<Value extends string | number | boolean>({
             onPress={() => onChange(option.value)}
             style={styles.row}
           >
+            {option.leading}
             <RowContent
               title={option.label}
               subtitle={option.description}

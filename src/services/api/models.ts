@@ -3,6 +3,7 @@ import type { Schema } from './types';
 export type Pool = Schema<'PoolPublic'>;
 /** One of the signed-in user's own entries. */
 export type MyEntry = Schema<'EntrySummaryPublic'>;
+export type LeagueSeason = Schema<'LeagueSeasonPublic'>;
 export type PoolGame = Schema<'PoolGamePublic'>;
 
 /** The largest `limit` that a list route accepts. It covers a user's pools and a week's games. */

@@ -6,6 +6,7 @@ export const queryKeys = {
   pools: ['pools'] as const,
   notifications: ['notifications'] as const,
   invite: (code: string | null) => ['invite', code] as const,
+  leagues: (...resource: unknown[]) => ['leagues', ...resource] as const,
   everyPool: ['pool'] as const,
   /** `pool(id)` is the pool itself; `pool(id, 'standings', { week })` is a resource inside it. */
   pool: (poolId: string, ...resource: unknown[]) => ['pool', poolId, ...resource] as const,

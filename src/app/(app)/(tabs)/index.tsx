@@ -1,16 +1,30 @@
-import { EmptyState } from '@/components/ui/EmptyState';
+import { useRouter } from 'expo-router';
+
+import { PoolList } from '@/components/myPools/PoolList';
+import { PoolListSkeleton } from '@/components/myPools/PoolListSkeleton';
+import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ScreenHeader, type HeaderAction } from '@/components/ui/ScreenHeader';
 import { Wordmark } from '@/components/ui/Wordmark';
+import { useMyPools } from '@/hooks/pools/useMyPools';
 
 export default function MyPoolsRoute() {
+  const router = useRouter();
+  const poolsQuery = useMyPools();
+  const actions: HeaderAction[] = [
+    { icon: 'enter-outline', label: 'Join a pool', size: 26, onPress: () => router.navigate('/join') },
+    { icon: 'add-circle', label: 'New pool', size: 30, onPress: () => router.navigate('/create') },
+  ];
+
   return (
-    <Screen hasTabBar header={<ScreenHeader leading={<Wordmark />} />}>
-      <EmptyState
-        icon="trophy-outline"
-        title="No pools yet"
-        message="Your pools will appear here."
-      />
+    <Screen
+      hasTabBar
+      isScrollable={false}
+      header={<ScreenHeader leading={<Wordmark />} actions={actions} />}
+    >
+      <QueryView query={poolsQuery} skeleton={<PoolListSkeleton />}>
+        {(pools) => <PoolList pools={pools} onRefresh={poolsQuery.refetch} />}
+      </QueryView>
     </Screen>
   );
 }

@@ -1,0 +1,5 @@
+import { CreatePoolScreen } from '@/components/createPool/CreatePoolScreen';
+
+export default function CreatePoolRoute() {
+  return <CreatePoolScreen />;
+}

@@ -1,0 +1,47 @@
+import { useController, useFormContext } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { FieldError } from '@/components/ui/FieldError';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { SectionHeading } from '@/components/ui/SectionHeading';
+import { spacing } from '@/constants/theme';
+import { useServices } from '@/contexts/ServicesContext';
+import type { NewPool } from '@/schemas/newPool';
+
+const TEAM_FIELDS = [
+  { name: 'awayTeam', label: 'Away team' },
+  { name: 'homeTeam', label: 'Home team' },
+] as const;
+
+export function PrivateGameFields() {
+  const { DateTimeInput } = useServices();
+  const { control } = useFormContext<NewPool>();
+  const { field, fieldState } = useController({ control, name: 'kickoff' });
+
+  return (
+    <>
+      <SectionHeading title="Game" />
+      <View style={styles.teams}>
+        {TEAM_FIELDS.map((fieldProps) => (
+          <View key={fieldProps.name} style={styles.team}>
+            <FormTextField control={control} autoCapitalize="words" autoCorrect={false} {...fieldProps} />
+          </View>
+        ))}
+      </View>
+      <View style={styles.kickoff}>
+        <AppText aria-hidden variant="bodyStrong">
+          Kickoff
+        </AppText>
+        <DateTimeInput accessibilityLabel="Kickoff" value={field.value} onChange={field.onChange} />
+        <FieldError message={fieldState.error?.message} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  teams: { flexDirection: 'row', gap: spacing.sm },
+  team: { flex: 1 },
+  kickoff: { gap: spacing.xs },
+});
