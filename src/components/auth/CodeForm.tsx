@@ -3,6 +3,7 @@ import { BackHandler, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { CodeInput } from '@/components/ui/CodeInput';
+import { CODE_LENGTH } from '@/constants/codes';
 import { useVerifyCode } from '@/hooks/auth/useSignIn';
 import { getErrorMessage, isTransientError } from '@/services/api/errors';
 

@@ -54,7 +54,11 @@ export function BoxGamePicker({ league }: { league: LeagueSeason }) {
     <View>
       <SectionHeading title="Game" />
       <View style={styles.weeks}>
-        <WeekSelector weeks={listOpenWeeks(league, now)} selectedWeek={week} onSelect={weekField.onChange} />
+        <WeekSelector
+          weeks={listOpenWeeks(league, now)}
+          selectedWeek={week}
+          onSelect={weekField.onChange}
+        />
       </View>
       <FieldError message={fieldState.error?.message} />
       <QueryView query={gamesQuery} skeleton={<ListSkeleton rowCount={4} label="Loading games" />}>

@@ -95,7 +95,9 @@ export function CreatePoolScreen() {
         {step === 'Format' && <FormatStep />}
         {step === 'Details' && (
           <QueryView query={leaguesQuery} skeleton={<ListSkeleton rowCount={4} />}>
-            {(leagues) => <DetailsStep leagues={leagues} league={league} displayName={displayName} />}
+            {(leagues) => (
+              <DetailsStep leagues={leagues} league={league} displayName={displayName} />
+            )}
           </QueryView>
         )}
         {step === 'Rules' && <RulesStep />}

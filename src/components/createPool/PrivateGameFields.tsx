@@ -25,7 +25,12 @@ export function PrivateGameFields() {
       <View style={styles.teams}>
         {TEAM_FIELDS.map((fieldProps) => (
           <View key={fieldProps.name} style={styles.team}>
-            <FormTextField control={control} autoCapitalize="words" autoCorrect={false} {...fieldProps} />
+            <FormTextField
+              control={control}
+              autoCapitalize="words"
+              autoCorrect={false}
+              {...fieldProps}
+            />
           </View>
         ))}
       </View>

@@ -3,7 +3,12 @@ import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { ExtraFields } from '@/components/poolRules/ExtraFields';
-import { FormatFields, LockRuleField, NoteField, VisibilityField } from '@/components/poolRules/RuleFields';
+import {
+  FormatFields,
+  LockRuleField,
+  NoteField,
+  VisibilityField,
+} from '@/components/poolRules/RuleFields';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { RowContent, useRowStyles } from '@/components/ui/RowContent';
@@ -46,7 +51,11 @@ function MoreOptions({ format }: { format: PoolFormat }) {
 
   return (
     <View>
-      <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)} style={rowStyles.row}>
+      <Touchable
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+        style={rowStyles.row}
+      >
         <RowContent icon="options-outline" title="More options" />
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="textSecondary" />
       </Touchable>

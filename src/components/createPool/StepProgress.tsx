@@ -5,7 +5,13 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { spacing } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
-export function StepProgress({ steps, stepIndex }: { steps: readonly string[]; stepIndex: number }) {
+export function StepProgress({
+  steps,
+  stepIndex,
+}: {
+  steps: readonly string[];
+  stepIndex: number;
+}) {
   const position = `Step ${stepIndex + 1} of ${steps.length}`;
   useAnnouncement(`${position}: ${steps[stepIndex]}`);
 

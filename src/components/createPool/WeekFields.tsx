@@ -112,7 +112,13 @@ function WeekRow({ title, weeks, value, onChange, now }: WeekRowProps) {
         onPress={() => setIsOpen(true)}
       />
       <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={title}>
-        <OptionList label={title} isLabelHidden options={options} value={value} onChange={selectWeek} />
+        <OptionList
+          label={title}
+          isLabelHidden
+          options={options}
+          value={value}
+          onChange={selectWeek}
+        />
       </Sheet>
     </>
   );

@@ -6,7 +6,13 @@ import { Icon, type IconName } from './Icon';
 import { RowContent, useRowStyles } from './RowContent';
 import { Touchable } from './Touchable';
 
-export type Option<Value> = { value: Value; label: string; description?: string; icon?: IconName; leading?: ReactNode };
+export type Option<Value> = {
+  value: Value;
+  label: string;
+  description?: string;
+  icon?: IconName;
+  leading?: ReactNode;
+};
 
 type OptionListProps<Value> = {
   label: string;

@@ -12,7 +12,12 @@ export default function MyPoolsRoute() {
   const router = useRouter();
   const poolsQuery = useMyPools();
   const actions: HeaderAction[] = [
-    { icon: 'enter-outline', label: 'Join a pool', size: 26, onPress: () => router.navigate('/join') },
+    {
+      icon: 'enter-outline',
+      label: 'Join a pool',
+      size: 26,
+      onPress: () => router.navigate('/join'),
+    },
     { icon: 'add-circle', label: 'New pool', size: 30, onPress: () => router.navigate('/create') },
   ];
 

@@ -1,0 +1,40 @@
+import type { Page } from '@playwright/test';
+
+import { captureScreens } from './support/capture';
+
+const pool = 'Third Floor Picks';
+const route = '/pools/:poolId?tab=rules';
+
+function openInvite(page: Page) {
+  return page.getByRole('button', { name: 'Invite' }).click();
+}
+
+captureScreens([
+  { name: 'sheet', pool, route, steps: openInvite, waitFor: 'Share invite' },
+  {
+    name: 'qrCode',
+    pool,
+    route,
+    steps: (page) => openInvite(page).then(() => page.getByText('Show QR').click()),
+  },
+  { name: 'closed', pool: 'Last One Standing', route, steps: openInvite, waitFor: 'Joining is closed' },
+  { name: 'join', route: '/join', waitFor: 'Enter your invite code' },
+  {
+    name: 'notFound',
+    route: '/join/ZZZ999',
+    prepare: async (_, { errors }) => errors.allowStatus(404),
+    waitFor: 'Code not found',
+  },
+  { name: 'joinError', route: '/join/READ42', fail: ['/invites/preview'] },
+  { name: 'preview', route: '/join/READ42', waitFor: 'Book Club Picks' },
+  {
+    name: 'refused',
+    route: '/join/READ42',
+    prepare: async (_, { server }) => {
+      const commissioner = await server.signIn('tess@example.com');
+      const { joinedPoolId } = await commissioner.post('/invites/preview', { code: 'READ42' });
+      await commissioner.patch(`/pools/${joinedPoolId}`, { isJoiningOpen: false });
+    },
+    waitFor: 'taking new members',
+  },
+]);

@@ -1,0 +1,26 @@
+import type { Page } from '@playwright/test';
+
+import { captureScreens } from './support/capture';
+
+async function scrollList(page: Page, distance: number) {
+  await page.getByText('Picks due').first().hover();
+  await page.mouse.wheel(0, distance);
+}
+
+captureScreens([
+  { name: 'top', route: '/', waitFor: 'Third Floor Picks' },
+  { name: 'middle', route: '/', steps: (page) => scrollList(page, 640) },
+  { name: 'end', route: '/', steps: (page) => scrollList(page, 2000), waitFor: 'Finished' },
+  { name: 'loading', route: '/', hold: ['/pools'] },
+  { name: 'error', route: '/', fail: ['/pools'] },
+  { name: 'offline', route: '/', isOffline: true },
+  {
+    name: 'empty',
+    route: '/',
+    prepare: (page, { server }) =>
+      page.route(`${server.url}/pools?*`, async (route) =>
+        route.fulfill({ response: await route.fetch(), json: { items: [], totalCount: 0 } }),
+      ),
+    waitFor: 'No pools yet',
+  },
+]);
