@@ -44,7 +44,9 @@ def test_start_defaults_to_the_current_week_when_all_have_begun(league, commissi
     assert create_pool(league, commissioner).body["startWeek"] == 3
 
 
-@pytest.mark.parametrize(("settings", "expected_week"), [({}, 3), ({"endWeek": 4}, 4)])
+@pytest.mark.parametrize(
+    ("settings", "expected_week"), [({}, 3), ({"endWeek": 4}, 4), ({"includesPlayoffs": True}, 4)]
+)
 def test_playoffs_are_played_only_when_chosen(server, commissioner, settings, expected_week):
     league = create_league(server, [*build_season(), PLAYOFF_GAME])
     assert create_pool(league, commissioner, **settings).body["weeks"][-1]["week"] == expected_week
