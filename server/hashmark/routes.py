@@ -18,6 +18,8 @@ from hashmark.picks.router import router as picks_router
 from hashmark.pool_settings.router import router as pool_settings_router
 from hashmark.pool_setup.router import router as pool_setup_router
 from hashmark.private_schedules.router import router as private_schedules_router
+from hashmark.projections.router import router as projections_router
+from hashmark.quick_picks.router import router as quick_picks_router
 from hashmark.realtime.router import router as realtime_router
 from hashmark.reminders.router import router as reminders_router
 from hashmark.results.router import router as results_router
@@ -40,6 +42,8 @@ ROUTERS: list[APIRouter] = [
     audit_router,
     games_router,
     picks_router,
+    quick_picks_router,
+    projections_router,
     standings_router,
     field_router,
     grid_router,

@@ -20,6 +20,7 @@ SUMMARIES_BY_CATEGORY = {
     },
     ActivityCategory.SETTINGS: {
         AuditAction.POOL_CREATED: "created the pool",
+        AuditAction.POOL_RENEWED: "invited everyone to a new pool",
         AuditAction.SETTING_CHANGED: "changed a setting",
         AuditAction.INVITE_CODE_REPLACED: "replaced the invite code",
     },

@@ -10,6 +10,7 @@ from hashmark.core.tables import Table, build_enum_type
 
 class AuditAction(StrEnum):
     POOL_CREATED = "poolCreated"
+    POOL_RENEWED = "poolRenewed"
     SETTING_CHANGED = "settingChanged"
     INVITE_CODE_REPLACED = "inviteCodeReplaced"
     COMMISSIONER_CHANGED = "commissionerChanged"

@@ -96,6 +96,10 @@ class PoolFormat(ABC):
                     [game_id],
                 )
 
+    def fit_pick(self, pick: Selection, picks: Sequence[Selection], game_count: int) -> Selection:
+        """Return `pick` as it can join `picks`, for a pick that the server adds by itself."""
+        return pick
+
     def list_due_games(
         self, picks: Sequence[Selection], games: Collection[GameT], options: FormatOptions
     ) -> list[GameT]:

@@ -44,6 +44,13 @@ class Confidence(PoolFormat):
                 )
             games_by_weight[pick.confidence] = game
 
+    def fit_pick(self, pick: Selection, picks: Sequence[Selection], game_count: int) -> Selection:
+        """Give `pick` the lowest free weight, unless it has a free one already."""
+        free_weights = set(range(1, game_count + 1)).difference(item.confidence for item in picks)
+        if pick.confidence in free_weights:
+            return pick
+        return pick._replace(confidence=min(free_weights, default=None))
+
     def score_pick(self, pick: Selection, game: GameState, options: FormatOptions) -> PickScore:
         return score_straight_up(pick, game, points=pick.confidence or 0)
 

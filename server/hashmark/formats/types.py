@@ -79,6 +79,14 @@ class GameState:
         """Whether the game can take a new pick."""
         return not self.is_locked and not self.result.status.is_void
 
+    @property
+    def favorite_team(self) -> str:
+        """The home team when the line is even."""
+        return self.away_team if self.home_line > 0 else self.home_team
+
+    def has_team(self, team: str) -> bool:
+        return team in (self.home_team, self.away_team)
+
     def get_lead(self, team: str) -> int:
         """Return the score of `team` minus its opponent's."""
         home_lead = (self.result.home_score or 0) - (self.result.away_score or 0)

@@ -21,6 +21,7 @@ class PoolGamePublic(GamePublic):
     home_line: float
     has_line: bool
     """False when neither the commissioner nor the feed has set one, so that it counts as 0."""
+    favorite_team: str
     is_locked: bool
     lock_time: datetime
     is_moved: bool
@@ -48,6 +49,7 @@ def build_game_public(game: PoolGame, teams: TeamsByAbbreviation) -> PoolGamePub
             "external_id": game.source.game.external_id,
             "home": teams[game.home_team],
             "away": teams[game.away_team],
+            "favorite_team": game.favorite_team,
             "has_line": find_line(game.source) is not None,
             "is_moved": game.source.is_moved,
             "source": "manual" if game.source.is_result_overridden else "feed",

@@ -29,10 +29,7 @@ def require_open_grid(box: BoxState) -> None:
 
 def require_claim_allowance(box: BoxState, entry: Entry) -> None:
     """The limit is per member, across entries. A managed entry has its own."""
-    claim_count = sum(
-        claim.entry is entry or (entry.user_id is not None and claim.entry.user_id == entry.user_id)
-        for claim in box.active_claims
-    )
+    claim_count = sum(claim.entry.owner_id == entry.owner_id for claim in box.active_claims)
     limit = box.pool.box_squares_per_member
     if claim_count >= limit:
         raise ConflictError(

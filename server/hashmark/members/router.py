@@ -6,8 +6,14 @@ from fastapi import APIRouter, Path, Query
 
 from hashmark.core.dependencies import PaginationDep, SessionDep
 from hashmark.core.schemas import Page, SingleLineText
-from hashmark.members import entries, listing, memberships
-from hashmark.members.schemas import CommissionerUpdate, EntryUpdate, MemberPublic
+from hashmark.members import entries, listing, managed_entries, memberships
+from hashmark.members.schemas import (
+    CommissionerUpdate,
+    EntryOwnerUpdate,
+    EntryUpdate,
+    ManagedEntryCreate,
+    MemberPublic,
+)
 from hashmark.pool_setup.schemas import EntryPublic
 from hashmark.pools.dependencies import (
     CommissionerEntryWrite,
@@ -90,3 +96,18 @@ async def mark_entry_eliminated(access: CommissionerEntryWrite, session: Session
 @router.post("/entries/{entryId}/mark-active", status_code=HTTPStatus.NO_CONTENT)
 async def mark_entry_active(access: CommissionerEntryWrite, session: SessionDep) -> None:
     await entries.set_entry_elimination(session, access=access, is_eliminated=False)
+
+
+@router.post("/pools/{poolId}/managed-entries", status_code=HTTPStatus.CREATED)
+async def add_managed_entry(
+    access: CommissionerWrite, request: ManagedEntryCreate, session: SessionDep
+) -> EntryPublic:
+    entry = await managed_entries.add_managed_entry(session, access=access, name=request.name)
+    return EntryPublic.model_validate(entry)
+
+
+@router.put("/entries/{entryId}/owner", status_code=HTTPStatus.NO_CONTENT)
+async def assign_managed_entry(
+    access: CommissionerEntryWrite, request: EntryOwnerUpdate, session: SessionDep
+) -> None:
+    await managed_entries.assign_managed_entry(session, access=access, user_id=request.user_id)

@@ -8,6 +8,7 @@ from hashmark.pools.models import MembershipStatus
 class MemberEntryPublic(ApiModel):
     id: UUID
     name: str
+    is_managed: bool
     is_removed: bool
     eliminated_week: int | None
     is_marked_eliminated: bool
@@ -31,4 +32,12 @@ class EntryUpdate(ApiModel):
 
 
 class CommissionerUpdate(ApiModel):
+    user_id: UUID
+
+
+class ManagedEntryCreate(ApiModel):
+    name: ShortName
+
+
+class EntryOwnerUpdate(ApiModel):
     user_id: UUID

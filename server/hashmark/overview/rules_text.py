@@ -75,13 +75,22 @@ def describe_standings(pool: Pool) -> list[str]:
 
 def describe_options(pool: Pool) -> list[str]:
     """Return a paragraph for each extra that is turned on."""
-    if not pool.allows_proxy_picks:
-        return []
     action = "enter picks" if pool.rules.has_picks else "claim squares"
-    return [
-        f"The commissioner can {action} for any entry, under the same deadlines. These are "
-        "marked and logged, and the entry's member is notified."
-    ]
+    weight = ", with your lowest free weight" if pool.rules.has_weights else ""
+    paragraphs = {
+        f"The commissioner can {action} for any entry, under the same deadlines, and keep entries "
+        "for people without the app. This is marked and logged, and the entry's member is "
+        "notified.": pool.allows_proxy_picks,
+        "If you leave a game empty, you get the favorite when it locks (the home team if there is "
+        f"no spread){weight}. These picks are marked as automatic, and an entry gets them in "
+        f"{format_count(pool.auto_pick_week_limit, 'week')} at most.": pool.auto_pick_week_limit,
+        "During games, Standings can show the table if the scores hold, and what would follow "
+        "if the teams you choose win. Both are unofficial and count only the picks that you can "
+        "see.": pool.has_projections,
+        "You can fill open games with the favorites or the home teams, or copy picks from your "
+        "other entries and pools of this format and league.": pool.has_quick_picks,
+    }
+    return [paragraph for paragraph, is_enabled in paragraphs.items() if is_enabled]
 
 
 def build_rules(pool: Pool, schedule: PoolSchedule) -> RulesPublic:

@@ -4,15 +4,12 @@ from collections.abc import Sequence
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from hashmark.audit.models import AuditAction
-from hashmark.audit.recording import record_audit_event
 from hashmark.core.errors import ConflictError, InvalidInputError
 from hashmark.formats.types import PickSetContext, PickSetError, Selection
 from hashmark.games.pool_game import PoolGame
 from hashmark.games.pool_schedule import PoolWeek
-from hashmark.notifications.models import NotificationKind
-from hashmark.notifications.outbox import NotificationDraft, enqueue_notifications
 from hashmark.picks.models import PickSource
+from hashmark.picks.proxy import report_proxy_picks
 from hashmark.picks.schemas import PickSetUpdate
 from hashmark.picks.selections import build_selections
 from hashmark.picks.storage import SavedPickSet, load_pick_set, replace_pick_set
@@ -64,19 +61,9 @@ def require_current_revision(saved: SavedPickSet, revision: int | None) -> None:
         )
 
 
-async def report_proxy_picks(session: AsyncSession, *, access: EntryAccess, week: PoolWeek) -> None:
-    entry = access.entry
-    record_audit_event(
-        session, access, AuditAction.PICKS_ENTERED, subject=week.label, entry_id=entry.id
-    )
-    draft = NotificationDraft(
-        pool=access.pool,
-        kind=NotificationKind.PROXY_PICKS,
-        body=f"The commissioner entered {week.label} picks for you.",
-        user_ids=[entry.user_id] if entry.user_id else [],
-        week=week.number,
-    )
-    await enqueue_notifications(session, drafts=[draft], now=access.now)
+def build_context(pool: Pool, week: PoolWeek, saved: SavedPickSet) -> PickSetContext:
+    used_team_weeks = {pick.team: pick.week for pick in saved.other_week_picks}
+    return PickSetContext(pool, week.games_by_id, used_team_weeks)
 
 
 async def apply_pick_set_update(
@@ -107,12 +94,11 @@ async def apply_pick_set_update(
     require_unlocked_games([game for game in week.games if game.id in changed_game_ids])
     access.require_active_entry(access.entry)
     require_playable_games(week, selections, saved)
-    used_team_weeks = {pick.team: pick.week for pick in saved.other_week_picks}
-    pool.rules.validate_pick_set(
-        selections, PickSetContext(pool, week.games_by_id, used_team_weeks)
-    )
+    pool.rules.validate_pick_set(selections, build_context(pool, week, saved))
 
     is_own_entry = access.owns_entry(access.entry)
+    if not is_own_entry:
+        await report_proxy_picks(session, access=access, week=week)
     await replace_pick_set(
         session,
         saved=saved,
@@ -121,8 +107,6 @@ async def apply_pick_set_update(
         source=PickSource.MEMBER if is_own_entry else PickSource.COMMISSIONER,
         now=access.now,
     )
-    if not is_own_entry:
-        await report_proxy_picks(session, access=access, week=week)
 
 
 async def save_pick_set(

@@ -22,7 +22,7 @@ def build_selection(pick: PickInput, pool: Pool, week: PoolWeek) -> Selection:
             f"gameId={pick.game_id} is not one of the pool's games in week={week.number}",
             [pick.game_id],
         )
-    if pick.team not in (game.home_team, game.away_team):
+    if not game.has_team(pick.team):
         raise PickSetError(
             "team_not_in_game",
             f"{pick.team} isn't playing in {game.label}",

@@ -1,7 +1,7 @@
 """Reads and writes pick sets. The rules for a save are in `saving`."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from datetime import datetime
 
 from sqlmodel import col, delete, select
@@ -16,10 +16,10 @@ from hashmark.pools.models import Entry, Pool
 class SavedPickSet:
     entry: Entry
     week: int
-    picks: list[Pick]
-    row: PickSet | None
+    picks: list[Pick] = field(default_factory=list)
+    row: PickSet | None = None
     """None until the first save."""
-    other_week_picks: Sequence[Pick] = ()
+    other_week_picks: list[Pick] = field(default_factory=list)
     """Loaded only where a team can be used once a season."""
 
     @property
@@ -35,22 +35,28 @@ class SavedPickSet:
         return self.row.total_points_prediction if self.row else None
 
 
+async def load_pick_sets(
+    session: AsyncSession, *, pool: Pool, entries: Sequence[Entry], week: int
+) -> list[SavedPickSet]:
+    pick_sets = {entry.id: SavedPickSet(entry, week) for entry in entries}
+    # The revision is read first: paired with newer picks, it only makes the next save refetch.
+    for row in await session.exec(
+        select(PickSet).where(col(PickSet.entry_id).in_(pick_sets), PickSet.week == week)
+    ):
+        pick_sets[row.entry_id].row = row
+    statement = select(Pick).where(col(Pick.entry_id).in_(pick_sets))
+    if not pool.rules.has_elimination:
+        statement = statement.where(Pick.week == week)
+    for pick in await session.exec(statement.order_by(col(Pick.week), col(Pick.id))):
+        saved = pick_sets[pick.entry_id]
+        (saved.picks if pick.week == week else saved.other_week_picks).append(pick)
+    return list(pick_sets.values())
+
+
 async def load_pick_set(
     session: AsyncSession, *, pool: Pool, entry: Entry, week: int
 ) -> SavedPickSet:
-    # The revision is read first: paired with newer picks, it only makes the next save refetch.
-    row = await session.get(PickSet, (entry.id, week))
-    statement = select(Pick).where(Pick.entry_id == entry.id).order_by(col(Pick.week), col(Pick.id))
-    if not pool.rules.has_elimination:
-        statement = statement.where(Pick.week == week)
-    picks = (await session.exec(statement)).all()
-    return SavedPickSet(
-        entry,
-        week,
-        picks=[pick for pick in picks if pick.week == week],
-        row=row,
-        other_week_picks=[pick for pick in picks if pick.week != week],
-    )
+    return (await load_pick_sets(session, pool=pool, entries=[entry], week=week))[0]
 
 
 def serialize_selection(selection: Selection) -> StoredSelection:

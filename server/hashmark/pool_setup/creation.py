@@ -11,6 +11,7 @@ from hashmark.games.service import load_league_schedule
 from hashmark.leagues.models import Game, Schedule
 from hashmark.leagues.service import get_league_schedule
 from hashmark.leagues.teams import resolve_teams
+from hashmark.pool_setup.renewal import announce_renewal
 from hashmark.pool_setup.schemas import BoxGameCreate, PoolCreate
 from hashmark.pool_setup.validation import validate_settings
 from hashmark.pools.access import PoolAccess
@@ -107,6 +108,9 @@ async def create_pool(
     session.add(Membership(pool_id=pool.id, user_id=user.id, joined_at=now))
     if request.should_create_entry:
         await insert_entry(session, pool=pool, user_id=user.id, name=user.public_name, now=now)
-    record_audit_event(session, PoolAccess(pool, user, now), AuditAction.POOL_CREATED)
+    access = PoolAccess(pool, user, now)
+    record_audit_event(session, access, AuditAction.POOL_CREATED)
+    if request.renewed_pool_id is not None:
+        await announce_renewal(session, access=access, old_pool_id=request.renewed_pool_id)
     await score_pools(session, pools=[pool], game_ids=(), now=now, have_entries_changed=True)
     return pool

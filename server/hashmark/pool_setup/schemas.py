@@ -27,6 +27,8 @@ class PoolCreate(PoolSettings):
     includes_playoffs: bool = False
     """Without an `endWeek`: play on through the playoffs, even those not yet scheduled."""
     should_create_entry: bool = True
+    renewed_pool_id: UUID | None = None
+    """One of the caller's pools, whose members are notified with the new invite code."""
 
 
 class InviteCodeInput(ApiModel):

@@ -46,6 +46,14 @@ class PoolAccess:
         if not (self.owns_entry(entry) or is_proxy):
             raise build_foreign_entry_error(entry)
 
+    def require_option(self, is_enabled: bool, *, name: str, label: str) -> None:
+        if not is_enabled:
+            raise ConflictError(
+                "option_disabled",
+                f"{label} are turned off in {self.pool.name}",
+                f"poolId={self.pool.id} has {name}=false",
+            )
+
     def require_active_entry(self, entry: Entry) -> None:
         if entry.is_eliminated:
             raise ConflictError(

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import ARRAY, Integer
+from sqlalchemy import ARRAY, Integer, Uuid
 from sqlmodel import CheckConstraint, Field, Index
 
 from hashmark.core.tables import Table, build_enum_type
@@ -78,6 +78,12 @@ class Pool(Table, table=True):
     """The weeks that have rows in `week_totals`: one for every entry."""
     announced_periods: list[int] = Field(default_factory=list, sa_type=ARRAY(Integer))
     """The weeks, or Box quarters, for which "Results posted" has gone out."""
+    auto_picked_game_ids: list[UUID] = Field(default_factory=list, sa_type=ARRAY(Uuid))
+    """The locked games that auto-pick has processed."""
+
+    @property
+    def is_being_created(self) -> bool:
+        return self.version == 0
 
     @property
     def rules(self) -> PoolFormat:

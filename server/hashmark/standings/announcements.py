@@ -31,8 +31,7 @@ def draft_announcements(plan: ScoringPlan) -> list[NotificationDraft]:
     if not results:
         return []
     pool.announced_periods = [*pool.announced_periods, *results]
-    if pool.version == 0:
-        # The pool is being created; these results precede it.
+    if pool.is_being_created:
         return []
     return [
         NotificationDraft(

@@ -47,19 +47,23 @@ WEEK_ORDER = build_order(points="points", tiebreak="tiebreak, prediction_error N
 HISTORY_ORDER = build_order(points="season_points + adjustment_points", tiebreak="season_tiebreak")
 SEASON_ORDER = build_order(points="points", tiebreak="tiebreak")
 
-SUM_OF_PICKS = """
-    SELECT entry_id, sum(points) AS points, sum(tiebreak) AS tiebreak,
-        count(*) FILTER (WHERE outcome = 'win') AS wins,
-        count(*) FILTER (WHERE outcome = 'loss') AS losses,
-        count(*) FILTER (WHERE outcome = 'tie') AS ties
-    FROM (
-        SELECT entry_id, points, outcome, tiebreak FROM picks
-        WHERE game_id = ANY(:game_ids) AND pool_id = ANY(:pool_ids) AND week = :week
-        UNION ALL
-        SELECT unnest(CAST(:quarter_winner_ids AS uuid[])), 1, 'win', 0
-    ) scores
-    GROUP BY entry_id
-"""
+
+def build_score_sums(scores_query: str) -> str:
+    return f"""
+        SELECT entry_id, sum(points) AS points, sum(tiebreak) AS tiebreak,
+            count(*) FILTER (WHERE outcome = 'win') AS wins,
+            count(*) FILTER (WHERE outcome = 'loss') AS losses,
+            count(*) FILTER (WHERE outcome = 'tie') AS ties
+        FROM ({scores_query}) scores GROUP BY entry_id
+    """
+
+
+SUM_OF_PICKS = build_score_sums("""
+    SELECT entry_id, points, outcome, tiebreak FROM picks
+    WHERE game_id = ANY(:game_ids) AND pool_id = ANY(:pool_ids) AND week = :week
+    UNION ALL
+    SELECT unnest(CAST(:quarter_winner_ids AS uuid[])), 1, 'win', 0
+""")
 STORED_SUMS = "SELECT * FROM week_totals WHERE pool_id = ANY(:pool_ids) AND week = :week"
 
 

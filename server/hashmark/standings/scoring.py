@@ -16,6 +16,7 @@ from hashmark.box.state import load_box_states
 from hashmark.core.database import execute_sql
 from hashmark.games.service import load_pool_schedules
 from hashmark.notifications.outbox import enqueue_notifications
+from hashmark.picks.automatic import add_automatic_picks
 from hashmark.pools.models import Pool
 from hashmark.realtime.publisher import publish_pool_changes
 from hashmark.standings.announcements import draft_announcements
@@ -90,6 +91,9 @@ async def score_pools(
     plans = [ScoringPlan(pool, schedules[pool.id], boxes.get(pool.id)) for pool in pools]
     should_rank_all = have_entries_changed or game_ids is None
 
+    for pool in pools:
+        if pool.auto_pick_week_limit:
+            await add_automatic_picks(session, pool=pool, schedule=schedules[pool.id])
     elimination_weeks = await update_eliminations(session, pools=pools, schedules=schedules)
     for plan in plans:
         plan.add_changed_games(game_ids)

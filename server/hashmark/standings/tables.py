@@ -1,19 +1,16 @@
 """Reads the season table and the week tables."""
 
-from collections.abc import Mapping
-from typing import Any
-
 from sqlalchemy import TextClause, text
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from hashmark.core.database import execute_sql
 from hashmark.core.dependencies import Pagination
 from hashmark.pools.access import PoolAccess
-from hashmark.pools.models import Entry
+from hashmark.pools.models import Entry, Pool
 from hashmark.standings.schemas import StandingPublic, StandingsPage
 
 SEASON_ROWS = """
-    SELECT *, false AS is_week_winner, NULL AS prediction_error
+    SELECT *, false AS is_week_winner, CAST(NULL AS int) AS prediction_error
     FROM standings WHERE pool_id = :pool_id
 """
 WEEK_ROWS = """
@@ -24,7 +21,7 @@ UNSCORED_WEEK_ROWS = """
     SELECT id AS entry_id, 0 AS points, 0 AS wins, 0 AS losses, 0 AS ties, 0 AS tiebreak,
         row_number() OVER (ORDER BY elimination_sort_key DESC NULLS FIRST, sequence_number) AS rank,
         NULL AS previous_rank, 0 AS adjustment_points,
-        false AS is_week_winner, NULL AS prediction_error
+        false AS is_week_winner, CAST(NULL AS int) AS prediction_error
     FROM entries WHERE pool_id = :pool_id AND NOT is_removed
 """
 
@@ -48,14 +45,24 @@ def build_table_query(rows_query: str, *conditions: str) -> TextClause:
     return text(f"{' UNION '.join(selects)} ORDER BY rank")
 
 
-SELECT_SEASON_PAGE = build_table_query(SEASON_ROWS, IS_ON_PAGE, IS_MINE)
-SELECT_WEEK_PAGE = build_table_query(WEEK_ROWS, IS_ON_PAGE, IS_MINE)
-SELECT_UNSCORED_WEEK_PAGE = build_table_query(UNSCORED_WEEK_ROWS, IS_ON_PAGE, IS_MINE)
+def build_page_query(rows_query: str) -> TextClause:
+    return build_table_query(rows_query, IS_ON_PAGE, IS_MINE)
+
+
+PAGE_QUERIES = {
+    rows: build_page_query(rows) for rows in (SEASON_ROWS, WEEK_ROWS, UNSCORED_WEEK_ROWS)
+}
 SELECT_SEASON_ROW = build_table_query(SEASON_ROWS, "entry_id = :entry_id")
 
 
+def get_rows_query(pool: Pool, week: int | None) -> str:
+    if week is None:
+        return SEASON_ROWS
+    return WEEK_ROWS if week in pool.scored_weeks else UNSCORED_WEEK_ROWS
+
+
 async def select_rows(
-    session: AsyncSession, statement: TextClause, access: PoolAccess, parameters: Mapping[str, Any]
+    session: AsyncSession, statement: TextClause, access: PoolAccess, **parameters: object
 ) -> list[StandingPublic]:
     rows = await execute_sql(
         session, statement, pool_id=access.pool.id, user_id=access.user.id, **parameters
@@ -63,16 +70,15 @@ async def select_rows(
     return [StandingPublic.model_validate(row._asdict()) for row in rows]
 
 
-async def load_standings_page(
-    session: AsyncSession, *, access: PoolAccess, week: int | None, pagination: Pagination
+async def load_page(
+    session: AsyncSession,
+    statement: TextClause,
+    *,
+    access: PoolAccess,
+    pagination: Pagination,
+    **parameters: object,
 ) -> StandingsPage:
-    if week is None:
-        statement = SELECT_SEASON_PAGE
-    elif week in access.pool.scored_weeks:
-        statement = SELECT_WEEK_PAGE
-    else:
-        statement = SELECT_UNSCORED_WEEK_PAGE
-    rows = await select_rows(session, statement, access, {"week": week, **vars(pagination)})
+    rows = await select_rows(session, statement, access, **vars(pagination), **parameters)
     return StandingsPage(
         items=[row for row in rows if 0 < row.rank - pagination.offset <= pagination.limit],
         total_count=access.pool.entry_count,
@@ -81,7 +87,14 @@ async def load_standings_page(
     )
 
 
+async def load_standings_page(
+    session: AsyncSession, *, access: PoolAccess, week: int | None, pagination: Pagination
+) -> StandingsPage:
+    statement = PAGE_QUERIES[get_rows_query(access.pool, week)]
+    return await load_page(session, statement, access=access, pagination=pagination, week=week)
+
+
 async def load_standing(
     session: AsyncSession, *, access: PoolAccess, entry: Entry
 ) -> StandingPublic:
-    return (await select_rows(session, SELECT_SEASON_ROW, access, {"entry_id": entry.id}))[0]
+    return (await select_rows(session, SELECT_SEASON_ROW, access, entry_id=entry.id))[0]

@@ -258,6 +258,7 @@ def upgrade() -> None:
         sa.Column("next_lock_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
         sa.Column("scored_weeks", sa.ARRAY(sa.Integer()), nullable=False),
         sa.Column("announced_periods", sa.ARRAY(sa.Integer()), nullable=False),
+        sa.Column("auto_picked_game_ids", sa.ARRAY(sa.Uuid()), nullable=False),
         sa.CheckConstraint(
             "format = 'box' OR box_game_id IS NULL", name=op.f("ck_pools_box_game_format")
         ),
@@ -534,6 +535,7 @@ def upgrade() -> None:
             "action",
             sa.Enum(
                 "poolCreated",
+                "poolRenewed",
                 "settingChanged",
                 "inviteCodeReplaced",
                 "commissionerChanged",
