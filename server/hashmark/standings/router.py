@@ -7,16 +7,18 @@ from sqlmodel import col
 
 from hashmark.auth.dependencies import SessionId, get_session_user
 from hashmark.core.database import open_transaction
-from hashmark.core.dependencies import PaginationDep, RuntimeDep, SessionDep, WeekQuery
+from hashmark.core.dependencies import PaginationDep, RuntimeDep, SessionDep, WeekPath, WeekQuery
 from hashmark.core.schemas import Page
 from hashmark.pools.dependencies import EntryRead, MemberRead, PoolId, get_member_read_access
 from hashmark.standings.history import list_adjustments, list_week_winners, load_entry_breakdown
 from hashmark.standings.models import Adjustment
 from hashmark.standings.polling import build_etag, find_pool_version
+from hashmark.standings.recap import load_week_recap
 from hashmark.standings.schemas import (
     AdjustmentPublic,
     EntryBreakdownPublic,
     StandingsPage,
+    WeekRecapPublic,
     WeekWinnersPublic,
 )
 from hashmark.standings.tables import load_standings_page
@@ -53,6 +55,14 @@ async def list_weekly_winners(
 ) -> Page[WeekWinnersPublic]:
     """The winners of each complete week, latest first."""
     return pagination.build_page(await list_week_winners(session, pool=access.pool))
+
+
+@router.get("/pools/{poolId}/weeks/{week}/recap")
+async def get_week_recap(
+    access: MemberRead, week: WeekPath, session: SessionDep
+) -> WeekRecapPublic:
+    """The winners, top five and biggest mover of a complete week."""
+    return await load_week_recap(session, access=access, week=week)
 
 
 @router.get("/pools/{poolId}/adjustments")

@@ -47,6 +47,19 @@ class WeekWinnersPublic(ApiModel):
     winner_count: int
 
 
+class RankChangePublic(ApiModel):
+    entry_id: UUID
+    entry_name: str
+    previous_rank: int
+    rank: int
+
+
+class WeekRecapPublic(WeekWinnersPublic):
+    top_entries: list[StandingPublic]
+    biggest_mover: RankChangePublic | None
+    """In the season table. Null in the first scored week, and when no rank changed."""
+
+
 class WeekTotalPublic(TotalsPublic):
     week: int
     is_week_winner: bool

@@ -1,4 +1,7 @@
+import { GridTab } from '@/components/box/GridTab';
+import { FieldTab } from '@/components/field/FieldTab';
 import { RulesTab } from '@/components/rules/RulesTab';
+import { StandingsTab } from '@/components/standings/StandingsTab';
 import type { PoolTab } from '@/hooks/pools/usePoolSelection';
 import type { MyEntry, Pool } from '@/services/api/models';
 
@@ -18,16 +21,16 @@ export function PoolTabContent({ pool, tab, week, entry }: PoolTabContentProps) 
     return <RulesTab pool={pool} />;
   }
   if (tab === 'standings') {
-    return null;
+    return <StandingsTab pool={pool} />;
   }
   if (week === null) {
     return <NoGamesState pool={pool} />;
   }
   if (tab === 'field') {
-    return null;
+    return <FieldTab pool={pool} week={week} />;
   }
   if (pool.format === 'box') {
-    return null;
+    return <GridTab pool={pool} entry={entry} />;
   }
   if (!entry) {
     return <NoEntryState pool={pool} />;

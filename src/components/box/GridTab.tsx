@@ -1,0 +1,64 @@
+import { selectionAsync } from 'expo-haptics';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { QueryView } from '@/components/QueryView';
+import { PullToRefresh } from '@/components/ui/PullToRefresh';
+import { spacing } from '@/constants/theme';
+import { useBox, useClaimSquare, type SquarePosition } from '@/hooks/box/useBox';
+import { useLockRefetch } from '@/hooks/pools/useLockRefetch';
+import { useRefreshPool } from '@/hooks/pools/useRefreshPool';
+import { useListBottomPadding } from '@/hooks/useListBottomPadding';
+import type { MyEntry, Pool } from '@/services/api/models';
+
+import { Board } from './Board';
+import { GridActions } from './GridActions';
+import { GridSkeleton } from './GridSkeleton';
+import { GridStatus } from './GridStatus';
+import { QuarterWinners } from './QuarterWinners';
+import { Scoreboard } from './Scoreboard';
+
+export function GridTab({ pool, entry }: { pool: Pool; entry: MyEntry | undefined }) {
+  const boxQuery = useBox(pool.id);
+  const { claimSquare, pendingClaims } = useClaimSquare(pool.id);
+  const refreshPool = useRefreshPool(pool.id);
+  const paddingBottom = useListBottomPadding();
+  useLockRefetch(pool.id, boxQuery.data && [boxQuery.data.game]);
+
+  function claimForEntry(position: SquarePosition, entryId: string) {
+    void selectionAsync();
+    claimSquare({ ...position, entryId });
+  }
+
+  return (
+    <ScrollView
+      refreshControl={<PullToRefresh onRefresh={refreshPool} />}
+      contentContainerStyle={[styles.content, { paddingBottom }]}
+    >
+      <QueryView query={boxQuery} skeleton={<GridSkeleton />}>
+        {(box) => (
+          <>
+            <Scoreboard game={box.game} />
+            <Board
+              pool={pool}
+              box={box}
+              pendingClaims={pendingClaims}
+              onClaim={entry && ((position) => claimForEntry(position, entry.id))}
+            />
+            {box.rowDigits && <QuarterWinners box={box} />}
+            <GridStatus box={box} entry={entry} />
+            {pool.isCommissioner && <GridActions poolId={pool.id} box={box} />}
+          </>
+        )}
+      </QueryView>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    gap: spacing.sm,
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+  },
+});

@@ -1,0 +1,118 @@
+import dayjs from 'dayjs';
+import { useState } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { spacing } from '@/constants/theme';
+import { createThemedStyles, useTheme } from '@/contexts/ThemeContext';
+import type { PoolGame } from '@/services/api/models';
+import { getServerNow } from '@/store/serverClock';
+import { pluralize } from '@/utils/formatText';
+import { getVoidLabel } from '@/utils/picks/games';
+
+import { DistributionBar, type Distribution } from './DistributionBar';
+import { DistributionSheet } from './DistributionSheet';
+import { MAX_FONT_SCALE, type FieldLayout } from './fieldLayout';
+import { describeGameState, hasScore } from './pickAppearance';
+import { PinnedCell } from './PinnedCell';
+
+const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE };
+
+type FieldHeaderProps = {
+  layout: FieldLayout;
+  scrollX: SharedValue<number>;
+  entryCount: number;
+  distributions: Distribution[];
+  isRefreshing: boolean;
+};
+
+export function FieldHeader(props: FieldHeaderProps) {
+  const { layout, scrollX, entryCount, distributions, isRefreshing } = props;
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const [selectedGameId, setSelectedGameId] = useState<string>();
+  const selectedGame = layout.games.find(({ id }) => id === selectedGameId);
+  const findDistribution = (game: PoolGame) =>
+    distributions.find(({ gameId }) => gameId === game.id);
+  const columnStyle = [styles.column, { width: layout.cellWidth }];
+
+  return (
+    <View style={styles.header}>
+      <PinnedCell width={layout.entryWidth} scrollX={scrollX}>
+        {isRefreshing ? (
+          <ActivityIndicator aria-label="Refreshing" color={colors.textSecondary} />
+        ) : (
+          <AppText variant="caption" color="textSecondary" style={styles.entryCount}>
+            {pluralize(entryCount, 'entry', 'entries')}
+          </AppText>
+        )}
+      </PinnedCell>
+      {layout.games.map((game) => (
+        <Touchable
+          key={game.id}
+          aria-label={`${describeGameState(game)}. See who picked each side`}
+          onPress={() => setSelectedGameId(game.id)}
+          style={columnStyle}
+        >
+          {[game.awayTeam, game.homeTeam].map((team) => (
+            <AppText key={team} variant="scoreSmall" style={styles.team} {...LINE_PROPS}>
+              {team}
+            </AppText>
+          ))}
+          <View style={styles.state}>
+            {game.status === 'live' && <Icon name="ellipse" size={7} color="error" />}
+            <AppText
+              variant="footnote"
+              color={game.status === 'live' ? 'error' : 'textSecondary'}
+              {...LINE_PROPS}
+            >
+              {formatShortState(game)}
+            </AppText>
+          </View>
+          <DistributionBar game={game} distribution={findDistribution(game)} height={5} />
+        </Touchable>
+      ))}
+      {layout.hasPrediction && (
+        <View style={columnStyle}>
+          <AppText variant="scoreSmall" {...LINE_PROPS}>
+            TOTAL
+          </AppText>
+          <AppText variant="footnote" color="textSecondary" {...LINE_PROPS}>
+            Tiebreak
+          </AppText>
+        </View>
+      )}
+      {selectedGame && (
+        <DistributionSheet
+          game={selectedGame}
+          distribution={findDistribution(selectedGame)}
+          onClose={() => setSelectedGameId(undefined)}
+        />
+      )}
+    </View>
+  );
+}
+
+/** "27–20", "4:25" today, "Mon 8:15" on another day, or why the game is off. */
+function formatShortState(game: PoolGame): string {
+  if (hasScore(game)) return `${game.awayScore ?? 0}–${game.homeScore ?? 0}`;
+  const kickoff = dayjs(game.kickoff);
+  const timeFormat = kickoff.isSame(getServerNow(), 'day') ? 'h:mm' : 'ddd h:mm';
+  return getVoidLabel(game) ?? kickoff.format(timeFormat);
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  header: { flexDirection: 'row', borderBottomWidth: 1, borderBottomColor: colors.border },
+  entryCount: { paddingHorizontal: spacing.sm },
+  column: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: spacing.sm,
+    paddingHorizontal: 3,
+  },
+  team: { lineHeight: 18 },
+  state: { flexDirection: 'row', alignItems: 'center', gap: 2, marginBottom: spacing.xs },
+}));

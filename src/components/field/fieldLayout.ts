@@ -1,0 +1,38 @@
+import { useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import type { PoolFormat } from '@/constants/formats';
+import type { PoolGame } from '@/services/api/models';
+
+export const ROW_HEIGHT = 50;
+export const MAX_FONT_SCALE = 1.5;
+
+const ENTRY_COLUMN_WIDTH = 122;
+const DEFAULT_CELL_WIDTH = 58;
+/** Formats whose cells also hold a weight, a margin or a player's name. */
+const CELL_WIDTHS: Partial<Record<PoolFormat, number>> = {
+  confidence: 72,
+  margin: 84,
+  tdcalls: 104,
+};
+const SINGLE_PICK_FORMATS: PoolFormat[] = ['bestbet', 'margin', 'survivor'];
+
+export type FieldLayout = ReturnType<typeof useFieldLayout>;
+
+/** The columns that the header and every row share. */
+export function useFieldLayout(format: PoolFormat, games: PoolGame[], hasPrediction: boolean) {
+  const { fontScale } = useWindowDimensions();
+  return useMemo(() => {
+    const scale = Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
+    const entryWidth = Math.round(ENTRY_COLUMN_WIDTH * scale);
+    const cellWidth = Math.round((CELL_WIDTHS[format] ?? DEFAULT_CELL_WIDTH) * scale);
+    return {
+      games,
+      hasPrediction,
+      hasSinglePick: SINGLE_PICK_FORMATS.includes(format),
+      entryWidth,
+      cellWidth,
+      tableWidth: entryWidth + cellWidth * (games.length + Number(hasPrediction)),
+    };
+  }, [fontScale, format, games, hasPrediction]);
+}

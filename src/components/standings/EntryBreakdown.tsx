@@ -1,0 +1,80 @@
+import { StyleSheet, View } from 'react-native';
+
+import { EntryQuarters } from '@/components/box/EntryQuarters';
+import { AppText } from '@/components/ui/AppText';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListRow } from '@/components/ui/ListRow';
+import { SectionHeading } from '@/components/ui/SectionHeading';
+import { spacing } from '@/constants/theme';
+import type { Pool } from '@/services/api/models';
+import type { Schema } from '@/services/api/types';
+import { getServerNow } from '@/store/serverClock';
+import { formatPoints, formatRecord, formatSignedPoints } from '@/utils/formatNumber';
+import { formatDate } from '@/utils/formatTime';
+
+import { BreakdownWeek } from './BreakdownWeek';
+import { RankCard } from './RankCard';
+import { describeStatus, formatTotal } from './standingText';
+import { getTableRules } from './tableRules';
+
+type EntryBreakdownProps = { pool: Pool; breakdown: Schema<'EntryBreakdownPublic'> };
+
+export function EntryBreakdown({ pool, breakdown }: EntryBreakdownProps) {
+  const { standing, weeks, adjustments } = breakdown;
+  const { detail, emptyMessage } = getTableRules(pool.format);
+  if (weeks.length === 0 && adjustments.length === 0) {
+    return <EmptyState icon="podium-outline" title="No results yet" message={emptyMessage} />;
+  }
+
+  const caption = [
+    formatTotal(standing.points, pool.format),
+    detail === 'record' && formatRecord(standing.wins, standing.losses, standing.ties),
+    (detail === 'status' || standing.eliminated) && describeStatus(standing),
+  ];
+  return (
+    <>
+      <RankCard
+        title={`Rank of ${pool.entryCount}`}
+        standing={standing}
+        caption={caption.filter(Boolean).join(' · ')}
+        weeks={weeks}
+      />
+      {pool.boxGame ? (
+        <EntryQuarters poolId={pool.id} entryId={standing.entryId} />
+      ) : (
+        <View>
+          <SectionHeading title="Week by week" />
+          {weeks.map((total) => (
+            <BreakdownWeek key={total.week} pool={pool} entryId={standing.entryId} total={total} />
+          ))}
+        </View>
+      )}
+      {adjustments.length > 0 && (
+        <View>
+          <SectionHeading title="Adjustments" />
+          {adjustments.map(({ id, reason, points, createdAt }) => (
+            <ListRow
+              key={id}
+              title={reason}
+              subtitle={`By the commissioner · ${formatDate(createdAt, getServerNow())}`}
+              trailing={<AppText variant="scoreMedium">{formatSignedPoints(points)}</AppText>}
+            />
+          ))}
+        </View>
+      )}
+      <View accessible style={styles.total}>
+        <AppText variant="heading">Total</AppText>
+        <AppText variant="score">{formatPoints(standing.points)}</AppText>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  total: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+  },
+});

@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Polyline } from 'react-native-svg';
+
+import { AppText } from '@/components/ui/AppText';
+import { useTheme } from '@/contexts/ThemeContext';
+import type { Schema } from '@/services/api/types';
+
+const HEIGHT = 60;
+const DOT_RADIUS = 4;
+
+/** The season rank after each week, best at the top. It draws nothing for fewer than two weeks. */
+export function RankChart({ weeks }: { weeks: Schema<'WeekTotalPublic'>[] }) {
+  const { colors } = useTheme();
+  const [width, setWidth] = useState(0);
+  const [previousWeek, lastWeek] = weeks.slice(-2);
+  if (!previousWeek || !lastWeek) return null;
+
+  const ranks = weeks.map(({ seasonRank }) => seasonRank);
+  const bestRank = Math.min(...ranks);
+  const rankSpan = Math.max(...ranks) - bestRank;
+  const getX = (index: number) => insetPosition(index / (ranks.length - 1), width);
+  const getY = (rank: number) =>
+    insetPosition(rankSpan === 0 ? 0.5 : (rank - bestRank) / rankSpan, HEIGHT);
+
+  return (
+    <View style={styles.chart} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+      <Svg width="100%" height={HEIGHT}>
+        {width > 0 && (
+          <>
+            <Polyline
+              points={ranks.map((rank, index) => `${getX(index)},${getY(rank)}`).join(' ')}
+              fill="none"
+              stroke={colors.text}
+              strokeWidth={2}
+              strokeLinejoin="round"
+              strokeLinecap="round"
+            />
+            <Circle
+              cx={getX(ranks.length - 1)}
+              cy={getY(lastWeek.seasonRank)}
+              r={DOT_RADIUS}
+              fill={lastWeek.seasonRank > previousWeek.seasonRank ? colors.error : colors.success}
+            />
+          </>
+        )}
+      </Svg>
+      <View style={styles.axis}>
+        {[weeks[0], lastWeek].map((total) => (
+          <AppText key={total?.week} variant="footnote" color="textSecondary">
+            W{total?.week}
+          </AppText>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+/** Maps `fraction` (0 to 1) onto `length`, leaving room for the dot at both ends. */
+function insetPosition(fraction: number, length: number): number {
+  return DOT_RADIUS + fraction * (length - 2 * DOT_RADIUS);
+}
+
+const styles = StyleSheet.create({
+  chart: { flex: 1, gap: 2 },
+  axis: { flexDirection: 'row', justifyContent: 'space-between' },
+});

@@ -1,0 +1,127 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { PageErrorBanner } from '@/components/PageErrorBanner';
+import { Card } from '@/components/ui/Card';
+import { PullToRefresh } from '@/components/ui/PullToRefresh';
+import { spacing } from '@/constants/theme';
+import { createThemedStyles } from '@/contexts/ThemeContext';
+import { useStandingRows, type Standing, type StandingsPage } from '@/hooks/standings/useStandings';
+import { useListBottomPadding } from '@/hooks/useListBottomPadding';
+import { getRowKey, getRowType } from '@/hooks/usePagedRows';
+import type { Pool } from '@/services/api/models';
+import { formatOrdinal } from '@/utils/formatNumber';
+
+import { StandingRow } from './StandingRow';
+import { PlaceholderRow } from './StandingsSkeleton';
+import { TableHeading } from './TableHeading';
+import { TableRow } from './TableRow';
+import { ROW_HEIGHT, useTableStyles } from './tableStyles';
+
+type StandingsTableProps = {
+  pool: Pool;
+  week: number | undefined;
+  firstPage: StandingsPage;
+  header: ReactNode;
+  onRefresh: () => Promise<unknown>;
+};
+
+export function StandingsTable({ pool, week, firstPage, header, onRefresh }: StandingsTableProps) {
+  const styles = useStyles();
+  const table = useTableStyles();
+  const { bottom } = useSafeAreaInsets();
+  const bottomPadding = useListBottomPadding();
+  const listRef = useRef<FlashListRef<Standing | null>>(null);
+  const { id: poolId, format } = pool;
+  const { totalCount, myItems } = firstPage;
+  const { rows, visibleRange, hasPageError, onViewableItemsChanged } = useStandingRows(
+    poolId,
+    week,
+    firstPage,
+  );
+  const pinnedStanding = visibleRange && findPinnedStanding(myItems, visibleRange);
+
+  const renderRow = useCallback(
+    ({ item }: { item: Standing | null }) =>
+      item ? (
+        <TableRow
+          poolId={poolId}
+          format={format}
+          standing={item}
+          isLast={item.rank === totalCount}
+        />
+      ) : (
+        <View style={table.sides}>
+          <PlaceholderRow />
+        </View>
+      ),
+    [poolId, format, totalCount, table],
+  );
+
+  return (
+    <View style={styles.container}>
+      {hasPageError && <PageErrorBanner onRetry={onRefresh} />}
+      <FlashList
+        ref={listRef}
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={getRowKey}
+        getItemType={getRowType}
+        onViewableItemsChanged={onViewableItemsChanged}
+        // Otherwise the viewport would follow an entry that changes rank.
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={<PullToRefresh onRefresh={onRefresh} />}
+        contentContainerStyle={{
+          paddingHorizontal: spacing.gutter,
+          paddingBottom: bottomPadding + ROW_HEIGHT,
+        }}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {header}
+            <TableHeading pool={pool} week={week} />
+          </View>
+        }
+      />
+      {pinnedStanding && (
+        <View style={[styles.pinnedBar, { paddingBottom: bottom + spacing.sm }]}>
+          <Card variant="outlined" isPadded={false}>
+            <StandingRow
+              standing={pinnedStanding}
+              format={format}
+              accessibilityLabel={`Go to your row, ${formatOrdinal(pinnedStanding.rank)}`}
+              onPress={() =>
+                listRef.current?.scrollToIndex({
+                  index: pinnedStanding.rank - 1,
+                  viewPosition: 0.5,
+                })
+              }
+            />
+          </Card>
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** The next own row below the viewport, else the best one above it, so taps cycle through all. */
+function findPinnedStanding(ownRows: Standing[], { first, last }: { first: number; last: number }) {
+  return (
+    ownRows.find(({ rank }) => rank - 1 > last) ?? ownRows.find(({ rank }) => rank - 1 < first)
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  container: { flex: 1 },
+  header: { gap: spacing.sm },
+  pinnedBar: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    left: 0,
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    backgroundColor: colors.background,
+  },
+}));

@@ -1,0 +1,84 @@
+import { StyleSheet, View } from 'react-native';
+
+import { QueryView } from '@/components/QueryView';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { SkeletonBlock } from '@/components/ui/SkeletonBlock';
+import { StatusLabel } from '@/components/ui/StatusLabel';
+import { useToast } from '@/components/ui/Toast';
+import { radii, spacing } from '@/constants/theme';
+import { useServices } from '@/contexts/ServicesContext';
+import { useWeekRecap } from '@/hooks/standings/useWeekResults';
+import type { Pool } from '@/services/api/models';
+import type { Schema } from '@/services/api/types';
+import { formatPoints } from '@/utils/formatNumber';
+import { getWeekLabel } from '@/utils/weeks';
+
+import { ResultCard } from './ResultCard';
+import { buildRecapText, describeMover, formatTotal, formatWinners } from './standingText';
+
+export function WeekRecapCard({ pool, week }: { pool: Pool; week: number }) {
+  const query = useWeekRecap(pool.id, week);
+  const { sharing } = useServices();
+  const toast = useToast();
+  const weekLabel = getWeekLabel(pool, week);
+
+  function shareRecap(recap: Schema<'WeekRecapPublic'>) {
+    sharing
+      .shareText(buildRecapText(recap, pool, weekLabel))
+      .catch(() => toast.showError('Couldn’t open sharing. Try again.'));
+  }
+
+  const skeleton = (
+    <Skeleton label="Loading the recap">
+      <SkeletonBlock height={300} radius={radii.card} />
+    </Skeleton>
+  );
+  return (
+    <QueryView query={query} skeleton={skeleton}>
+      {(recap) => (
+        <ResultCard
+          format={pool.format}
+          title={`${weekLabel} ${recap.winnerCount === 1 ? 'winner' : 'winners'}`}
+          winner={formatWinners(recap)}
+          caption={formatTotal(recap.points, pool.format)}
+        >
+          <View style={styles.body}>
+            <View>
+              {recap.topEntries.map(({ entryId, rank, entryName, points }) => (
+                <View key={entryId} accessible style={styles.line}>
+                  <AppText variant="scoreSmall" color="textSecondary" style={styles.rank}>
+                    {rank}
+                  </AppText>
+                  <AppText style={styles.name}>{entryName}</AppText>
+                  <AppText variant="scoreSmall">{formatPoints(points)}</AppText>
+                </View>
+              ))}
+            </View>
+            {recap.biggestMover && (
+              <StatusLabel
+                icon="trending-up"
+                color="success"
+                label={`Biggest mover: ${describeMover(recap.biggestMover)}`}
+              />
+            )}
+            <Button
+              label="Share the week"
+              icon="share-outline"
+              isCompact
+              onPress={() => shareRecap(recap)}
+            />
+          </View>
+        </ResultCard>
+      )}
+    </QueryView>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { gap: spacing.sm, padding: spacing.md },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: 1 },
+  rank: { minWidth: 14 },
+  name: { flex: 1 },
+});

@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { spacing } from '@/constants/theme';
+import type { Pool } from '@/services/api/models';
+import type { Schema } from '@/services/api/types';
+import { getWeekLabel } from '@/utils/weeks';
+
+import { formatTotal, formatWinners } from './standingText';
+
+type WeeklyWinnersProps = {
+  pool: Pool;
+  /** Latest first. */
+  results: Schema<'WeekWinnersPublic'>[];
+  onSelectWeek: (week: number) => void;
+};
+
+/** The latest week's winner, which opens the list of every week's. */
+export function WeeklyWinners({ pool, results, onSelectWeek }: WeeklyWinnersProps) {
+  const [isOpen, setIsOpen] = useState(false);
+  const [latest] = results;
+  if (!latest) return null;
+  const summary = `${getWeekLabel(pool, latest.week)}: ${formatWinners(latest)}`;
+
+  return (
+    <>
+      <Card
+        accessibilityLabel={`Weekly winners. ${summary}`}
+        onPress={() => setIsOpen(true)}
+        style={styles.card}
+      >
+        <Icon name="trophy" size={16} color="warning" />
+        <AppText variant="bodyStrong" numberOfLines={1} style={styles.summary}>
+          {summary}
+        </AppText>
+        <AppText variant="caption" color="textSecondary">
+          Weekly winners
+        </AppText>
+        <Icon name="chevron-forward" size={16} color="textSecondary" />
+      </Card>
+      <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title="Weekly winners">
+        <View>
+          {results.map((result) => (
+            <ListRow
+              key={result.week}
+              title={formatWinners(result)}
+              subtitle={`${getWeekLabel(pool, result.week)} · ${formatTotal(result.points, pool.format)}`}
+              onPress={() => {
+                setIsOpen(false);
+                onSelectWeek(result.week);
+              }}
+            />
+          ))}
+        </View>
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: 0 },
+  summary: { flex: 1 },
+});

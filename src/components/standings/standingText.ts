@@ -1,0 +1,102 @@
+import type { PoolFormat } from '@/constants/formats';
+import type { Standing, StandingsPage } from '@/hooks/standings/useStandings';
+import type { Pool } from '@/services/api/models';
+import type { Schema } from '@/services/api/types';
+import {
+  formatOrdinal,
+  formatPoints,
+  formatRecord,
+  formatSignedPoints,
+} from '@/utils/formatNumber';
+import { pluralize } from '@/utils/formatText';
+
+import { getTableRules } from './tableRules';
+
+/** "2 pts", "1 win", "−7 pts" */
+export function formatTotal(points: number, format: PoolFormat): string {
+  const { unit } = getTableRules(format);
+  return `${formatPoints(points)} ${Math.abs(points) === 1 ? unit : `${unit}s`}`;
+}
+
+/** Positive when the entry rose. */
+export function getRankChange({ rank, previousRank }: Standing): number {
+  return previousRank === null ? 0 : previousRank - rank;
+}
+
+export function describeStatus({ isSoleSurvivor, eliminatedWeek }: Standing): string {
+  if (isSoleSurvivor) return 'Winner';
+  return eliminatedWeek === null ? 'Alive' : `Eliminated in week ${eliminatedWeek}`;
+}
+
+/** The line under an entry's name. */
+export function listStandingNotes(standing: Standing, format: PoolFormat): string[] {
+  const { adjustmentPoints, eliminated, isWeekWinner, predictionError, tiebreak } = standing;
+  return [
+    eliminated && describeStatus(standing),
+    isWeekWinner && 'Week winner',
+    getTableRules(format).hasTiebreak && `Tiebreak: off by ${formatPoints(tiebreak)}`,
+    predictionError !== null && `Tiebreak: off by ${predictionError}`,
+    adjustmentPoints !== 0 && `${formatSignedPoints(adjustmentPoints)} adjustment`,
+  ].filter((note) => note !== false);
+}
+
+/** A table row, for screen readers. */
+export function describeStanding(standing: Standing, format: PoolFormat): string {
+  const { detail } = getTableRules(format);
+  const change = getRankChange(standing);
+  return [
+    formatOrdinal(standing.rank),
+    standing.isMine ? `${standing.entryName} (you)` : standing.entryName,
+    formatTotal(standing.points, format),
+    detail === 'record' && `record ${formatRecord(standing.wins, standing.losses, standing.ties)}`,
+    detail === 'status' && !standing.eliminated && describeStatus(standing),
+    change !== 0 && `${change > 0 ? 'up' : 'down'} ${Math.abs(change)}`,
+    ...listStandingNotes(standing, format),
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
+/** "2 pts behind Priya N.", or how the entry stands in a pool of eliminations. */
+export function describeGap(standing: Standing, page: StandingsPage, pool: Pool) {
+  if (standing.eliminated || standing.isSoleSurvivor) return describeStatus(standing);
+  if (getTableRules(pool.format).detail === 'status') {
+    return `Alive · ${pool.activeEntryCount} of ${pool.entryCount} left`;
+  }
+  const rival = page.items.find(({ entryId }) => entryId !== standing.entryId);
+  if (!rival) return formatTotal(standing.points, pool.format);
+  const lead = standing.points - rival.points;
+  if (lead === 0) return `Level with ${rival.entryName}`;
+  const gap = formatTotal(Math.abs(lead), pool.format);
+  return `${gap} ${lead > 0 ? 'ahead of' : 'behind'} ${rival.entryName}`;
+}
+
+/** "Wen", "Wen and Sol", or the listed names and "3 others". */
+export function formatWinners({ winners, winnerCount }: Schema<'WeekWinnersPublic'>): string {
+  const names = winners.map(({ entryName }) => entryName);
+  if (winnerCount > names.length) names.push(pluralize(winnerCount - names.length, 'other'));
+  const lastName = names.pop() ?? '';
+  return names.length > 0 ? `${names.join(', ')} and ${lastName}` : lastName;
+}
+
+export function describeMover({ entryName, previousRank, rank }: Schema<'RankChangePublic'>) {
+  return `${entryName}, up ${previousRank - rank} to ${formatOrdinal(rank)}`;
+}
+
+export function buildRecapText(
+  recap: Schema<'WeekRecapPublic'>,
+  { name, format }: Pool,
+  weekLabel: string,
+): string {
+  const winnerTitle = recap.winnerCount === 1 ? 'Winner' : 'Winners';
+  const topLines = recap.topEntries.map(
+    ({ rank, entryName, points }) => `${rank}. ${entryName}: ${formatTotal(points, format)}`,
+  );
+  return [
+    `${name} · ${weekLabel}\n${winnerTitle}: ${formatWinners(recap)}`,
+    topLines.join('\n'),
+    recap.biggestMover && `Biggest mover: ${describeMover(recap.biggestMover)}`,
+  ]
+    .filter(Boolean)
+    .join('\n\n');
+}

@@ -1,0 +1,47 @@
+import { radii, spacing } from '@/constants/theme';
+import { createThemedStyles } from '@/contexts/ThemeContext';
+
+export const ROW_HEIGHT = 54;
+
+/** The table's outline is drawn in parts, because its rows are separate items of a list. */
+export const useTableStyles = createThemedStyles(({ colors }) => ({
+  top: {
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.borderStrong,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+  sides: { borderLeftWidth: 1, borderRightWidth: 1, borderColor: colors.borderStrong },
+  bottom: {
+    overflow: 'hidden',
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
+  columns: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+  },
+  row: {
+    minHeight: ROW_HEIGHT,
+    paddingVertical: spacing.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.background,
+  },
+  ownRow: { backgroundColor: colors.surface },
+  ownMarker: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    width: 3,
+    backgroundColor: colors.text,
+  },
+  name: { flex: 1 },
+  detail: { minWidth: 48, textAlign: 'center' },
+  points: { minWidth: 44, textAlign: 'right' },
+}));

@@ -1,0 +1,39 @@
+import type { Page } from '@playwright/test';
+
+import { captureScreens } from './support/capture';
+
+const route = '/pools/:poolId?tab=field';
+const pastRoute = `${route}&week=8`;
+const pool = 'Neighborhood Picks';
+
+function getGameHeaders(page: Page) {
+  return page.getByRole('button', { name: /See who picked each side/ });
+}
+
+captureScreens([
+  { name: 'pickem', pool, route },
+  { name: 'spread', pool: 'Third Floor Picks', route: pastRoute },
+  {
+    name: 'tiebreak',
+    pool,
+    route: pastRoute,
+    steps: (page) => page.getByText('TOTAL', { exact: true }).scrollIntoViewIfNeeded(),
+  },
+  { name: 'distribution', pool, route, steps: (page) => getGameHeaders(page).first().click() },
+  {
+    name: 'distribution-hidden',
+    pool,
+    route,
+    steps: (page) => getGameHeaders(page).last().click(),
+  },
+  { name: 'confidence', pool: 'Sunday Dinner League', route },
+  { name: 'high5', pool: 'Friday Five', route },
+  { name: 'bestbet-never', pool: 'Lock of the Week', route },
+  { name: 'margin', pool: 'Blowout Club', route: pastRoute },
+  { name: 'survivor', pool: 'Knockout League', route: `${route}&week=4` },
+  { name: 'tdcalls', pool: 'End Zone Club', route: pastRoute },
+  { name: 'long-names', pool: 'Westmoreland Warehouse Workers', route },
+  { name: 'loading', pool, route, hold: ['/pools/:poolId/field'] },
+  { name: 'error', pool, route, fail: ['/pools/:poolId/field'] },
+  { name: 'offline', pool, route, isOffline: true },
+]);
