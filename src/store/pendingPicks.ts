@@ -77,9 +77,9 @@ export function settleEdit(
   }));
 }
 
-export function dismissRejections(poolId: string): void {
+export function dismissRejections(dismissed: RejectedPick[]): void {
   usePendingPicksStore.setState(({ rejections }) => ({
-    rejections: rejections.filter(({ target }) => target.poolId !== poolId),
+    rejections: rejections.filter((rejection) => !dismissed.includes(rejection)),
   }));
 }
 

@@ -1,8 +1,9 @@
 import type { PoolGame } from '@/services/api/models';
 
-import { formatMatchup, isGameOpen } from './games';
+import { formatMatchup, getVoidLabel, isGameOpen } from './games';
 import { buildSelection } from './selections';
-import type { Selection } from './types';
+import type { SavedPick, Selection } from './types';
+import { describeRange, parseNumberInRange } from '../numberRange';
 
 /** `weight` is null for a game that has no pick and can no longer take one. */
 export type RankedGame = { game: PoolGame; team: string | undefined; weight: number | null };
@@ -94,8 +95,33 @@ export function listRankedSelections(rows: RankedGame[]): Selection[] {
 }
 
 /** Returns the duplicate-weight message if another of `rows` has the weight of `row`. */
-export function describeDuplicateWeight(row: RankedGame, rows: RankedGame[]): string | undefined {
+function describeDuplicateWeight(row: RankedGame, rows: RankedGame[]): string | undefined {
   const other = rows.find(({ game, weight }) => game.id !== row.game.id && weight === row.weight);
-  if (!other || row.weight === null) return undefined;
+  if (!other) return undefined;
   return `${formatMatchup(other.game)} also has weight ${row.weight}. Use each weight once.`;
+}
+
+/** Sums the weights that are won or can still be. */
+export function sumPossiblePoints(rows: RankedGame[], picks: SavedPick[]): number {
+  const pointsByGameId = new Map(picks.map((pick) => [pick.gameId, pick.points]));
+  return rows
+    .filter(({ game }) => getVoidLabel(game) === undefined)
+    .reduce((total, { game, weight }) => total + (pointsByGameId.get(game.id) ?? weight ?? 0), 0);
+}
+
+/** Applies typed weights, by game id, to the picked rows. Returns the errors by game id too. */
+export function parseTypedWeights(rows: RankedGame[], texts: Partial<Record<string, string>>) {
+  const range = { min: 1, max: rows.length, step: 1 } as const;
+  const typedRows = rows.map((row) => {
+    const text = isMovable(row) ? texts[row.game.id] : undefined;
+    return text === undefined ? row : { ...row, weight: parseNumberInRange(text, range) };
+  });
+  const pickedRows = typedRows.filter((row) => row.team !== undefined);
+  const errors = new Map<string, string>();
+  for (const row of pickedRows) {
+    const error =
+      row.weight === null ? describeRange(range) : describeDuplicateWeight(row, pickedRows);
+    if (error) errors.set(row.game.id, error);
+  }
+  return { typedRows, errors };
 }

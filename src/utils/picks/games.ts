@@ -1,6 +1,8 @@
 import type { PoolGame } from '@/services/api/models';
 
 import type { EditedGame, Selection, Team } from './types';
+import { formatSpread } from '../formatNumber';
+import { formatKickoff } from '../formatTime';
 
 export const PICKS_LOCKED_MESSAGE = 'Picks are locked';
 
@@ -49,4 +51,22 @@ export function describeSelection(selection: Selection, game: EditedGame): strin
   if (selection.margin !== null) return `${nickname} by ${selection.margin}`;
   if (selection.confidence !== null) return `${nickname} at weight ${selection.confidence}`;
   return selection.playerName ?? nickname;
+}
+
+/** Returns null before kickoff. */
+export function getTeamScore(game: PoolGame, abbreviation: string): number | null {
+  if (game.status !== 'live' && game.status !== 'final') return null;
+  return abbreviation === game.homeTeam ? game.homeScore : game.awayScore;
+}
+
+/** A pool that scores against the spread counts a missing line as even. Others omit it. */
+export function formatTeamLine(game: PoolGame, abbreviation: string, usesSpread: boolean): string {
+  return game.hasLine || usesSpread ? formatSpread(getTeamLine(game, abbreviation)) : '';
+}
+
+/** "Postponed", "Final", "Live", "Locked", or the kickoff of an open game. */
+export function describeGameState(game: PoolGame, now: number): string {
+  if (game.status === 'final') return 'Final';
+  if (game.status === 'live') return 'Live';
+  return getVoidLabel(game) ?? (game.isLocked ? 'Locked' : formatKickoff(game.kickoff, now));
 }

@@ -55,3 +55,14 @@ export function partitionByGame(
     selections.filter((selection) => !gameIds.has(selection.gameId)),
   ];
 }
+
+/** Removes `selection` if it is in the pick set. Otherwise adds it, as `upsertSelection` does. */
+export function toggleSelection(selections: Selection[], selection: Selection): Selection[] {
+  const others = subtractSelections(selections, [selection]);
+  return others.length < selections.length ? others : upsertSelection(selections, selection);
+}
+
+/** Makes `selection` the week's only pick, or removes it if it already is. */
+export function toggleSingleSelection(selections: Selection[], selection: Selection): Selection[] {
+  return subtractSelections([selection], selections);
+}

@@ -6,6 +6,8 @@ export type PickSet = Schema<'PickSetPublic'>;
 export type SavedPick = Schema<'PickPublic'>;
 export type Selection = Pick<SavedPick, 'gameId' | 'team' | 'confidence' | 'margin' | 'playerName'>;
 export type Team = Schema<'TeamPublic'>;
+export type UsedTeam = Schema<'UsedTeamPublic'>;
+export type Roster = Schema<'RosterPublic'>;
 
 /** A pick as the screen shows it: the saved one, or the pending edit that covers it. */
 export type DisplayedPick = SavedPick & { isPending: boolean };

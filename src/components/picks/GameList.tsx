@@ -1,0 +1,56 @@
+import { FlashList } from '@shopify/flash-list';
+import dayjs from 'dayjs';
+import { useMemo, type ReactElement } from 'react';
+
+import { PullToRefresh } from '@/components/ui/PullToRefresh';
+import { usePickEditor } from '@/contexts/PickEditorContext';
+import { usePickRefresh } from '@/hooks/picks/usePickRefresh';
+import type { PoolGame } from '@/services/api/models';
+import { isGameOpen } from '@/utils/picks/games';
+
+import { DayHeading } from './DayHeading';
+import { GameRow, type GameRowProps } from './GameRow';
+import { listStyles } from './listStyles';
+
+type GameListProps = Omit<GameRowProps, 'game'> & { header?: ReactElement };
+
+/** The `game` of a heading is the first of its day. */
+type ListItem = { type: 'heading' | 'game'; game: PoolGame };
+
+function isSameDay(first: PoolGame, second: PoolGame | undefined): boolean {
+  return second !== undefined && dayjs(first.kickoff).isSame(second.kickoff, 'day');
+}
+
+function buildItems(games: PoolGame[]): ListItem[] {
+  return games.flatMap((game, index): ListItem[] => {
+    const item = { type: 'game', game } as const;
+    return isSameDay(game, games[index - 1]) ? [item] : [{ type: 'heading', game }, item];
+  });
+}
+
+/** The week's games under day headings. Give it stable props, or every row re-renders. */
+export function GameList({ header, ...rowProps }: GameListProps) {
+  const { games } = usePickEditor();
+  const refreshPicks = usePickRefresh();
+  const items = useMemo(() => buildItems(games), [games]);
+  const nextGame = games.find(isGameOpen);
+
+  function renderItem({ item: { type, game } }: { item: ListItem }) {
+    if (type === 'game') return <GameRow game={game} {...rowProps} />;
+    const nextLockTime = isSameDay(game, nextGame) ? nextGame?.lockTime : undefined;
+    return <DayHeading kickoff={game.kickoff} nextLockTime={nextLockTime} />;
+  }
+
+  return (
+    <FlashList
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={({ type, game }) => `${type}/${game.id}`}
+      getItemType={({ type }) => type}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={header && listStyles.header}
+      refreshControl={<PullToRefresh onRefresh={refreshPicks} />}
+      contentContainerStyle={listStyles.content}
+    />
+  );
+}

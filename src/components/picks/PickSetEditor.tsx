@@ -1,0 +1,48 @@
+import { memo, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PickEditorContext } from '@/contexts/PickEditorContext';
+import { useCreatePickEditor } from '@/hooks/picks/useCreatePickEditor';
+import { useLockedGames } from '@/hooks/picks/useLockedGames';
+import type { Pool, PoolGame } from '@/services/api/models';
+
+import { pickFormats } from './pickFormats';
+import { PickStatusBar } from './PickStatusBar';
+import type { PickingEntry } from './types';
+
+type PickSetEditorProps = {
+  pool: Pool;
+  entry: PickingEntry;
+  week: number;
+  games: PoolGame[];
+  pickLimit: number;
+};
+
+export const PickSetEditor = memo(function PickSetEditor(props: PickSetEditorProps) {
+  const { pool, entry, week, games, pickLimit } = props;
+  const { id: poolId, name: poolName, format } = pool;
+  const target = useMemo(
+    () => ({ poolId, poolName, format, entryId: entry.id, week }),
+    [poolId, poolName, format, entry.id, week],
+  );
+  const editor = useCreatePickEditor({
+    target,
+    games: useLockedGames(poolId, games),
+    pickLimit,
+    usesSpread: pool.usesSpread,
+    isEliminated: entry.eliminated,
+  });
+  const pickFormat = pickFormats[format];
+  if (!pickFormat) return null;
+
+  return (
+    <PickEditorContext value={editor}>
+      <View style={styles.content}>
+        <pickFormat.Picks entry={entry} canAddPlayers={pool.isCommissioner && pool.leagueId === null} />
+      </View>
+      <PickStatusBar getProgress={pickFormat.getProgress} />
+    </PickEditorContext>
+  );
+});
+
+const styles = StyleSheet.create({ content: { flex: 1 } });

@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { ScreenFooter } from '@/components/ui/ScreenFooter';
+import { spacing } from '@/constants/theme';
+import { usePickEditor } from '@/contexts/PickEditorContext';
+import { usePicks } from '@/hooks/picks/usePicks';
+import type { Progress, ProgressInput } from '@/utils/picks/progress';
+
+import { PickAlerts } from './PickAlerts';
+import { SaveStatus } from './SaveStatus';
+
+type PickStatusBarProps = { getProgress: (input: ProgressInput) => Progress };
+
+export function PickStatusBar({ getProgress }: PickStatusBarProps) {
+  const { target, games, pickLimit, isEliminated } = usePickEditor();
+  const { label, value, max } = getProgress({ picks: usePicks(), games, pickLimit });
+
+  return (
+    <ScreenFooter>
+      <PickAlerts poolId={target.poolId} />
+      <View style={styles.row}>
+        <AppText variant="label">
+          {isEliminated && value === 0 ? 'This entry is out' : label}
+        </AppText>
+        <SaveStatus />
+      </View>
+      <ProgressBar label="Picks made" value={value} max={max} />
+    </ScreenFooter>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+});

@@ -1,0 +1,59 @@
+import { ScrollView, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { radii, spacing } from '@/constants/theme';
+import { createThemedStyles } from '@/contexts/ThemeContext';
+import { dismissRejections, getRejectionKey } from '@/store/pendingPicks';
+import { describeSelection, formatMatchup } from '@/utils/picks/games';
+import { describeRejectionCount } from '@/utils/picks/syncStatus';
+import type { RejectedPick } from '@/utils/picks/types';
+
+type RejectedPicksProps = { rejections: RejectedPick[]; hasPoolNames: boolean };
+
+function describeRejectedPick({ game, selection, isRemoval }: RejectedPick): string {
+  const action = isRemoval ? 'removing ' : '';
+  return `${formatMatchup(game)}: ${action}${describeSelection(selection, game)}`;
+}
+
+export function RejectedPicks({ rejections, hasPoolNames }: RejectedPicksProps) {
+  const styles = useStyles();
+  return (
+    <View role="alert" style={styles.card}>
+      <View style={styles.titleRow}>
+        <Icon name="alert-circle" size={20} color="error" />
+        <AppText variant="bodyStrong" style={styles.title}>
+          {describeRejectionCount(rejections.length)}
+        </AppText>
+        <IconButton
+          icon="close"
+          label="Dismiss rejected picks"
+          size={20}
+          color="textSecondary"
+          onPress={() => dismissRejections(rejections)}
+        />
+      </View>
+      <ScrollView nestedScrollEnabled tabIndex={0} style={styles.list}>
+        {rejections.map((rejection) => (
+          <View key={getRejectionKey(rejection)} accessible style={styles.item}>
+            <AppText>{describeRejectedPick(rejection)}</AppText>
+            <AppText variant="caption" color="textSecondary">
+              {hasPoolNames && `${rejection.target.poolName} · `}
+              Week {rejection.target.week} · {rejection.reason}
+            </AppText>
+          </View>
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: { paddingLeft: spacing.md, borderRadius: radii.card, backgroundColor: colors.errorSurface },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1 },
+  // Two and a half items, so that a longer list is seen to scroll.
+  list: { maxHeight: 128 },
+  item: { paddingRight: spacing.md, paddingBottom: spacing.md, paddingLeft: 20 + spacing.sm },
+}));

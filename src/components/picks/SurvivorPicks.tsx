@@ -1,0 +1,39 @@
+import { useCallback, useMemo } from 'react';
+
+import { useToast } from '@/components/ui/Toast';
+import { useTeamPress } from '@/hooks/picks/useTeamPress';
+import { useUsedTeams } from '@/hooks/picks/useUsedTeams';
+import type { PoolGame } from '@/services/api/models';
+import { getTeam } from '@/utils/picks/games';
+import { toggleSingleSelection } from '@/utils/picks/selections';
+
+import { GameList } from './GameList';
+import { SurvivorRun } from './SurvivorRun';
+import type { FormatPicksProps } from './types';
+
+export function SurvivorPicks({ entry }: FormatPicksProps) {
+  const toast = useToast();
+  const usedTeams = useUsedTeams();
+  const pickTeam = useTeamPress(toggleSingleSelection);
+  const usedWeeks = useMemo(
+    () => new Map(usedTeams.map(({ team, week }) => [team.abbreviation, week])),
+    [usedTeams],
+  );
+
+  const handlePressTeam = useCallback(
+    (game: PoolGame, team: string) => {
+      const usedWeek = usedWeeks.get(team);
+      if (usedWeek === undefined) pickTeam(game, team);
+      else toast.showError(`You used the ${getTeam(game, team).nickname} in week ${usedWeek}`);
+    },
+    [usedWeeks, pickTeam, toast],
+  );
+
+  return (
+    <GameList
+      header={<SurvivorRun entry={entry} usedTeams={usedTeams} />}
+      usedWeeks={usedWeeks}
+      onPressTeam={handlePressTeam}
+    />
+  );
+}

@@ -1,0 +1,80 @@
+import type { ComponentProps } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { TeamBadge } from '@/components/teams/TeamBadge';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { StatusLabel } from '@/components/ui/StatusLabel';
+import { spacing } from '@/constants/theme';
+import type { UsedTeam } from '@/utils/picks/types';
+
+import { OUTCOMES } from './PickResult';
+import type { PickingEntry } from './types';
+
+type RunStatus = Pick<ComponentProps<typeof StatusLabel>, 'label' | 'icon' | 'color'> & {
+  note?: string;
+};
+
+function getRunStatus(entry: PickingEntry, hasUsedTeams: boolean): RunStatus {
+  if (entry.eliminated) {
+    const note = `Out in week ${entry.eliminatedWeek}. Follow the rest in Standings and the Field.`;
+    return { label: 'Eliminated', icon: 'close-circle', color: 'error', note };
+  }
+  if (entry.isSoleSurvivor) {
+    const note = 'The last one standing. Keep picking to see how far the run goes.';
+    return { label: 'Winner', icon: 'trophy', color: 'warning', note };
+  }
+  if (entry.revivedWeek !== null) {
+    const note = `Everyone left went out in week ${entry.revivedWeek}, so you all play on.`;
+    return { label: 'Revived', icon: 'refresh-circle', color: 'success', note };
+  }
+  const note = hasUsedTeams ? undefined : 'Pick one team to win. You can use each team only once.';
+  return { label: 'Alive', icon: 'checkmark-circle', color: 'success', note };
+}
+
+export function SurvivorRun({ entry, usedTeams }: { entry: PickingEntry; usedTeams: UsedTeam[] }) {
+  const { note, ...status } = getRunStatus(entry, usedTeams.length > 0);
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.titleRow}>
+        <AppText role="heading" variant="label" style={styles.title}>
+          {entry.name}’s run
+        </AppText>
+        <StatusLabel {...status} />
+      </View>
+      {usedTeams.length > 0 && (
+        <View style={styles.teams}>
+          {usedTeams.map(({ week, team, outcome }) => (
+            <View
+              key={week}
+              accessible
+              role="img"
+              aria-label={`Week ${week}: ${team.name}, ${outcome ? OUTCOMES[outcome].label : 'picked'}`}
+              style={styles.team}
+            >
+              <TeamBadge team={team} size={34} />
+              <View style={styles.weekRow}>
+                {outcome === 'loss' && <Icon name="close" size={12} color="error" />}
+                <AppText variant="footnote" color={outcome === 'loss' ? 'error' : 'textSecondary'}>
+                  W{week}
+                </AppText>
+              </View>
+            </View>
+          ))}
+        </View>
+      )}
+      {note && <AppText color="textSecondary">{note}</AppText>}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1 },
+  teams: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
+  team: { alignItems: 'center', gap: 2, width: '12.5%', minWidth: 34 },
+  weekRow: { flexDirection: 'row', alignItems: 'center' },
+});

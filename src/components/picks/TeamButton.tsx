@@ -1,0 +1,93 @@
+import { StyleSheet, View } from 'react-native';
+
+import { TeamBadge } from '@/components/teams/TeamBadge';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { SLANT_WIDTH, SlantedFill } from '@/components/ui/SlantedFill';
+import { Touchable } from '@/components/ui/Touchable';
+import { spacing } from '@/constants/theme';
+import { useTheme } from '@/contexts/ThemeContext';
+import { useIsNarrow } from '@/hooks/picks/useIsNarrow';
+import { useTeamColors } from '@/hooks/useTeamColors';
+import type { Team } from '@/utils/picks/types';
+
+type TeamButtonProps = {
+  team: Team;
+  /** `away` and `home` face each other across a game row. `compact` is a Confidence cell. */
+  layout: 'away' | 'home' | 'compact';
+  detail: string;
+  score?: number | null;
+  isPicked: boolean;
+  isGreyedOut?: boolean;
+  onPress: () => void;
+};
+
+export function TeamButton(props: TeamButtonProps) {
+  const { team, layout, detail, score = null, isPicked, isGreyedOut = false, onPress } = props;
+  const { colors } = useTheme();
+  const teamColors = useTeamColors(team);
+  const isNarrow = useIsNarrow();
+  const isCompact = layout === 'compact';
+  const align = layout === 'home' ? 'right' : 'left';
+  const unpickedColor = isGreyedOut ? colors.textSecondary : colors.text;
+  const nameStyle = { color: isPicked ? teamColors.text : unpickedColor };
+  const detailStyle = { color: isPicked ? teamColors.text : colors.textSecondary };
+  const greyTeam = { ...team, primaryColor: colors.border, secondaryColor: colors.borderStrong };
+  const labelParts = [team.name, detail, score !== null && `score ${score}`];
+
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isPicked}
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      onPress={onPress}
+      style={[
+        styles.button,
+        styles[layout],
+        isCompact && isPicked && { backgroundColor: teamColors.fill },
+      ]}
+    >
+      {isPicked && !isCompact && (
+        <SlantedFill color={teamColors.fill} slantedEdge={layout === 'home' ? 'left' : 'right'} />
+      )}
+      {!isNarrow && <TeamBadge team={isGreyedOut ? greyTeam : team} size={isCompact ? 30 : 34} />}
+      <View style={styles.text}>
+        <View style={isCompact && styles.nameRow}>
+          <AppText
+            variant="bodyStrong"
+            align={align}
+            numberOfLines={team.nickname.includes(' ') ? 2 : 1}
+            adjustsFontSizeToFit
+            style={[styles.name, nameStyle]}
+          >
+            {team.nickname}
+          </AppText>
+          {isPicked && isCompact && <Icon name="checkmark-circle" size={14} style={nameStyle} />}
+        </View>
+        {detail !== '' && (
+          <AppText variant={isCompact ? 'footnote' : 'caption'} align={align} style={detailStyle}>
+            {detail}
+          </AppText>
+        )}
+      </View>
+      {score !== null && (
+        <AppText variant="score" maxFontSizeMultiplier={1.2} style={nameStyle}>
+          {score}
+        </AppText>
+      )}
+      {isPicked && !isCompact && score === null && (
+        <Icon name="checkmark-circle" size={20} style={nameStyle} />
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flex: 1, alignItems: 'center', gap: 6, paddingVertical: spacing.sm },
+  away: { flexDirection: 'row', paddingLeft: spacing.sm, paddingRight: SLANT_WIDTH },
+  home: { flexDirection: 'row-reverse', paddingLeft: SLANT_WIDTH, paddingRight: spacing.sm },
+  compact: { flexDirection: 'row', paddingLeft: spacing.sm, paddingRight: 2 },
+  text: { flex: 1 },
+  nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  name: { flexShrink: 1 },
+});

@@ -1,0 +1,86 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { PillSwitch } from '@/components/ui/PillSwitch';
+import { PullToRefresh } from '@/components/ui/PullToRefresh';
+import { SearchField } from '@/components/ui/SearchField';
+import { SectionHeading } from '@/components/ui/SectionHeading';
+import { spacing } from '@/constants/theme';
+import { usePickEditor } from '@/contexts/PickEditorContext';
+import { usePickRefresh } from '@/hooks/picks/usePickRefresh';
+import { getServerNow } from '@/store/serverClock';
+import { describeGameState, formatMatchup } from '@/utils/picks/games';
+import {
+  buildPlayerIndex,
+  SCORING_POSITIONS,
+  searchPlayers,
+  type PlayerListItem,
+} from '@/utils/picks/playerSearch';
+import type { Roster } from '@/utils/picks/types';
+
+import { PlayerRow } from './PlayerRow';
+import { PlayerSlots } from './PlayerSlots';
+import { listStyles } from '../listStyles';
+
+const POSITION_OPTIONS = [
+  { value: '', label: 'All' },
+  ...SCORING_POSITIONS.map((position) => ({ value: position, label: position })),
+];
+
+// The default would keep a row in view as results change, scrolling the search field away.
+const NO_SCROLL_ANCHOR = { disabled: true };
+
+function renderItem({ item }: { item: PlayerListItem }) {
+  if (item.type === 'player') return <PlayerRow player={item} />;
+  const detail = describeGameState(item.game, getServerNow());
+  return <SectionHeading title={formatMatchup(item.game)} detail={detail} />;
+}
+
+export function PlayerList({ rosters }: { rosters: Roster[] }) {
+  const { games } = usePickEditor();
+  const refreshPicks = usePickRefresh();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const [text, setText] = useState('');
+  const [position, setPosition] = useState('');
+  const index = useMemo(() => buildPlayerIndex(games, rosters), [games, rosters]);
+  const items = useMemo(() => searchPlayers(index, { text, position }), [index, text, position]);
+
+  return (
+    <FlashList
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={({ key }) => key}
+      getItemType={({ type }) => type}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {/* Above a keyboard, the slots would leave no room for the results. */}
+          {!isKeyboardVisible && <PlayerSlots />}
+          <SearchField label="Search players or teams" value={text} onChangeText={setText} />
+          <PillSwitch
+            label="Position"
+            options={POSITION_OPTIONS}
+            value={position}
+            onChange={setPosition}
+          />
+        </View>
+      }
+      ListEmptyComponent={
+        <EmptyState
+          icon="search"
+          title="No players found"
+          message="Try another name or position. Only teams that play this week are listed."
+        />
+      }
+      refreshControl={<PullToRefresh onRefresh={refreshPicks} />}
+      contentContainerStyle={listStyles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: spacing.sm, paddingBottom: spacing.xs } });

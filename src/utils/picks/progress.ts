@@ -1,0 +1,30 @@
+import type { PoolGame } from '@/services/api/models';
+
+import { describeSelection, getVoidLabel } from './games';
+import type { Selection } from './types';
+
+export type Progress = { label: string; value: number; max: number };
+
+export type ProgressInput = { picks: Selection[]; games: PoolGame[]; pickLimit: number };
+
+function buildCountProgress(value: number, max: number, verb: string): Progress {
+  return { label: `${value} of ${max} ${verb}`, value, max };
+}
+
+/** A postponed or cancelled game needs no pick, so it counts only while it has one. */
+export function getGameProgress({ picks, games, pickLimit }: ProgressInput, verb = 'picked') {
+  const countedGames = games.filter(
+    (game) => !getVoidLabel(game) || picks.some((pick) => pick.gameId === game.id),
+  );
+  return buildCountProgress(picks.length, Math.min(pickLimit, countedGames.length), verb);
+}
+
+export function getPlayerProgress({ picks, pickLimit }: ProgressInput): Progress {
+  return buildCountProgress(picks.length, pickLimit, 'called');
+}
+
+export function getSinglePickProgress({ picks: [pick], games }: ProgressInput): Progress {
+  const game = games.find(({ id }) => id === pick?.gameId);
+  if (!pick || !game) return { label: 'No pick', value: 0, max: 1 };
+  return { label: `Your pick: ${describeSelection(pick, game)}`, value: 1, max: 1 };
+}
