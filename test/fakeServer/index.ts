@@ -1,13 +1,16 @@
 import { FakeServerCore } from './core';
 import { installAuthRoutes } from './routes/auth';
+import { installPickRoutes } from './routes/picks';
 import { installPoolRoutes } from './routes/pools';
 
 /** Each feature installs its routes, and returns the functions that tests arrange it with. */
 export function createFakeServer() {
   const core = new FakeServerCore();
+  const pools = installPoolRoutes(core);
   return Object.assign(core, {
     auth: installAuthRoutes(core),
-    pools: installPoolRoutes(core),
+    pools,
+    picks: installPickRoutes(core, pools),
   });
 }
 

@@ -16,7 +16,8 @@ type GameStatusProps = { game: PoolGame; pick: DisplayedPick | undefined; isPick
 /** The middle of a game row: the state of the game, over the state of its pick. */
 export function GameStatus(props: GameStatusProps) {
   const { game } = props;
-  const label = getVoidLabel(game) ?? (game.status === 'final' ? 'Final' : formatTime(game.kickoff));
+  const label =
+    getVoidLabel(game) ?? (game.status === 'final' ? 'Final' : formatTime(game.kickoff));
   return (
     <View style={styles.column}>
       {game.status === 'live' ? <LiveLabel /> : <AppText variant="caption">{label}</AppText>}

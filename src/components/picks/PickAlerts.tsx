@@ -19,7 +19,9 @@ export function PickAlerts({ poolId }: { poolId?: string }) {
     useShallow((state) => state.rejections.filter(isInScope)),
   );
   const delayedEdits = usePendingPicksStore(
-    useShallow(({ edits }) => edits.filter(isInScope).filter((edit) => !isOnline || edit.hasFailed)),
+    useShallow(({ edits }) =>
+      edits.filter(isInScope).filter((edit) => !isOnline || edit.hasFailed),
+    ),
   );
 
   return (

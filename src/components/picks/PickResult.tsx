@@ -1,9 +1,10 @@
+import { View } from 'react-native';
+
 import type { IconName } from '@/components/ui/Icon';
 import { StatusLabel } from '@/components/ui/StatusLabel';
 import type { ColorName } from '@/constants/theme';
 import { formatSignedPoints } from '@/utils/formatNumber';
 import type { SavedPick } from '@/utils/picks/types';
-import { View } from 'react-native';
 
 type Outcome = NonNullable<SavedPick['outcome']>;
 

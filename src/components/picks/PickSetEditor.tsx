@@ -38,7 +38,10 @@ export const PickSetEditor = memo(function PickSetEditor(props: PickSetEditorPro
   return (
     <PickEditorContext value={editor}>
       <View style={styles.content}>
-        <pickFormat.Picks entry={entry} canAddPlayers={pool.isCommissioner && pool.leagueId === null} />
+        <pickFormat.Picks
+          entry={entry}
+          canAddPlayers={pool.isCommissioner && pool.leagueId === null}
+        />
       </View>
       <PickStatusBar getProgress={pickFormat.getProgress} />
     </PickEditorContext>

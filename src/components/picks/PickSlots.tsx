@@ -25,7 +25,10 @@ export function PickSlots({ columnCount, slotHeight, emptyLabel, renderPick }: P
   const { games, pickLimit, isEliminated } = usePickEditor();
   const picks = usePicks();
   const canPick = !isEliminated && games.some(isGameOpen);
-  const cellStyle = [styles.cell, { width: `${100 / columnCount}%`, minHeight: slotHeight } as const];
+  const cellStyle = [
+    styles.cell,
+    { width: `${100 / columnCount}%`, minHeight: slotHeight } as const,
+  ];
 
   return (
     <View style={styles.grid}>

@@ -1,5 +1,6 @@
 import { GridTab } from '@/components/box/GridTab';
 import { FieldTab } from '@/components/field/FieldTab';
+import { PicksTab } from '@/components/picks/PicksTab';
 import { RulesTab } from '@/components/rules/RulesTab';
 import { StandingsTab } from '@/components/standings/StandingsTab';
 import type { PoolTab } from '@/hooks/pools/usePoolSelection';
@@ -35,5 +36,5 @@ export function PoolTabContent({ pool, tab, week, entry }: PoolTabContentProps) 
   if (!entry) {
     return <NoEntryState pool={pool} />;
   }
-  return null;
+  return <PicksTab pool={pool} entry={entry} week={week} />;
 }

@@ -32,19 +32,21 @@ export function TypedWeightsSheet({ rows, onSave, onClose }: TypedWeightsSheetPr
       hasUnsavedChanges={Object.keys(texts).length > 0}
       onClose={onClose}
     >
-      {rows.filter(isMovable).map(
-        ({ game, team, weight }) =>
-          team && (
-            <WeightField
-              key={game.id}
-              game={game}
-              team={team}
-              value={texts[game.id] ?? String(weight)}
-              error={isSubmitted ? errors.get(game.id) : undefined}
-              onChangeText={(text) => setTexts((current) => ({ ...current, [game.id]: text }))}
-            />
-          ),
-      )}
+      {rows
+        .filter(isMovable)
+        .map(
+          ({ game, team, weight }) =>
+            team && (
+              <WeightField
+                key={game.id}
+                game={game}
+                team={team}
+                value={texts[game.id] ?? String(weight)}
+                error={isSubmitted ? errors.get(game.id) : undefined}
+                onChangeText={(text) => setTexts((current) => ({ ...current, [game.id]: text }))}
+              />
+            ),
+        )}
       {isSubmitted && errors.size > 0 && <FieldError message="Fix the marked weights to save." />}
       <Button label="Save weights" onPress={saveWeights} />
     </Sheet>

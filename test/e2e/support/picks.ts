@@ -1,0 +1,11 @@
+import type { Page } from '@playwright/test';
+
+/** Returns the button of the team with `nickname` on the Picks tab. */
+export function getTeamButton(page: Page, nickname: string) {
+  return page.getByRole('radio', { name: nickname });
+}
+
+/** Matches the status bar once the server has confirmed every pick. */
+export function getSavedStatus(page: Page) {
+  return page.getByText(/^Saved /);
+}
