@@ -4,6 +4,7 @@ from hashmark.account.router import router as account_router
 from hashmark.admin.router import router as admin_router
 from hashmark.audit.router import router as audit_router
 from hashmark.auth.router import router as auth_router
+from hashmark.exports.router import router as exports_router
 from hashmark.feed.router import router as feed_router
 from hashmark.field.router import router as field_router
 from hashmark.games.router import router as games_router
@@ -48,6 +49,7 @@ ROUTERS: list[APIRouter] = [
     field_router,
     grid_router,
     results_router,
+    exports_router,
     feed_router,
     league_seasons_router,
     private_schedules_router,

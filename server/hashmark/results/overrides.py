@@ -8,12 +8,20 @@ from hashmark.core.errors import InvalidInputError
 from hashmark.formats.result_validation import ResultError, validate_result
 from hashmark.formats.types import GameResult, QuarterScore, TouchdownScorer
 from hashmark.games.models import GameOverride
-from hashmark.games.pool_game import PoolGame, get_result
+from hashmark.games.pool_game import GameSource, PoolGame, get_result
 from hashmark.games.service import get_or_create_override, load_pool_game
 from hashmark.pools.access import PoolAccess
 from hashmark.results.schemas import ResultUpdate
 from hashmark.schedule_changes.snapshots import RescheduledGame, save_snapshots
 from hashmark.standings.scoring import score_pools
+
+
+def require_possible_result(result: GameResult, *, message_prefix: str = "") -> None:
+    try:
+        validate_result(result)
+    except ResultError as error:
+        message = message_prefix + error.message
+        raise InvalidInputError("impossible_result", message, str(error)) from error
 
 
 def build_result(update: ResultUpdate, game: PoolGame) -> GameResult:
@@ -34,11 +42,15 @@ def build_result(update: ResultUpdate, game: PoolGame) -> GameResult:
         if scorers is None
         else [TouchdownScorer(team=item.team, player_name=item.player_name) for item in scorers],
     )
-    try:
-        validate_result(result)
-    except ResultError as error:
-        raise InvalidInputError("impossible_result", error.message, str(error)) from error
+    require_possible_result(result)
     return result
+
+
+def get_override_result(source: GameSource) -> GameResult | None:
+    """Return what the commissioner entered, without the parts that come from the feed."""
+    if not source.is_result_overridden:
+        return None
+    return GameResult(*(getattr(source.override, name) for name in GameResult.__dataclass_fields__))
 
 
 def store_result(override: GameOverride, result: GameResult | None) -> None:
@@ -70,28 +82,36 @@ def format_result(game: PoolGame, result: GameResult) -> str:
     return " · ".join(parts)
 
 
-async def override_result(
-    session: AsyncSession, *, access: PoolAccess, game_id: UUID, update: ResultUpdate | None
-) -> None:
-    """Override a game's result in this pool and score it; None returns to the feed's result."""
-    pool, now = access.pool, access.now
-    game = await load_pool_game(session, pool=pool, game_id=game_id, now=now)
-    if update is None and not game.source.is_result_overridden:
-        return
-    override = await get_or_create_override(session, pool_id=pool.id, game_id=game.id)
-    store_result(override, build_result(update, game) if update else None)
+async def replace_override(
+    session: AsyncSession, *, access: PoolAccess, game: PoolGame, result: GameResult | None
+) -> bool:
+    """Store and log `result`, without scoring it. Return whether the override changed."""
+    if result == get_override_result(game.source):
+        return False
+    override = await get_or_create_override(session, pool_id=access.pool.id, game_id=game.id)
+    store_result(override, result)
     new_result = get_result(game.source._replace(override=override))
     if new_result.status.is_void:
-        await save_snapshots(session, games=[RescheduledGame(pool, game)], now=now)
+        await save_snapshots(session, games=[RescheduledGame(access.pool, game)], now=access.now)
     record_audit_event(
         session,
         access,
-        AuditAction.RESULT_SET if update else AuditAction.RESULT_CLEARED,
+        AuditAction.RESULT_SET if result else AuditAction.RESULT_CLEARED,
         subject=f"{game.label}, week {game.week}",
         old_value=format_result(game, game.result),
         new_value=format_result(game, new_result),
     )
-    await score_pools(session, pools=[pool], game_ids=[game.id], now=now)
+    return True
+
+
+async def override_result(
+    session: AsyncSession, *, access: PoolAccess, game_id: UUID, update: ResultUpdate | None
+) -> None:
+    """Override a game's result in this pool and score it; None returns to the feed's result."""
+    game = await load_pool_game(session, pool=access.pool, game_id=game_id, now=access.now)
+    result = build_result(update, game) if update else None
+    if await replace_override(session, access=access, game=game, result=result):
+        await score_pools(session, pools=[access.pool], game_ids=[game.id], now=access.now)
 
 
 async def recalculate_standings(session: AsyncSession, *, access: PoolAccess) -> None:
