@@ -2,6 +2,7 @@ import { FakeServerCore } from './core';
 import { installAuthRoutes } from './routes/auth';
 import { installPickRoutes } from './routes/picks';
 import { installPoolRoutes } from './routes/pools';
+import { installScheduleRoutes } from './routes/schedule';
 
 /** Each feature installs its routes, and returns the functions that tests arrange it with. */
 export function createFakeServer() {
@@ -11,6 +12,7 @@ export function createFakeServer() {
     auth: installAuthRoutes(core),
     pools,
     picks: installPickRoutes(core, pools),
+    schedule: installScheduleRoutes(core),
   });
 }
 

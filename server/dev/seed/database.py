@@ -6,6 +6,7 @@ from sqlmodel import insert, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from dev.seed.activity import add_activity
+from dev.seed.imported_pools import add_imported_pools
 from dev.seed.kickoffs import CURRENT_WEEK
 from dev.seed.members import build_users
 from dev.seed.pick_rows import insert_picks
@@ -68,6 +69,7 @@ async def insert_seed(session: AsyncSession, *, now: datetime) -> None:
     await score_pools(session, pools=list(pools.values()), game_ids=None, now=now)
     await add_activity(session, season=season, pools=pools)
     await add_private_pool(session, now=now)
+    await add_imported_pools(session, now=now)
 
 
 async def is_database_empty(session: AsyncSession) -> bool:

@@ -1,0 +1,46 @@
+import { z } from 'zod';
+
+export const MAX_WEEK = 99;
+
+const MAX_NAME_LENGTH = 60;
+const MAX_POSITION_LENGTH = 30;
+
+function buildNameSchema(emptyMessage: string) {
+  return z
+    .string()
+    .trim()
+    .regex(/[\p{L}\p{N}]/u, emptyMessage)
+    .max(MAX_NAME_LENGTH, `Use ${MAX_NAME_LENGTH} characters or fewer.`);
+}
+
+export const gameFormSchema = z
+  .object({
+    awayTeam: buildNameSchema('Enter the away team.'),
+    homeTeam: buildNameSchema('Enter the home team.'),
+    week: z.number(),
+    kickoff: z.date(),
+    status: z.enum(['scheduled', 'postponed', 'cancelled']),
+  })
+  .refine((game) => !game.homeTeam || game.homeTeam.toLowerCase() !== game.awayTeam.toLowerCase(), {
+    path: ['homeTeam'],
+    error: 'A team can’t play itself.',
+  });
+
+export type GameFormValues = z.infer<typeof gameFormSchema>;
+
+export const playerFormSchema = z.object({
+  name: buildNameSchema('Enter the player’s name.'),
+  team: buildNameSchema('Enter the player’s team.'),
+  position: z
+    .string()
+    .trim()
+    .max(MAX_POSITION_LENGTH, `Use ${MAX_POSITION_LENGTH} characters or fewer.`),
+});
+
+export type PlayerFormValues = z.infer<typeof playerFormSchema>;
+
+export const rowErrorsSchema = z.array(
+  z.object({ row: z.number(), column: z.string().optional(), cause: z.string() }),
+);
+
+export type RowError = z.infer<typeof rowErrorsSchema>[number];

@@ -1,0 +1,107 @@
+import { screen } from 'expo-router/testing-library';
+
+import { press, renderAdminRoute, typeText } from './support';
+import { createErrorResponse } from '../fakeServer/core';
+
+const GAME_CARD = /Edit Wildcats at Tigers/;
+
+async function fillNewGame(awayTeam: string, homeTeam: string) {
+  await press('Add game');
+  await typeText('Away team', awayTeam);
+  await typeText('Home team', homeTeam);
+}
+
+it('shows an added game in its week', async () => {
+  await renderAdminRoute('schedule', (server) => server.schedule.addGame());
+
+  await fillNewGame('Hornets', 'Owls');
+  await typeText('Week', '2');
+  await press('Save game');
+
+  expect(await screen.findByRole('button', { name: /Edit Hornets at Owls/ })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: GAME_CARD })).toBeNull();
+});
+
+it('sends the chosen kickoff', async () => {
+  const { server, pool } = await renderAdminRoute('schedule');
+
+  await fillNewGame('Hornets', 'Owls');
+  await typeText('Kickoff', '2040-09-08T17:00:00.000Z');
+  await press('Save game');
+
+  const [request] = server.getRequests('post', `/pools/${pool.id}/games`);
+  expect(request?.body.kickoff).toBe('2040-09-08T17:00:00.000Z');
+});
+
+it('refuses a team that plays itself', async () => {
+  await renderAdminRoute('schedule');
+
+  await fillNewGame('Owls', 'owls');
+  await press('Save game');
+
+  expect(screen.getByText('A team can’t play itself.')).toBeOnTheScreen();
+});
+
+it('completes a team name from the schedule', async () => {
+  await renderAdminRoute('schedule', (server) => server.schedule.addGame());
+
+  await fillNewGame('wild', '');
+  await press('Use Wildcats');
+
+  expect(screen.getByLabelText('Away team')).toHaveDisplayValue('Wildcats');
+});
+
+it('keeps the form when the server refuses the game', async () => {
+  await renderAdminRoute('schedule', (server) =>
+    server.on('post', '/pools/{poolId}/games', () =>
+      createErrorResponse(413, 'too_many_games', 'A week can have up to 150 games'),
+    ),
+  );
+
+  await fillNewGame('Hornets', 'Owls');
+  await press('Save game');
+
+  expect(screen.getByText('A week can have up to 150 games')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Away team')).toHaveDisplayValue('Hornets');
+});
+
+it('cancels a game', async () => {
+  await renderAdminRoute('schedule', (server) => server.schedule.addGame());
+
+  await press(GAME_CARD);
+  await press('Cancelled', 'radio');
+  await press('Save game');
+
+  expect(screen.getByRole('button', { name: /Tigers, Cancelled/ })).toBeOnTheScreen();
+});
+
+it('keeps the status of a final game that is edited', async () => {
+  await renderAdminRoute('schedule', (server) => server.schedule.addGame({ status: 'final' }));
+
+  await press(GAME_CARD);
+  await typeText('Home team', 'Owls');
+  await press('Save game');
+
+  expect(screen.getByRole('button', { name: /Owls, Final/ })).toBeOnTheScreen();
+});
+
+it('deletes a game after confirmation', async () => {
+  await renderAdminRoute('schedule', (server) => server.schedule.addGame());
+
+  await press(GAME_CARD);
+  await press('Delete game');
+  await press('Delete');
+
+  expect(screen.getByText('No games yet')).toBeOnTheScreen();
+});
+
+it('explains why a game with picks cannot be deleted', async () => {
+  await renderAdminRoute('schedule', (server) =>
+    server.schedule.addGame({ deletionRefusal: 'This game has picks.' }),
+  );
+
+  await press(GAME_CARD);
+
+  expect(screen.getByText(/This game has picks. It can be cancelled/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Delete game' })).toBeNull();
+});

@@ -1,0 +1,110 @@
+import { screen } from 'expo-router/testing-library';
+
+import { press, renderAdminRoute } from './support';
+import { createErrorResponse } from '../fakeServer/core';
+import { setOnline } from '../support/renderApp';
+
+const REPORT = {
+  createdCount: 1,
+  updatedCount: 0,
+  unchangedCount: 0,
+  ignoredLineCount: 0,
+  ignoredColumns: ['Venue'],
+  changes: [{ kind: 'created', title: 'Wildcats @ Tigers', description: 'Week 1', kickoff: null }],
+};
+
+/** `respond` gets each upload's form fields, which are also collected in `uploads`. */
+async function renderImport(respond: (fields) => unknown = () => REPORT) {
+  const uploads: Record<string, string>[] = [];
+  const app = await renderAdminRoute('import');
+  app.services.filePicker.pickFile.mockResolvedValue(new File([''], 'fall.csv'));
+  app.server.on('post', '/pools/{poolId}/games/import', ({ body }) => {
+    const { file, ...fields } = Object.fromEntries<string>(body.entries());
+    uploads.push(fields);
+    return respond(fields);
+  });
+  return { ...app, uploads };
+}
+
+it('previews a file without applying it', async () => {
+  const { uploads } = await renderImport();
+
+  await press('Choose file');
+
+  expect(screen.getByText('Wildcats @ Tigers')).toBeOnTheScreen();
+  expect(screen.getByText('Columns not used: Venue')).toBeOnTheScreen();
+  expect(uploads).toEqual([{ isPreview: 'true' }]);
+});
+
+it('applies the file with every answer given', async () => {
+  const { uploads } = await renderImport(({ isDayFirst, timezone }) => {
+    if (!isDayFirst) return createErrorResponse(422, 'day_order_required', 'Day or month?');
+    return timezone ? REPORT : createErrorResponse(422, 'timezone_required', 'Which zone?');
+  });
+
+  await press('Choose file');
+  await press(/Month first/, 'radio');
+  await press('Continue');
+  await press(/Central Time/, 'radio');
+  await press('Continue');
+  await press('Import 1 game');
+
+  expect(uploads.at(-1)).toEqual({
+    isDayFirst: 'false',
+    timezone: 'America/Chicago',
+    isPreview: 'false',
+  });
+});
+
+it('lists each bad row with its column and cause', async () => {
+  const rowErrors = [
+    { row: 2, column: 'Week', cause: '“one” isn’t a week number' },
+    { row: 5, cause: 'Is the same game as row 4' },
+  ];
+  await renderImport(() => createErrorResponse(422, 'invalid_rows', 'Fix 2 rows', { rowErrors }));
+
+  await press('Choose file');
+
+  expect(screen.getByText('Row 2 · Week')).toBeOnTheScreen();
+  expect(screen.getByText('Is the same game as row 4')).toBeOnTheScreen();
+});
+
+it('offers no import when the file changes nothing', async () => {
+  await renderImport(() => ({ ...REPORT, createdCount: 0, unchangedCount: 1, changes: [] }));
+
+  await press('Choose file');
+
+  expect(screen.getByText('Nothing to import')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Import/ })).toBeNull();
+});
+
+it('keeps the preview when applying fails', async () => {
+  await renderImport();
+  await press('Choose file');
+
+  await setOnline(false);
+  await press('Import 1 game');
+
+  expect(screen.getByText('You’re offline. Reconnect and try again.')).toBeOnTheScreen();
+  expect(screen.getByText('Wildcats @ Tigers')).toBeOnTheScreen();
+});
+
+it('resends the same file after a connection failure', async () => {
+  const { server } = await renderImport();
+  server.isReachable = false;
+  await press('Choose file');
+
+  server.isReachable = true;
+  await press('Try again');
+
+  expect(screen.getByText('Wildcats @ Tigers')).toBeOnTheScreen();
+});
+
+it('shares the template of the chosen kind', async () => {
+  const { services } = await renderImport();
+
+  await press('Players', 'radio');
+  await press('Get a template');
+
+  expect(services.sharing.files[0]?.contents).toMatch(/^Team,Player,Position\r\n/);
+});
