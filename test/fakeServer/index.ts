@@ -1,5 +1,8 @@
 import { FakeServerCore } from './core';
+import { installAccountRoutes } from './routes/account';
 import { installAuthRoutes } from './routes/auth';
+import { installMessageRoutes } from './routes/messages';
+import { installNotificationRoutes } from './routes/notifications';
 import { installPickRoutes } from './routes/picks';
 import { installPoolRoutes } from './routes/pools';
 import { installScheduleRoutes } from './routes/schedule';
@@ -9,6 +12,9 @@ export function createFakeServer() {
   const core = new FakeServerCore();
   const pools = installPoolRoutes(core);
   return Object.assign(core, {
+    account: installAccountRoutes(core),
+    messages: installMessageRoutes(core),
+    notifications: installNotificationRoutes(core),
     auth: installAuthRoutes(core),
     pools,
     picks: installPickRoutes(core, pools),

@@ -2,6 +2,8 @@ import { Stack } from 'expo-router';
 
 import { SignedInGuard } from '@/components/navigation/SignedInGuard';
 import { useUserQuery } from '@/hooks/auth/useUserQuery';
+import { usePushMessages } from '@/hooks/notifications/usePushMessages';
+import { usePushRegistration } from '@/hooks/notifications/usePushRegistration';
 import { usePickSync } from '@/hooks/picks/usePickSync';
 import { useRealtime } from '@/hooks/useRealtime';
 
@@ -21,6 +23,8 @@ function SignedInStack() {
   useUserQuery();
   useRealtime();
   usePickSync();
+  usePushRegistration();
+  usePushMessages();
 
   return (
     <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>

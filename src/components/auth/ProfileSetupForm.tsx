@@ -1,27 +1,13 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
-
 import { Button } from '@/components/ui/Button';
-import { FormTextField } from '@/components/ui/FormTextField';
+import { useDisplayNameForm } from '@/hooks/auth/useDisplayNameForm';
 import { useSignOut } from '@/hooks/auth/useSignOut';
-import { useUpdateUser } from '@/hooks/auth/useUpdateUser';
-import { displayNameFormSchema, MAX_DISPLAY_NAME_LENGTH } from '@/schemas/auth';
-import { getErrorMessage } from '@/services/api/errors';
 
 import { AuthHeading } from './AuthHeading';
+import { DisplayNameField } from './DisplayNameField';
 
 export function ProfileSetupForm() {
-  const updateUser = useUpdateUser({ isErrorShownInline: true });
+  const form = useDisplayNameForm({ displayName: '' });
   const signOut = useSignOut();
-  const { control, handleSubmit, setError } = useForm({
-    resolver: zodResolver(displayNameFormSchema),
-    defaultValues: { displayName: '' },
-  });
-  const submitName = handleSubmit((values) =>
-    updateUser.mutate(values, {
-      onError: (error) => setError('displayName', { message: getErrorMessage(error) }),
-    }),
-  );
 
   return (
     <>
@@ -29,21 +15,8 @@ export function ProfileSetupForm() {
         title="What should we call you?"
         message="Your pools see this name in the standings, never your e-mail."
       />
-      <FormTextField
-        control={control}
-        name="displayName"
-        label="Display name"
-        isLabelHidden
-        placeholder="Display name"
-        characterLimit={MAX_DISPLAY_NAME_LENGTH}
-        autoFocus
-        autoComplete="name"
-        autoCapitalize="words"
-        autoCorrect={false}
-        returnKeyType="done"
-        onSubmitEditing={() => submitName()}
-      />
-      <Button label="Continue" isLoading={updateUser.isPending} onPress={submitName} />
+      <DisplayNameField control={form.control} onSubmit={form.submitName} />
+      <Button label="Continue" isLoading={form.isSaving} onPress={form.submitName} />
       <Button label="Use a different e-mail" variant="text" isCompact onPress={signOut} />
     </>
   );

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 
+import { PushDeniedBanner } from '@/components/notifications/PushDeniedBanner';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { spacing } from '@/constants/theme';
@@ -37,6 +38,7 @@ export function PoolList({ pools, onRefresh }: PoolListProps) {
       }
       // By default the list would scroll past a section that appears at its top.
       maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={<PushDeniedBanner />}
       refreshControl={<PullToRefresh onRefresh={onRefresh} />}
       contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom }}
     />

@@ -7,6 +7,9 @@ export const queryKeys = {
   notifications: ['notifications'] as const,
   invite: (code: string | null) => ['invite', code] as const,
   leagues: (...resource: unknown[]) => ['leagues', ...resource] as const,
+  pushPermission: ['pushPermission'] as const,
+  deviceToken: (isGranted: boolean) => ['deviceToken', isGranted] as const,
+  deviceRegistration: (token: string | null) => ['deviceRegistration', token] as const,
   everyPool: ['pool'] as const,
   /** `pool(id)` is the pool itself; `pool(id, 'standings', { week })` is a resource inside it. */
   pool: (poolId: string, ...resource: unknown[]) => ['pool', poolId, ...resource] as const,

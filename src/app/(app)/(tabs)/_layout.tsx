@@ -2,6 +2,7 @@ import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 
 import { TabBar } from '@/components/ui/TabBar';
 import type { TabBarItem } from '@/components/ui/TabBarButton';
+import { useUnreadCount } from '@/hooks/notifications/useNotifications';
 
 const TABS: TabBarItem[] = [
   { key: 'index', label: 'My Pools', icon: 'trophy-outline', selectedIcon: 'trophy' },
@@ -25,9 +26,12 @@ export default function TabsLayout() {
 }
 
 function MainTabBar({ state, navigation }: BottomTabBarProps) {
+  const unreadCount = useUnreadCount();
   return (
     <TabBar
-      items={TABS}
+      items={TABS.map((tab) =>
+        tab.key === 'notifications' ? { ...tab, badgeCount: unreadCount } : tab,
+      )}
       selectedKey={state.routeNames[state.index] ?? 'index'}
       onSelect={(key) => navigation.navigate(key)}
     />

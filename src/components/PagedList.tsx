@@ -1,0 +1,80 @@
+import { FlashList } from '@shopify/flash-list';
+import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/constants/theme';
+import { useListBottomPadding } from '@/hooks/useListBottomPadding';
+import { flattenPages, type Page } from '@/services/query/pagination';
+
+import { QueryView } from './QueryView';
+import { Button } from './ui/Button';
+import { PullToRefresh } from './ui/PullToRefresh';
+
+type PagedListProps<Item> = {
+  query: UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
+  renderItem: (item: Item, previousItem: Item | undefined) => ReactElement;
+  skeleton: ReactElement;
+  emptyState: ReactElement;
+  hasTabBar?: boolean;
+};
+
+/** A virtualized list that loads the next page at its end, with every state of its query. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  renderItem,
+  skeleton,
+  emptyState,
+  hasTabBar,
+}: PagedListProps<Item>) {
+  const contentStyle = { ...styles.gutter, paddingBottom: useListBottomPadding({ hasTabBar }) };
+  const refreshControl = <PullToRefresh onRefresh={query.refetch} />;
+
+  function renderItems(items: Item[]) {
+    if (items.length === 0) {
+      return (
+        <ScrollView
+          refreshControl={refreshControl}
+          contentContainerStyle={[styles.empty, contentStyle]}
+        >
+          {emptyState}
+        </ScrollView>
+      );
+    }
+    return (
+      <FlashList
+        data={items}
+        keyExtractor={(item) => item.id}
+        renderItem={({ item, index }) => renderItem(item, items[index - 1])}
+        // The default would keep the old first item at the top and hide a new one above it.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={contentStyle}
+        refreshControl={refreshControl}
+        onEndReached={() => {
+          if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+        }}
+        ListFooterComponent={
+          query.hasNextPage ? (
+            <Button
+              label="Show older"
+              variant="text"
+              isLoading={query.isFetchingNextPage}
+              onPress={query.fetchNextPage}
+            />
+          ) : null
+        }
+      />
+    );
+  }
+
+  return (
+    <QueryView query={query} skeleton={<View style={styles.gutter}>{skeleton}</View>}>
+      {(data) => renderItems(flattenPages(data))}
+    </QueryView>
+  );
+}
+
+const styles = StyleSheet.create({
+  gutter: { paddingHorizontal: spacing.gutter },
+  empty: { flexGrow: 1 },
+});

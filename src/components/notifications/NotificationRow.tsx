@@ -1,0 +1,89 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { formats } from '@/constants/formats';
+import { radii, spacing } from '@/constants/theme';
+import { createThemedStyles } from '@/contexts/ThemeContext';
+import { useMarkRead } from '@/hooks/notifications/useNotifications';
+import type { Schema } from '@/services/api/types';
+import { formatTime } from '@/utils/formatTime';
+import { getNotificationHref } from '@/utils/notificationHref';
+
+type Notification = Schema<'NotificationPublic'>;
+
+const KINDS: Record<Notification['kind'], { label: string; icon: IconName }> = {
+  earlyReminder: { label: 'Reminder', icon: 'time' },
+  finalReminder: { label: 'Last call', icon: 'alarm' },
+  commissionerReminder: { label: 'From the commissioner', icon: 'notifications' },
+  results: { label: 'Results', icon: 'trophy' },
+  message: { label: 'Message', icon: 'megaphone' },
+  spreadChange: { label: 'Spread change', icon: 'swap-vertical' },
+  proxyPicks: { label: 'Picks entered for you', icon: 'create' },
+  renewal: { label: 'New season', icon: 'refresh' },
+};
+
+export function NotificationRow({ notification }: { notification: Notification }) {
+  const styles = useStyles();
+  const markRead = useMarkRead();
+  const { id, title, body, isRead, poolFormat, createdAt } = notification;
+  const { label, icon } = KINDS[notification.kind];
+  const time = formatTime(createdAt);
+
+  function openNotification() {
+    if (!isRead) markRead.mutate(id);
+    router.push(getNotificationHref(notification));
+  }
+
+  return (
+    <Touchable
+      aria-label={`${isRead ? '' : 'Unread. '}${title}. ${label}, ${time}. ${body}`}
+      onPress={openNotification}
+      style={[styles.row, !isRead && styles.unread]}
+    >
+      <View style={[styles.iconCircle, { backgroundColor: formats[poolFormat].color }]}>
+        <Icon name={icon} size={20} color="textOnColor" />
+      </View>
+      <View style={styles.texts}>
+        <View style={styles.titleRow}>
+          <AppText variant="subheading" numberOfLines={1} style={styles.title}>
+            {title}
+          </AppText>
+          {!isRead && <Badge label="New" />}
+        </View>
+        <AppText color={isRead ? 'textSecondary' : 'text'} numberOfLines={4}>
+          {body}
+        </AppText>
+        <AppText variant="caption" color="textSecondary">
+          {label} · {time}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    marginBottom: spacing.sm,
+    padding: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.card,
+  },
+  unread: { borderColor: colors.surface, backgroundColor: colors.surface },
+  iconCircle: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 38,
+    height: 38,
+    borderRadius: radii.full,
+  },
+  texts: { flex: 1, gap: 2 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1 },
+}));
