@@ -1,9 +1,9 @@
 """Recognizes NFL teams by name, and derives an abbreviation and colors for any other team."""
 
 import colorsys
+import hashlib
 import re
 import unicodedata
-import zlib
 from collections import Counter
 from collections.abc import Container
 from itertools import chain, count
@@ -81,5 +81,6 @@ def format_color(hue_degrees: int, lightness: float) -> str:
 
 def build_colors(name: str) -> tuple[str, str]:
     """Return a stable primary and secondary color. White text is readable on any primary."""
-    hue_degrees = zlib.crc32(normalize_team_name(name).encode())
-    return format_color(hue_degrees, 0.28), format_color(hue_degrees + 40, 0.68)
+    digest = hashlib.sha256(normalize_team_name(name).encode()).digest()
+    primary_hue, secondary_hue = int.from_bytes(digest[:4]), int.from_bytes(digest[4:8])
+    return format_color(primary_hue, 0.28), format_color(secondary_hue, 0.68)

@@ -12,6 +12,7 @@ from hashmark.feed.game_limits import check_week_sizes
 from hashmark.feed.game_merging import build_swapped_scores, is_side_swap
 from hashmark.formats.types import GameStatus
 from hashmark.games.models import GameOverride
+from hashmark.games.service import load_pool_schedule
 from hashmark.leagues.models import Game
 from hashmark.leagues.service import list_games
 from hashmark.leagues.teams import resolve_teams
@@ -140,7 +141,8 @@ async def edit_game(
 
 
 async def remove_game(session: AsyncSession, *, access: ScheduleAccess, game: Game) -> None:
-    refusals = await find_deletion_refusals(session, access=access, games=[game])
+    schedule = await load_pool_schedule(session, pool=access.pool, now=access.now)
+    refusals = await find_deletion_refusals(session, pool=access.pool, schedule=schedule)
     if game.id in refusals:
         raise ConflictError(
             "game_in_use",

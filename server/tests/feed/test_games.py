@@ -1,3 +1,4 @@
+from concurrent.futures import ThreadPoolExecutor
 from datetime import UTC, datetime
 
 import pytest
@@ -192,6 +193,13 @@ def test_week_past_the_game_limit_is_refused(server):
     error = import_feed(server, build_csv(GAMES_HEADER, *rows), league="ncaa/2030", expect=413)
 
     assert error["code"] == "too_many_games"
+
+
+def test_simultaneous_imports_create_each_game_once(server):
+    with ThreadPoolExecutor() as executor:
+        reports = list(executor.map(lambda _: import_feed(server, WEEK_ONE), range(4)))
+
+    assert sorted(report["createdCount"] for report in reports) == [0, 0, 0, 2]
 
 
 def test_late_line_is_reported_as_ignored(server):

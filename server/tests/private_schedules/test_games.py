@@ -90,12 +90,29 @@ def test_game_with_picks_can_be_cancelled(pool):
     assert edit_game(pool, game, status="cancelled")["status"] == "cancelled"
 
 
-def test_game_with_result_override_cannot_be_cancelled(pool, commissioner):
+def add_finished_game(pool):
     game = add_game(pool)
     result = {"status": "final", "homeScore": 17, "awayScore": 14}
-    commissioner.put(f"{pool.path}/results/{game['id']}", json=result, expect=200)
+    pool.commissioner.put(f"{pool.path}/results/{game['id']}", json=result, expect=200)
+    return game
+
+
+def test_schedule_shows_the_entered_result(pool):
+    add_finished_game(pool)
+
+    assert [(game["status"], game["homeScore"]) for game in read_games(pool)] == [("final", 17)]
+
+
+def test_game_with_result_override_cannot_be_cancelled(pool):
+    game = add_finished_game(pool)
 
     assert edit_game(pool, game, status="cancelled", expect=409)["code"] == "result_overridden"
+
+
+def test_deleting_a_weeks_only_game_leaves_standings_readable(pool):
+    delete_game(pool, add_finished_game(pool))
+
+    assert pool.commissioner_entry.read_standing()["points"] == 0
 
 
 @pytest.mark.parametrize(("weight", "expected_status"), [(2, 409), (1, 204)])

@@ -41,7 +41,7 @@ export function useSaveGame(poolId: string, game: ScheduleGame | undefined) {
       if (!game) return api.post('/pools/{poolId}/games', { path: { poolId }, body });
       return api.patch('/pools/{poolId}/games/{gameId}', {
         path: { poolId, gameId: game.id },
-        body: hasResult(game) ? body : { ...body, status },
+        body: hasResult(game) || status === game.status ? body : { ...body, status },
       });
     },
   });

@@ -65,5 +65,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   side: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   name: { flex: 1 },
-  details: { alignItems: 'center', gap: spacing.xs, minWidth: 76 },
+  details: { alignItems: 'center', gap: spacing.xs, minWidth: 84 },
 }));
