@@ -28,7 +28,7 @@ export function AddEntrySheet({ pool, onAdded, onClose }: AddEntrySheetProps) {
     <EntryNameSheet
       title="Add an entry"
       subtitle={`This pool allows ${pluralize(pool.maxEntries, 'entry', 'entries')} per member.`}
-      submitLabel="Add entry"
+      submitLabel="Create entry"
       initialName={suggestEntryName(displayName, pool.myEntries.length + 1)}
       onSubmit={submitEntry}
       onClose={onClose}

@@ -40,7 +40,7 @@ export function LeavePoolSheet({ pool, onClose }: { pool: Pool; onClose: () => v
       isOpen
       title={`Leave ${pool.name}?`}
       consequence="Your entries come off the standings. If you rejoin with the code while joining is open, you get them back."
-      confirmLabel="Leave pool"
+      confirmLabel="Leave"
       isLoading={leavePool.isPending}
       error={leavePool.error ? getErrorMessage(leavePool.error) : undefined}
       onConfirm={() => leavePool.mutate()}

@@ -21,6 +21,10 @@ export function installPoolRoutes(server: FakeServerCore) {
     return pool;
   }
 
+  function removePool(poolId: string) {
+    poolsById.delete(poolId);
+  }
+
   /** A game is locked once the server's clock reaches its `lockTime`. */
   function listGames(poolId: string, week?: number): PoolGame[] {
     return gamesByPoolId
@@ -38,7 +42,7 @@ export function installPoolRoutes(server: FakeServerCore) {
     buildPage(listGames(path.poolId!, query.week as number | undefined)),
   );
 
-  return { addPool, getPool, listGames, listPools: () => [...poolsById.values()] };
+  return { addPool, getPool, removePool, listGames, listPools: () => [...poolsById.values()] };
 }
 
 export function buildPage<Item>(items: Item[]) {
