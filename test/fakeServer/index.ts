@@ -5,6 +5,7 @@ import { installMessageRoutes } from './routes/messages';
 import { installNotificationRoutes } from './routes/notifications';
 import { installPickRoutes } from './routes/picks';
 import { installPoolRoutes } from './routes/pools';
+import { installPoolSetupRoutes } from './routes/poolSetup';
 import { installScheduleRoutes } from './routes/schedule';
 
 /** Each feature installs its routes, and returns the functions that tests arrange it with. */
@@ -19,6 +20,7 @@ export function createFakeServer() {
     pools,
     picks: installPickRoutes(core, pools),
     schedule: installScheduleRoutes(core),
+    poolSetup: installPoolSetupRoutes(core, pools),
   });
 }
 

@@ -47,8 +47,8 @@ export function BoxGamePicker({ league }: { league: LeagueSeason }) {
   // The chosen game is always one on screen: the week's first until the user taps another.
   const gameId = (options.find(({ value }) => value === field.value) ?? options[0])?.value ?? null;
   useEffect(() => {
-    setValue('boxGameId', gameId, { shouldValidate: gameId !== null });
-  }, [gameId, setValue]);
+    if (field.value !== gameId) setValue('boxGameId', gameId, { shouldValidate: gameId !== null });
+  }, [field.value, gameId, setValue]);
 
   return (
     <View>

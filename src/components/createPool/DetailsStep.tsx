@@ -13,10 +13,13 @@ import { BoxGamePicker } from './BoxGamePicker';
 import { PrivateGameFields } from './PrivateGameFields';
 import { WeekFields } from './WeekFields';
 
+/** Their values only make sense within one league. */
+const LEAGUE_FIELDS = ['startWeek', 'endWeek', 'boxWeek', 'boxGameId'] as const;
+
 const PRIVATE_OPTION: Option<string> = {
   value: PRIVATE_SCHEDULE,
   label: 'Private schedule',
-  description: 'College, high school or one big game. You enter the games and scores.',
+  description: 'Any teams you like. You enter the games and scores.',
   icon: 'create-outline',
 };
 
@@ -38,13 +41,13 @@ type DetailsStepProps = {
 
 export function DetailsStep({ leagues, league, displayName }: DetailsStepProps) {
   const { control, setValue, resetField } = useFormContext<NewPool>();
-  const [format, leagueKey] = useWatch({ control, name: ['format', 'leagueKey'] });
+  const [format, name, leagueKey] = useWatch({ control, name: ['format', 'name', 'leagueKey'] });
   const isBox = format === 'box';
 
   function selectLeague(nextLeagueKey: string) {
     if (nextLeagueKey === leagueKey) return;
     setValue('leagueKey', nextLeagueKey, { shouldDirty: true });
-    for (const name of ['startWeek', 'endWeek', 'boxWeek', 'boxGameId'] as const) resetField(name);
+    LEAGUE_FIELDS.forEach((fieldName) => resetField(fieldName));
   }
 
   return (
@@ -56,7 +59,7 @@ export function DetailsStep({ leagues, league, displayName }: DetailsStepProps) 
         label="Pool name"
         isLabelHidden
         placeholder={suggestPoolName(displayName, format)}
-        hint="Type your own, or keep this one."
+        hint={name ? undefined : 'Type your own, or keep this one.'}
         characterLimit={MAX_POOL_NAME_LENGTH}
         autoCapitalize="words"
         returnKeyType="done"
