@@ -1,8 +1,8 @@
-import axios, { type AxiosInstance } from 'axios';
+import { create as createHttpClient, type AxiosInstance } from 'axios';
 
+import { createFakeServer } from '../fakeServer';
 import { expect, test as baseTest } from './support/fixtures';
 import { LEAGUE_SEASON } from './support/League';
-import { createFakeServer } from '../fakeServer';
 import { SIGN_IN_CODE } from '../fakeServer/routes/auth';
 import { buildGame } from '../fixtures/games';
 
@@ -21,7 +21,7 @@ const HTTP_OPTIONS = { validateStatus: () => true };
 const realTest = baseTest.extend<{ target: Target }>({
   target: ({ server, league }, provide) =>
     provide({
-      http: axios.create({ ...HTTP_OPTIONS, baseURL: server.url, proxy: false }),
+      http: createHttpClient({ ...HTTP_OPTIONS, baseURL: server.url, proxy: false }),
       readCode: (email) => server.inbox.readCode(email),
       prepareGame: () => league.getGame('KC').id,
       advanceToKickoff: () => server.setTime(league.getGame('KC').kickoff),
@@ -33,7 +33,7 @@ const fakeTest = baseTest.extend<{ target: Target }>({
     const server = createFakeServer();
     const game = buildGame();
     return provide({
-      http: axios.create({ ...HTTP_OPTIONS, adapter: server.adapter }),
+      http: createHttpClient({ ...HTTP_OPTIONS, adapter: server.adapter }),
       readCode: async () => SIGN_IN_CODE,
       prepareGame: (poolId) => {
         server.pools.addPool(server.pools.getPool(poolId), [game]);
@@ -62,7 +62,10 @@ for (const [serverName, test] of Object.entries({ real: realTest, fake: fakeTest
   test.describe(`the ${serverName} server`, () => {
     test('signs a new user in without a display name', async ({ target }) => {
       await signIn(target);
-      expect((await target.http.get('/me')).data).toMatchObject({ email: EMAIL, displayName: null });
+      expect((await target.http.get('/me')).data).toMatchObject({
+        email: EMAIL,
+        displayName: null,
+      });
     });
 
     test('answers a wrong sign-in code with 401', async ({ target: { http, readCode } }) => {
@@ -94,11 +97,18 @@ for (const [serverName, test] of Object.entries({ real: realTest, fake: fakeTest
       const pool = await createPool(target);
       const gameId = target.prepareGame(pool.id);
       await target.advanceToKickoff();
-      const { status, data } = await target.http.put(`/entries/${pool.myEntries[0].id}/weeks/1/picks`, {
-        picks: [{ gameId, team: 'KC' }],
-      });
+      const { status, data } = await target.http.put(
+        `/entries/${pool.myEntries[0].id}/weeks/1/picks`,
+        {
+          picks: [{ gameId, team: 'KC' }],
+        },
+      );
       expect(status).toBe(409);
-      expect(data).toMatchObject({ code: 'picks_locked', message: 'Picks are locked', gameIds: [gameId] });
+      expect(data).toMatchObject({
+        code: 'picks_locked',
+        message: 'Picks are locked',
+        gameIds: [gameId],
+      });
     });
   });
 }

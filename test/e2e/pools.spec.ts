@@ -22,7 +22,10 @@ async function copyNewPoolCode(page: Page) {
   return page.evaluate<string>('navigator.clipboard.readText()');
 }
 
-test('acceptance check 1: a new account reaches the empty My Pools', async ({ server, openApp }) => {
+test('acceptance check 1: a new account reaches the empty My Pools', async ({
+  server,
+  openApp,
+}) => {
   const page = await openApp();
 
   await createAccount(page, server);
@@ -83,7 +86,9 @@ test('a Box pool is created on a server with no league', async ({ commissioner, 
 
   await expect(page.getByText('Your pool is ready')).toBeVisible();
   const { items } = await commissioner.get('/pools');
-  expect(items).toMatchObject([{ boxGame: { away: { name: 'Central' }, home: { name: 'North' } } }]);
+  expect(items).toMatchObject([
+    { boxGame: { away: { name: 'Central' }, home: { name: 'North' } } },
+  ]);
 });
 
 test('a member leaves a pool', async ({ commissioner, member, league: _league, openApp }) => {

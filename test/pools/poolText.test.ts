@@ -1,6 +1,11 @@
 import { extractInviteCode, parseInviteCode } from '@/utils/invites';
 import { listPoolRows } from '@/utils/poolSections';
-import { getCardDetail, getCardHeadline, getCardSubtitle, getHeaderSubtitle } from '@/utils/poolText';
+import {
+  getCardDetail,
+  getCardHeadline,
+  getCardSubtitle,
+  getHeaderSubtitle,
+} from '@/utils/poolText';
 
 import { buildGame } from '../fixtures/games';
 import { buildEntry, buildPool } from '../fixtures/pools';
@@ -67,7 +72,13 @@ it('groups pools into sections, with the earliest due picks first', () => {
     buildPool({ name: 'earlier', duePickCount: 1, nextLockAt: LOCK_TIME }),
   ]);
   expect(rows.map((row) => (typeof row === 'string' ? row : row.name))).toEqual([
-    'Picks due', 'earlier', 'later', 'Starting soon', 'setup', 'Finished', 'completed',
+    'Picks due',
+    'earlier',
+    'later',
+    'Starting soon',
+    'setup',
+    'Finished',
+    'completed',
   ]);
 });
 

@@ -66,7 +66,11 @@ export function installPoolSetupRoutes(
     const { myEntries, maxEntries } = pools.getPool(path.poolId);
     if (myEntries.length >= maxEntries) {
       const limit = maxEntries === 1 ? '1 entry' : `${maxEntries} entries`;
-      return createErrorResponse(409, 'max_entries_reached', `This pool allows ${limit} per member`);
+      return createErrorResponse(
+        409,
+        'max_entries_reached',
+        `This pool allows ${limit} per member`,
+      );
     }
     const entry = buildEntry({ id: `entry-${myEntries.length + 1}`, name: body.name });
     myEntries.push(entry);
@@ -75,7 +79,10 @@ export function installPoolSetupRoutes(
 
   function renameEntry({ path, body }) {
     const entries = pools.listPools().flatMap((pool) => pool.myEntries);
-    return Object.assign(entries.find(({ id }) => id === path.entryId)!, body);
+    return Object.assign(
+      entries.find(({ id }) => id === path.entryId)!,
+      body,
+    );
   }
 
   server.on('get', '/leagues', () => buildPage(leagues));
