@@ -22,7 +22,7 @@ export function MessageList({ poolId, isCommissioner }: MessageListProps) {
           title="No messages yet"
           message={
             isCommissioner
-              ? 'Tell everyone at once about a deadline, a rule or a winner.'
+              ? 'What you write here reaches every member.'
               : 'When your commissioner writes to the pool, you’ll read it here.'
           }
         />
