@@ -11,6 +11,12 @@ const SERVER_ERROR = {
   detail: 'The test replaced this response',
 };
 
+async function setOffline(page: Page, isOffline: boolean) {
+  await page.context().setOffline(isOffline);
+  // NetInfo listens for this event, which Chromium does not reliably send when emulating.
+  await page.evaluate("navigator.connection.dispatchEvent(new Event('change'))");
+}
+
 /** Degrades a page's connection to the API, and declares the console errors that follow. */
 export class Network {
   readonly heldRequests = new Set<Request>();
@@ -53,11 +59,11 @@ export class Network {
         ? route.fallback()
         : route.fulfill({ response: await route.fetch() }),
     );
-    await page.context().setOffline(true);
+    await setOffline(page, true);
   }
 
   async goOnline(page: Page) {
-    await page.context().setOffline(false);
+    await setOffline(page, false);
     await page.unroute(`${this.appUrl}/**`);
   }
 

@@ -15,7 +15,8 @@ export class RequestTracker {
 
   watchPage(page: Page) {
     page.on('request', (request) => {
-      this.hasWritten ||= request.method() !== 'GET';
+      // Every launch registers the device, which changes no screen.
+      this.hasWritten ||= request.method() !== 'GET' && !request.url().endsWith('/me/devices');
       this.pendingRequests.add(request);
     });
     page.on('requestfinished', (request) => this.finishRequest(request));
