@@ -7,7 +7,7 @@ from sqlmodel import SQLModel
 
 from hashmark.auth.models import UserSession
 from hashmark.auth.tokens import encode_token
-from hashmark.core.database import open_transaction
+from hashmark.core.database import execute_sql, open_transaction
 from hashmark.jobs import JOBS
 from hashmark.standings.jobs import drain_scoring_jobs, process_due_locks
 from hashmark.users.models import User
@@ -102,6 +102,12 @@ class Server:
                 await connection.execute(text(statement))
 
         self.run_in_transaction(execute_statements)
+
+    def select_rows(self, statement):
+        async def execute_statement(session):
+            return (await execute_sql(session, text(statement))).all()
+
+        return self.run_in_transaction(execute_statement)
 
     def reset(self):
         tables = reversed(SQLModel.metadata.sorted_tables)
