@@ -24,7 +24,8 @@ from hashmark.schedule_changes.teams import prepare_team_change
 from hashmark.standings.jobs import enqueue_scoring_jobs
 from hashmark.standings.scoring import score_pools
 
-LIVE_SCORE_FIELDS = {"home_score", "away_score", "quarter_scores", "touchdown_scorers"}
+# Not the scorers: they count in a pool whose override is final before the feed's game is.
+LIVE_SCORE_FIELDS = {"home_score", "away_score", "quarter_scores"}
 
 
 class GameUpdate(NamedTuple):

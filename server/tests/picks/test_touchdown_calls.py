@@ -56,3 +56,10 @@ def test_rosters_list_each_teams_players(entry):
     rosters = entry.user.read(f"{entry.pool.path}/rosters")["items"]
     players = next(item["players"] for item in rosters if item["team"]["abbreviation"] == "KC")
     assert [player["name"] for player in players] == ["Brian Thomas Jr.", "DJ Moore", "Sam Ivers"]
+
+
+def test_feeds_scorers_count_after_an_override_while_the_feed_has_no_final(league, entry):
+    call_players(entry, "DJ Moore")
+    entry.pool.put_result("KC", homeScore=7, awayScore=0)
+    league.update_game("KC", touchdown_scorers=[{"team": "KC", "player_name": "DJ Moore"}])
+    assert entry.read_standing()["points"] == 1
