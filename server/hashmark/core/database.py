@@ -5,15 +5,17 @@ from typing import Any
 
 import asyncpg
 from sqlalchemy import CursorResult, TextClause
-from sqlalchemy.exc import DBAPIError
+from sqlalchemy.exc import DBAPIError, NoResultFound
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlalchemy.orm.exc import StaleDataError
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 CONNECTION_POOL_SIZE = 10
 CONNECT_TIMEOUT_SECONDS = 5
 # Connection exception, transaction rollback (deadlock), insufficient resources, shutdown.
 TRANSIENT_SQLSTATE_CLASSES = ("08", "40", "53", "57")
+FOREIGN_KEY_VIOLATION_SQLSTATE = "23503"
 
 
 def create_engine(database_url: str) -> AsyncEngine:
@@ -57,3 +59,10 @@ def is_transient_database_error(error: Exception) -> bool:
         return error.connection_invalidated or sqlstate.startswith(TRANSIENT_SQLSTATE_CLASSES)
     # SQLAlchemy does not wrap the errors of opening a connection.
     return isinstance(error, PoolTimeoutError | OSError | asyncpg.PostgresError)
+
+
+def is_deleted_row_error(error: Exception) -> bool:
+    """Whether the transaction needed a row that another one has deleted since it was read."""
+    if isinstance(error, DBAPIError):
+        return getattr(error.orig, "sqlstate", None) == FOREIGN_KEY_VIOLATION_SQLSTATE
+    return isinstance(error, StaleDataError | NoResultFound)

@@ -2,9 +2,9 @@ import logging
 
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
-from hashmark.core.database import is_transient_database_error
+from hashmark.core.database import is_deleted_row_error, is_transient_database_error
 from hashmark.core.error_handlers import build_error_response
-from hashmark.core.errors import ApiError, InternalError, ServiceUnavailableError
+from hashmark.core.errors import ApiError, ConflictError, InternalError, ServiceUnavailableError
 from hashmark.core.logs import current_request_id
 
 DATABASE_RETRY_SECONDS = 2
@@ -22,6 +22,14 @@ def report_exception(error: Exception) -> ApiError:
             "Hashmark is busy. Try again in a moment.",
             f"Database is unavailable or aborted the transaction; requestId={request_id}",
             retry_after_seconds=DATABASE_RETRY_SECONDS,
+        )
+    # Locking the user in every write would invert the order of locks: pools, then the user.
+    if is_deleted_row_error(error):
+        logger.warning("A row was deleted during the request", exc_info=error)
+        return ConflictError(
+            "concurrent_change",
+            "Something changed at the same moment. Try again.",
+            f"A row that the request needs was deleted meanwhile; requestId={request_id}",
         )
     logger.error("Unhandled exception", exc_info=error)
     return InternalError(
