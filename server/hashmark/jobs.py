@@ -1,5 +1,6 @@
 """Scheduled jobs. Each queries what is due and claims it, so every worker can run them all."""
 
+import logging
 from collections.abc import Awaitable, Callable
 from typing import NamedTuple
 
@@ -31,6 +32,9 @@ JOBS: list[Job] = [
 
 
 def create_scheduler(runtime: Runtime) -> AsyncIOScheduler:
+    # It warns of each run that it skips while the last is still draining, which is as intended.
+    # A job's exception goes to another logger.
+    logging.getLogger("apscheduler.scheduler").setLevel(logging.ERROR)
     scheduler = AsyncIOScheduler(timezone="UTC", job_defaults={"misfire_grace_time": None})
     for job in JOBS:
         scheduler.add_job(job.run, "interval", args=[runtime], seconds=job.interval_seconds)
