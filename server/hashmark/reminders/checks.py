@@ -1,6 +1,6 @@
 """Finds the pools whose reminders can have changed since the job last looked at them."""
 
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
@@ -16,13 +16,13 @@ BATCH_SIZE = 50
 MAX_CHECK_INTERVAL = timedelta(hours=1)
 
 
-async def list_unchecked_pools(
+async def list_unchecked_pool_ids(
     session: AsyncSession, *, after_id: UUID, now: datetime
-) -> Sequence[tuple[Pool, ReminderCheck | None]]:
+) -> Sequence[UUID]:
     """Return a batch of the pools near a lock whose check is missing or out of date."""
     early_lead_time = func.make_interval(0, 0, 0, 0, Pool.early_reminder_hours)
     statement = (
-        select(Pool, ReminderCheck)
+        select(Pool.id)
         .outerjoin(ReminderCheck)
         .where(
             Pool.id > after_id,
@@ -36,6 +36,13 @@ async def list_unchecked_pools(
         .limit(BATCH_SIZE)
     )
     return (await session.exec(statement)).all()
+
+
+async def load_last_checks(
+    session: AsyncSession, *, pool_ids: Collection[UUID]
+) -> Sequence[tuple[Pool, ReminderCheck | None]]:
+    statement = select(Pool, ReminderCheck).outerjoin(ReminderCheck)
+    return (await session.exec(statement.where(col(Pool.id).in_(pool_ids)))).all()
 
 
 def list_near_weeks(pool: Pool, schedule: PoolSchedule) -> list[PoolWeek]:

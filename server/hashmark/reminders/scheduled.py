@@ -1,8 +1,9 @@
 """The job that sends the early and final reminders."""
 
 from collections import defaultdict
-from collections.abc import Mapping, Sequence
+from collections.abc import Collection, Mapping, Sequence
 from datetime import datetime
+from functools import partial
 from uuid import UUID
 
 from sqlmodel import col, func, select
@@ -14,10 +15,15 @@ from hashmark.games.pool_schedule import PoolWeek
 from hashmark.games.service import load_pool_schedules
 from hashmark.notifications.models import Notification, NotificationKind
 from hashmark.notifications.outbox import enqueue_notifications
+from hashmark.pools.batches import process_pool_batch
 from hashmark.pools.models import Pool
-from hashmark.reminders.checks import build_check, list_near_weeks, list_unchecked_pools
+from hashmark.reminders.checks import (
+    build_check,
+    list_near_weeks,
+    list_unchecked_pool_ids,
+    load_last_checks,
+)
 from hashmark.reminders.due_picks import build_reminder_drafts, list_due_members
-from hashmark.reminders.models import ReminderCheck
 from hashmark.reminders.timing import EARLY, FINAL, REPEAT_INTERVAL, choose_reminder, get_lead_times
 
 # Two-part advisory keys never collide with the one-part keys of pools.
@@ -68,9 +74,8 @@ async def remind_pools(
     await enqueue_notifications(session, drafts=build_reminder_drafts(reminders, now), now=now)
 
 
-async def check_pools(
-    session: AsyncSession, *, rows: Sequence[tuple[Pool, ReminderCheck | None]], now: datetime
-) -> None:
+async def check_pools(session: AsyncSession, pool_ids: Collection[UUID], *, now: datetime) -> None:
+    rows = await load_last_checks(session, pool_ids=pool_ids)
     schedules = await load_pool_schedules(session, pools=[pool for pool, _ in rows], now=now)
     weeks = {pool.id: list_near_weeks(pool, schedules[pool.id]) for pool, _ in rows}
     changed_pools = []
@@ -92,8 +97,10 @@ async def send_due_reminders(runtime: Runtime) -> None:
             if not (await session.exec(try_lock)).one():
                 return
             now = runtime.get_time()
-            rows = await list_unchecked_pools(session, after_id=after_id, now=now)
-            if not rows:
+            pool_ids = await list_unchecked_pool_ids(session, after_id=after_id, now=now)
+            if not pool_ids:
                 return
-            await check_pools(session, rows=rows, now=now)
-            after_id = rows[-1][0].id
+            await process_pool_batch(
+                session, pool_ids=pool_ids, process=partial(check_pools, session, now=now)
+            )
+            after_id = pool_ids[-1]

@@ -77,3 +77,5 @@ class ScoringJob(Table, table=True):
     pool_id: UUID
     """Not a foreign key: deleting a pool would deadlock with a worker that holds its job."""
     game_ids: list[UUID] = Field(sa_type=ARRAY(Uuid))
+    retry_at: datetime | None = None
+    """Set after scoring the pool raised."""

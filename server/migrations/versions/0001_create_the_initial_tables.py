@@ -51,6 +51,7 @@ def upgrade() -> None:
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("pool_id", sa.Uuid(), nullable=False),
         sa.Column("game_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("retry_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_scoring_jobs")),
     )
     op.create_table(
