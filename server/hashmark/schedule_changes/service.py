@@ -87,8 +87,6 @@ async def prepare_pools(
     new_lines = [item for item in changes if "home_line" in item.values and not item.changes_teams]
     if not moves and not new_lines:
         return
-    if any("week" in move.values for move in moves):
-        await lock_schedule(session, schedule_id=schedule.id)
     pools = await list_pools(session, schedule)
     schedules = await load_pool_schedules(session, pools=pools, now=now)
     rescheduled_games, line_changes = [], []
@@ -129,6 +127,9 @@ async def apply_game_changes(
     changes, ignored_line_count = select_changes(updates, league)
     game_ids = list_rescored_game_ids(changes, league) | {game.id for game in new_games}
 
+    if any(change.changes_teams or "week" in change.values for change in changes):
+        # These depend on which picks exist, so no save may be in progress.
+        await lock_schedule(session, schedule_id=schedule.id)
     await prepare_pools(session, schedule, changes, now)
     for change in changes:
         game, values = change
