@@ -42,9 +42,12 @@ class RescheduledGame(NamedTuple):
         return self.game.has_started and now >= self.game.kickoff
 
     def affects_whole_week(self, now: datetime) -> bool:
-        """Whether picks on the week's other games depend on this one, for their lock or for N."""
+        """Whether a pick on any game of the week calls for the snapshot.
+
+        A game that left is listed even if nobody picked it, or the listing would reveal a pick.
+        """
         is_week_lock = self.pool.lock_rule is LockRule.WEEK_START and self.is_lock_final(now)
-        return is_week_lock or (self.is_leaving_week and self.pool.rules.has_weights)
+        return is_week_lock or self.is_leaving_week
 
 
 async def save_snapshots(

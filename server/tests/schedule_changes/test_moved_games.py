@@ -97,3 +97,10 @@ def test_swapping_home_and_away_keeps_the_commissioners_favorite(league, entry):
     league.update_game("KC", home_team="BAL", away_team="KC")
     game = entry.user.read(f"{entry.pool.path}/games", week=1)["items"][0]
     assert (game["homeTeam"], game["homeLine"]) == ("BAL", 3)
+
+
+def test_original_week_does_not_reveal_which_moved_game_was_picked(league, entry):
+    for team in ("KC", "SF"):
+        league.update_game(team, week=3, kickoff=WEEK_3_KICKOFF)
+    games = entry.user.read(f"{entry.pool.path}/games", week=1)["items"]
+    assert [game["homeTeam"] for game in games if game["isMoved"]] == ["KC", "SF"]
