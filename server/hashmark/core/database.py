@@ -1,13 +1,14 @@
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Iterable
 from contextlib import asynccontextmanager
 from functools import partial
-from typing import Any
+from typing import Any, TypeVar
 
 import asyncpg
-from sqlalchemy import CursorResult, TextClause
+from sqlalchemy import ColumnElement, CursorResult, TextClause, any_, literal
 from sqlalchemy.exc import DBAPIError, NoResultFound
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlalchemy.orm import Mapped
 from sqlalchemy.orm.exc import StaleDataError
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -16,6 +17,8 @@ CONNECT_TIMEOUT_SECONDS = 5
 # Connection exception, transaction rollback (deadlock), insufficient resources, shutdown.
 TRANSIENT_SQLSTATE_CLASSES = ("08", "40", "53", "57")
 FOREIGN_KEY_VIOLATION_SQLSTATE = "23503"
+
+ValueT = TypeVar("ValueT")
 
 
 def create_engine(database_url: str) -> AsyncEngine:
@@ -50,6 +53,11 @@ async def execute_sql(
     await session.flush()
     connection = await session.connection()
     return await connection.execute(statement, parameters)
+
+
+def is_any_of(column: Mapped[ValueT], values: Iterable[ValueT]) -> ColumnElement[bool]:
+    """`column.in_(values)` as one array parameter: asyncpg takes at most 32,767 parameters."""
+    return column == any_(literal(list(values)))
 
 
 def is_transient_database_error(error: Exception) -> bool:

@@ -7,6 +7,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from hashmark.core.database import is_any_of
 from hashmark.games.models import GameOverride, GameSnapshot
 from hashmark.games.pool_game import PoolGame
 from hashmark.games.pool_schedule import PoolSchedule, PoolWeek
@@ -19,12 +20,12 @@ from hashmark.pools.models import Pool
 
 
 async def list_overrides(session: AsyncSession, pool_ids: Sequence[UUID]) -> Sequence[GameOverride]:
-    statement = select(GameOverride).where(col(GameOverride.pool_id).in_(pool_ids))
+    statement = select(GameOverride).where(is_any_of(col(GameOverride.pool_id), pool_ids))
     return (await session.exec(statement.execution_options(populate_existing=True))).all()
 
 
 async def list_snapshots(session: AsyncSession, pool_ids: Sequence[UUID]) -> Sequence[GameSnapshot]:
-    statement = select(GameSnapshot).where(col(GameSnapshot.pool_id).in_(pool_ids))
+    statement = select(GameSnapshot).where(is_any_of(col(GameSnapshot.pool_id), pool_ids))
     return (await session.exec(statement.execution_options(populate_existing=True))).all()
 
 

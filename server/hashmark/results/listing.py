@@ -5,6 +5,7 @@ from collections.abc import Sequence
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from hashmark.core.database import is_any_of
 from hashmark.formats.player_names import normalize_player_name
 from hashmark.formats.types import TouchdownScorer
 from hashmark.games.pool_game import PoolGame
@@ -37,7 +38,7 @@ async def load_roster_keys(
     """Return the keys of the rostered players who share a name with a scorer of `games`."""
     name_keys = {get_player_key(scorer)[1] for game in games for scorer in list_scorers(game)}
     statement = select(Player.team, Player.name_key).where(
-        Player.schedule_id == access.pool.schedule_id, col(Player.name_key).in_(name_keys)
+        Player.schedule_id == access.pool.schedule_id, is_any_of(col(Player.name_key), name_keys)
     )
     return {(team, name_key) for team, name_key in await session.exec(statement)}
 
