@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { buildTextSchema } from './text';
+
 export const MAX_DISPLAY_NAME_LENGTH = 30;
 
 export const emailFormSchema = z.object({
@@ -16,13 +18,5 @@ export const emailFormSchema = z.object({
 });
 
 export const displayNameFormSchema = z.object({
-  displayName: z
-    .string()
-    .trim()
-    .min(1, 'Enter your name.')
-    // Counts code points, as the server does, so that an emoji is one character.
-    .refine(
-      (name) => Array.from(name).length <= MAX_DISPLAY_NAME_LENGTH,
-      `Use ${MAX_DISPLAY_NAME_LENGTH} characters or fewer.`,
-    ),
+  displayName: buildTextSchema(MAX_DISPLAY_NAME_LENGTH).min(1, 'Enter your name.'),
 });

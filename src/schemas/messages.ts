@@ -1,14 +1,9 @@
 import { z } from 'zod';
 
+import { buildTextSchema } from './text';
+
 export const MAX_MESSAGE_LENGTH = 1000;
 
 export const messageFormSchema = z.object({
-  body: z
-    .string()
-    .trim()
-    .min(1, 'Write a message first.')
-    .refine(
-      (body) => Array.from(body).length <= MAX_MESSAGE_LENGTH,
-      `Use ${MAX_MESSAGE_LENGTH} characters or fewer.`,
-    ),
+  body: buildTextSchema(MAX_MESSAGE_LENGTH).min(1, 'Write a message first.'),
 });

@@ -7,6 +7,6 @@ export function buildTextSchema(maxLength: number) {
     .trim()
     .refine(
       (text) => Array.from(text).length <= maxLength,
-      `Use ${maxLength.toLocaleString('en-US')} characters or fewer.`,
+      `Use ${maxLength} characters or fewer.`,
     );
 }

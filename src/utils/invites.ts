@@ -24,7 +24,7 @@ export function parseInviteCode(text: string): string | undefined {
 
 /** Why the pool's code admits nobody, if it does not. */
 export function findInviteRefusal(pool: Pool): string | undefined {
-  if (!pool.areEntriesOpen) return 'This pool takes no new entries.';
+  if (!pool.areEntriesOpen) return 'This pool is full or past its entry deadline.';
   if (pool.isJoiningOpen) return undefined;
   return pool.isCommissioner
     ? 'You closed this pool to new members. You can open it again in Admin.'

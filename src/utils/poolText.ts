@@ -90,7 +90,7 @@ function describeBoxProgress(pool: Pool, now: number): string {
 function describePoints({ points, pointsLead }: MyEntry): string {
   const total = `${formatPoints(points)} ${points === 1 ? 'pt' : 'pts'}`;
   if (pointsLead === null) return total;
-  if (pointsLead === 0) return `${total} · level at the top`;
+  if (pointsLead === 0) return `${total} · tied for the lead`;
   return `${total} · ${formatPoints(Math.abs(pointsLead))} ${pointsLead > 0 ? 'ahead' : 'behind'}`;
 }
 

@@ -36,7 +36,7 @@ describe('a card', () => {
     ['Starts in 2 h 41 min', { status: 'setup', nextLockAt: LOCK_TIME }, {}],
     ['812 pts · 14 ahead', {}, { points: 812, pointsLead: 14 }],
     ['1 pt · 4.5 behind', {}, { points: 1, pointsLead: -4.5 }],
-    ['9 pts · level at the top', {}, { points: 9, pointsLead: 0 }],
+    ['9 pts · tied for the lead', {}, { points: 9, pointsLead: 0 }],
     ['Eliminated in Week 2', { format: 'survivor' }, { eliminated: true, eliminatedWeek: 2 }],
     ['You won the 1st quarter', { format: 'box' }, { wonQuarters: [1] }],
     ['You won 2 quarters', { format: 'box' }, { wonQuarters: [1, 3] }],

@@ -6,9 +6,8 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FormatIcon } from '@/components/ui/FormatIcon';
-import type { IconName } from '@/components/ui/Icon';
+import { Icon, type IconName } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
-import { StatusLabel } from '@/components/ui/StatusLabel';
 import { YardLineBackdrop } from '@/components/ui/YardLineBackdrop';
 import { formats } from '@/constants/formats';
 import { spacing } from '@/constants/theme';
@@ -59,7 +58,7 @@ export function InvitePreviewSheet({ code, preview, onClose }: InvitePreviewShee
       <Card style={styles.formatCard}>
         <YardLineBackdrop color={format.color} />
         <FormatIcon format={preview.format} size={44} isOnColor />
-        <View style={styles.formatTexts}>
+        <View style={styles.texts}>
           <AppText variant="subheading" color="textOnColor">
             {format.label}
           </AppText>
@@ -68,7 +67,12 @@ export function InvitePreviewSheet({ code, preview, onClose }: InvitePreviewShee
       </Card>
       <View style={styles.facts}>
         {listFacts(preview).map((fact) => (
-          <StatusLabel key={fact.icon} variant="bodyLarge" color="text" iconSize={20} {...fact} />
+          <View key={fact.icon} style={styles.fact}>
+            <Icon name={fact.icon} size={20} color="textSecondary" />
+            <AppText variant="bodyLarge" style={styles.texts}>
+              {fact.label}
+            </AppText>
+          </View>
         ))}
       </View>
       {acceptInvite.error && <Banner tone="error" message={getErrorMessage(acceptInvite.error)} />}
@@ -86,6 +90,7 @@ export function InvitePreviewSheet({ code, preview, onClose }: InvitePreviewShee
 
 const styles = StyleSheet.create({
   formatCard: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  formatTexts: { flex: 1 },
+  texts: { flex: 1 },
+  fact: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   facts: { gap: spacing.sm, padding: spacing.xs },
 });

@@ -73,8 +73,8 @@ export function JoinScreen({ initialCode = '' }: { initialCode?: string }) {
       />
       {hasErrorCode(error, 'code_not_found') && (
         <AppText color="textSecondary">
-          Codes never use 0, O, 1, I or L. If yours looks right, the commissioner may have replaced
-          it.
+          Codes never use zero, one, or the letters I, L and O. If yours looks right, the
+          commissioner may have replaced it.
         </AppText>
       )}
       <Button
