@@ -33,7 +33,7 @@ captureScreens([
     prepare: async (_, { server }) => {
       const commissioner = await server.signIn('tess@example.com');
       const { joinedPoolId } = await commissioner.post('/invites/preview', { code: 'READ42' });
-      await commissioner.patch(`/pools/${joinedPoolId}`, { isJoiningOpen: false });
+      await commissioner.put(`/pools/${joinedPoolId}/joining`, { isJoiningOpen: false });
     },
     waitFor: 'taking new members',
   },
