@@ -6,6 +6,7 @@ import { installNotificationRoutes } from './routes/notifications';
 import { installPickRoutes } from './routes/picks';
 import { installPoolRoutes } from './routes/pools';
 import { installPoolSetupRoutes } from './routes/poolSetup';
+import { installResultRoutes } from './routes/results';
 import { installScheduleRoutes } from './routes/schedule';
 
 /** Each feature installs its routes, and returns the functions that tests arrange it with. */
@@ -19,6 +20,7 @@ export function createFakeServer() {
     auth: installAuthRoutes(core),
     pools,
     picks: installPickRoutes(core, pools),
+    results: installResultRoutes(core),
     schedule: installScheduleRoutes(core),
     poolSetup: installPoolSetupRoutes(core, pools),
   });

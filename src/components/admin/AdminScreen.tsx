@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ComponentProps } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 
 import { HasOfflineLabelContext, useIsOutOfDate } from '@/components/QueryView';
 import { OfflineLabel } from '@/components/ui/OfflineLabel';
@@ -12,15 +12,24 @@ type AdminScreenProps = Omit<ComponentProps<typeof Screen>, 'header'> & {
   title: string;
   subtitle?: string;
   actions?: HeaderAction[];
+  /** Pinned under the header, such as a week selector. */
+  toolbar?: ReactNode;
 };
 
 /** A Screen with Admin's header, and the offline label pinned under it. */
-export function AdminScreen({ title, subtitle, actions, ...screenProps }: AdminScreenProps) {
+export function AdminScreen({
+  title,
+  subtitle,
+  actions,
+  toolbar,
+  ...screenProps
+}: AdminScreenProps) {
   const { error, dataUpdatedAt } = usePool(useAdminPool().id);
   const isOutOfDate = useIsOutOfDate(error);
   const header = (
     <>
       <ScreenHeader title={title} subtitle={subtitle} actions={actions} onBack={router.back} />
+      {toolbar}
       {isOutOfDate && <OfflineLabel updatedAt={dataUpdatedAt} />}
     </>
   );

@@ -1,5 +1,5 @@
 import { selectionAsync } from 'expo-haptics';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { fonts, radii, sizes, spacing } from '@/constants/theme';
@@ -27,6 +27,8 @@ type StepperProps = {
   step?: NumberRange['step'];
   formatValue?: (value: number) => string;
   isDisabled?: boolean;
+  /** Shown beside the control in place of `label`, which stays for screen readers. */
+  children?: ReactNode;
 };
 
 function getKeyboardType({ min, step }: NumberRange) {
@@ -49,6 +51,7 @@ export function Stepper({
   step = 1,
   formatValue = formatPoints,
   isDisabled = false,
+  children,
 }: StepperProps) {
   const styles = useStyles();
   const [draft, setDraft] = useState<string | null>(null);
@@ -84,7 +87,7 @@ export function Stepper({
   return (
     <View style={[styles.field, isLabelHidden && styles.centered]}>
       <View style={styles.row}>
-        {!isLabelHidden && <RowContent title={label} subtitle={description} />}
+        {children ?? (!isLabelHidden && <RowContent title={label} subtitle={description} />)}
         <View style={[styles.control, hasError && styles.invalid]}>
           <IconButton
             icon="remove"

@@ -1,0 +1,153 @@
+import { selectionAsync } from 'expo-haptics';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { TeamButton } from '@/components/picks/TeamButton';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
+import { StatusLabel } from '@/components/ui/StatusLabel';
+import { Stepper } from '@/components/ui/Stepper';
+import { spacing } from '@/constants/theme';
+import { createThemedStyles } from '@/contexts/ThemeContext';
+import type { AdminGame } from '@/services/api/models';
+import {
+  buildSpread,
+  describeSpread,
+  isSpreadChanged,
+  SPREAD_RANGE,
+  type Side,
+  type SpreadDraft,
+} from '@/utils/admin/spreads';
+import { formatTime } from '@/utils/formatTime';
+import { formatMatchup, getVoidLabel, isGameOpen } from '@/utils/picks/games';
+
+type SpreadCardProps = {
+  game: AdminGame;
+  draft?: SpreadDraft;
+  hasFeed: boolean;
+  onChange: (draft: SpreadDraft) => void;
+  onValidityChange: (isValid: boolean) => void;
+};
+
+export function SpreadCard(props: SpreadCardProps) {
+  const { game, hasFeed } = props;
+  const styles = useStyles();
+  if (isGameOpen(game)) return <OpenSpreadCard {...props} />;
+
+  const line = game.hasLine ? describeSpread(game, buildSpread(game.homeLine)) : 'No spread';
+  const feedNote = hasFeed && game.isLineOverridden ? ` · ${describeFeedLine(game)}` : '';
+  return (
+    <Card style={styles.closedCard}>
+      <View style={styles.texts}>
+        <AppText variant="label">{formatMatchup(game)}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          {line}
+          {feedNote}
+        </AppText>
+      </View>
+      <StatusLabel icon="lock-closed" label={getVoidLabel(game) ?? 'Locked'} />
+    </Card>
+  );
+}
+
+function describeFeedLine(game: AdminGame): string {
+  const { homeLine } = game.feed;
+  return `Feed: ${homeLine === null ? 'no line' : describeSpread(game, buildSpread(homeLine))}`;
+}
+
+function OpenSpreadCard({ game, draft, hasFeed, onChange, onValidityChange }: SpreadCardProps) {
+  const styles = useStyles();
+  // As the Stepper's key, it discards typed text on a reset.
+  const [resetCount, setResetCount] = useState(0);
+  const matchup = formatMatchup(game);
+  const spread = draft ?? buildSpread(game.homeLine);
+  const isChanged = draft !== undefined && isSpreadChanged(game, draft);
+  const isEdited = draft !== undefined && !draft.isReset;
+  const isOwnLine = !draft?.isReset && (isChanged || game.isLineOverridden);
+  const hasLine = isOwnLine || game.feed.homeLine !== null;
+
+  function resetSpread() {
+    setResetCount(resetCount + 1);
+    onValidityChange(true);
+    onChange({ ...buildSpread(game.feed.homeLine ?? 0), isReset: true });
+  }
+
+  function renderSide(side: Side) {
+    const isFavorite = spread.favorite === side && (spread.points > 0 || isEdited);
+    return (
+      <TeamButton
+        team={game[side]}
+        layout={side}
+        detail={isFavorite && spread.points > 0 ? 'Favorite' : ''}
+        isPicked={isFavorite}
+        onPress={() => {
+          void selectionAsync();
+          onChange({ favorite: side, points: spread.points });
+        }}
+      />
+    );
+  }
+
+  return (
+    <Card isPadded={false}>
+      <View role="radiogroup" aria-label={`Favorite in ${matchup}`} style={styles.sides}>
+        {renderSide('away')}
+        <View style={styles.center}>
+          <AppText variant="caption">{formatTime(game.kickoff)}</AppText>
+          {isChanged && (
+            <AppText variant="captionStrong" color="warning">
+              Not saved
+            </AppText>
+          )}
+        </View>
+        {renderSide('home')}
+      </View>
+      <View style={styles.controls}>
+        <Stepper
+          key={resetCount}
+          label={`spread for ${matchup}`}
+          value={spread.points}
+          onChange={(points) => onChange({ favorite: spread.favorite, points })}
+          onValidityChange={onValidityChange}
+          {...SPREAD_RANGE}
+        >
+          <View style={styles.summary}>
+            <View style={styles.texts}>
+              <AppText variant="label" color={hasLine ? 'text' : 'warning'}>
+                {hasLine ? describeSpread(game, spread) : 'No spread yet'}
+              </AppText>
+              {hasFeed && (
+                <AppText variant="caption" color="textSecondary">
+                  {describeFeedLine(game)}
+                </AppText>
+              )}
+            </View>
+            {isOwnLine && (
+              <IconButton
+                icon="arrow-undo-outline"
+                label={hasFeed ? `Reset ${matchup} to the feed` : `Reset ${matchup}`}
+                size={20}
+                onPress={resetSpread}
+              />
+            )}
+          </View>
+        </Stepper>
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  closedCard: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  sides: {
+    flexDirection: 'row',
+    minHeight: 58,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+  center: { alignItems: 'center', justifyContent: 'center', minWidth: 64 },
+  controls: { padding: spacing.sm, paddingLeft: spacing.md },
+  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
+  texts: { flex: 1 },
+}));

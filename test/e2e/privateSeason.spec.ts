@@ -1,0 +1,70 @@
+import type { Page } from '@playwright/test';
+
+import { expect, test } from './support/fixtures';
+import { getSavedStatus, getTeamButton } from './support/picks';
+import { enterScores } from './support/results';
+
+function clickButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+async function createPrivatePool(page: Page) {
+  await page.getByRole('radio', { name: /^\W*Pick/ }).click();
+  await clickButton(page, 'Next');
+  await page.getByLabel('Pool name').fill('County League');
+  await page.getByRole('radio', { name: 'Private schedule' }).click();
+  await clickButton(page, 'Next');
+  await clickButton(page, 'Create pool');
+  await clickButton(page, 'Done');
+}
+
+async function addGame(page: Page, awayTeam: string, homeTeam: string) {
+  await clickButton(page, 'Add game');
+  await page.getByRole('textbox', { name: 'Away team' }).fill(awayTeam);
+  await page.getByRole('textbox', { name: 'Home team' }).fill(homeTeam);
+  await clickButton(page, 'Save game');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+}
+
+async function pickTeams(page: Page, nicknames: string[]) {
+  for (const nickname of nicknames) await getTeamButton(page, nickname).click();
+  await expect(page.getByText('2 of 2 picked')).toBeVisible();
+  await expect(getSavedStatus(page)).toBeVisible();
+}
+
+// Without the `league` fixture, the server has no league and receives nothing from a feed.
+test('runs a pool on a private schedule from creation to final standings', async ({
+  commissioner,
+  member,
+  server,
+  openApp,
+}) => {
+  test.slow();
+  const page = await openApp({ user: commissioner, route: '/create' });
+  await createPrivatePool(page);
+  await clickButton(page, 'Add games');
+  await addGame(page, 'Wildcats', 'Hornets');
+  await addGame(page, 'Owls', 'Tigers');
+  await clickButton(page, 'Back');
+  await pickTeams(page, ['Wildcats', 'Tigers']);
+
+  const [pool] = (await commissioner.get('/pools')).items;
+  const memberPage = await openApp({ user: member, route: `/join/${pool.inviteCode}` });
+  await memberPage.getByRole('dialog').getByRole('button', { name: /^Join/ }).click();
+  await pickTeams(memberPage, ['Hornets', 'Tigers']);
+
+  const games = (await commissioner.get(`/pools/${pool.id}/games`)).items;
+  await server.setTime(games.at(-1).kickoff);
+  const adminPage = await openApp({ user: commissioner, route: `/pools/${pool.id}/admin/results` });
+  await adminPage.getByRole('button', { name: 'Wildcats @ Hornets' }).click();
+  await enterScores(adminPage, { Wildcats: 14, Hornets: 17 });
+  await clickButton(adminPage, 'Save and next game');
+  await enterScores(adminPage, { Owls: 6, Tigers: 28 });
+  await clickButton(adminPage, 'Save');
+  await expect(adminPage.getByRole('button', { name: 'Owls @ Tigers. Final' })).toBeVisible();
+
+  await memberPage.getByRole('tab', { name: 'Standings' }).click();
+  await expect(memberPage.getByLabel(/^1st, Wen \(you\), 2 pts/).first()).toBeVisible();
+  await expect(memberPage.getByLabel(/^2nd, Dana, 1 pt/).first()).toBeVisible();
+  expect((await member.get(`/pools/${pool.id}`)).status).toBe('completed');
+});
