@@ -16,6 +16,7 @@ type PagedListProps<Item> = {
   renderItem: (item: Item, previousItem: Item | undefined) => ReactElement;
   skeleton: ReactElement;
   emptyState: ReactElement;
+  nextPageLabel?: string;
   hasTabBar?: boolean;
 };
 
@@ -25,6 +26,7 @@ export function PagedList<Item extends { id: string }>({
   renderItem,
   skeleton,
   emptyState,
+  nextPageLabel = 'Show older',
   hasTabBar,
 }: PagedListProps<Item>) {
   const contentStyle = { ...styles.gutter, paddingBottom: useListBottomPadding({ hasTabBar }) };
@@ -34,6 +36,7 @@ export function PagedList<Item extends { id: string }>({
     if (items.length === 0) {
       return (
         <ScrollView
+          keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           contentContainerStyle={[styles.empty, contentStyle]}
         >
@@ -49,6 +52,8 @@ export function PagedList<Item extends { id: string }>({
         // The default would keep the old first item at the top and hide a new one above it.
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={contentStyle}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
         refreshControl={refreshControl}
         onEndReached={() => {
           if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
@@ -56,7 +61,7 @@ export function PagedList<Item extends { id: string }>({
         ListFooterComponent={
           query.hasNextPage ? (
             <Button
-              label="Show older"
+              label={nextPageLabel}
               variant="text"
               isLoading={query.isFetchingNextPage}
               onPress={query.fetchNextPage}

@@ -21,6 +21,11 @@ export function formatTime(instant: Instant): string {
   return dayjs(instant).format('h:mm A');
 }
 
+/** "12:59:58 PM", for a record that may be compared with a lock. */
+export function formatExactTime(instant: Instant): string {
+  return dayjs(instant).format('h:mm:ss A');
+}
+
 /** "Nov 5", or "Nov 5, 2025" outside the year of `now`. */
 export function formatDate(instant: Instant, now: Instant): string {
   return dayjs(instant).format(dayjs(instant).isSame(now, 'year') ? 'MMM D' : 'MMM D, YYYY');

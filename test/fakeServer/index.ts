@@ -1,5 +1,6 @@
 import { FakeServerCore } from './core';
 import { installAccountRoutes } from './routes/account';
+import { installAdminRoutes } from './routes/admin';
 import { installAuthRoutes } from './routes/auth';
 import { installMessageRoutes } from './routes/messages';
 import { installNotificationRoutes } from './routes/notifications';
@@ -17,6 +18,7 @@ export function createFakeServer() {
     account: installAccountRoutes(core),
     messages: installMessageRoutes(core),
     notifications: installNotificationRoutes(core),
+    admin: installAdminRoutes(core),
     auth: installAuthRoutes(core),
     pools,
     picks: installPickRoutes(core, pools),

@@ -2,7 +2,6 @@
 
 from collections.abc import Iterator, Sequence
 from datetime import datetime, timedelta
-from uuid import UUID
 
 from sqlmodel import col, exists, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -31,10 +30,10 @@ def build_item(
     description: str,
     *,
     week: int | None = None,
-    entry_id: UUID | None = None,
+    entry: Entry | None = None,
 ) -> AttentionItemPublic:
     return AttentionItemPublic(
-        kind=kind, title=title, description=description, week=week, entry_id=entry_id
+        kind=kind, title=title, description=description, week=week, entry=entry
     )
 
 
@@ -129,7 +128,7 @@ async def list_revived_entry_items(
             f"{entry.name} couldn't pick in week {entry.eliminated_week}",
             f"Shown as out until week {entry.previous_eliminated_week} was corrected",
             week=entry.eliminated_week,
-            entry_id=entry.id,
+            entry=entry,
         )
         for entry in await session.exec(statement)
     ]

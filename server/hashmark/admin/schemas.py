@@ -3,6 +3,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from hashmark.core.schemas import ApiModel
+from hashmark.pool_setup.schemas import EntryPublic
 
 
 class MissingEntryPublic(ApiModel):
@@ -45,7 +46,7 @@ class AttentionItemPublic(ApiModel):
     title: str
     description: str
     week: int | None
-    entry_id: UUID | None
+    entry: EntryPublic | None
 
 
 class AdminSummaryPublic(ApiModel):

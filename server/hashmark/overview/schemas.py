@@ -52,6 +52,9 @@ class PoolPublic(ApiModel):
     max_entries: int
     start_week: int | None
     end_week: int | None
+    is_end_week_open: bool
+    """Whether `endWeek` is the last week scheduled so far, and not one that was chosen."""
+    includes_playoffs: bool
     against_spread: bool
     td_picks_per_week: int
     box_squares_per_member: int

@@ -70,6 +70,7 @@ def build_pool_public(overview: PoolOverview, user: User, settings: Settings) ->
             "invite_url": build_invite_url(settings, pool.invite_code),
             "start_week": pool.start_week or min(week_numbers, default=None),
             "end_week": pool.end_week or max(week_numbers, default=None),
+            "is_end_week_open": pool.end_week is None,
             "uses_spread": pool.rules.uses_spread(pool),
             "are_settings_frozen": schedule.has_started,
             "are_entries_open": find_new_entry_error(pool, schedule) is None,

@@ -13,7 +13,7 @@ from hashmark.pools.models import Pool
 ALWAYS_EDITABLE_SETTINGS = {"note", "visibility", "early_reminder_hours", "final_reminder_hours"}
 
 
-def get_format_resets(update: PoolUpdate) -> dict[str, object]:
+def get_format_resets(pool: Pool, update: PoolUpdate) -> dict[str, object]:
     """Return the values that turn off the options which a new format does not support."""
     if "format" not in update.model_fields_set:
         return {}
@@ -23,21 +23,21 @@ def get_format_resets(update: PoolUpdate) -> dict[str, object]:
         resets["has_weekly_tiebreak"] = False
     if not rules.supports_auto_pick:
         resets["auto_pick_week_limit"] = 0
-    if rules.has_picks:
-        resets["box_game_id"] = None
+    if rules.has_picks and not pool.rules.has_picks:
+        resets |= {"box_game_id": None, "includes_playoffs": False}
     return resets
 
 
 def find_changes(pool: Pool, schedule: PoolSchedule, update: PoolUpdate) -> dict[str, object]:
     """Return the new values by attribute name."""
-    values = get_format_resets(update) | update.model_dump(
+    values = get_format_resets(pool, update) | update.model_dump(
         by_alias=False, exclude_unset=True, exclude={"is_confirmed"}
     )
     changes = {name: value for name, value in values.items() if value != getattr(pool, name)}
 
     # A client reads an open end as the week that it resolves to, and may send that week back.
     is_leaving_box = "format" in changes and not pool.rules.has_picks
-    if schedule.weeks and not is_leaving_box:
+    if schedule.weeks and not is_leaving_box and "includes_playoffs" not in changes:
         for name, week in (("start_week", schedule.weeks[0]), ("end_week", schedule.weeks[-1])):
             if getattr(pool, name) is None and changes.get(name) == week.number:
                 del changes[name]

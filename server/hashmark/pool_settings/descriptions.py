@@ -26,6 +26,12 @@ def format_week(number: int | None, league_schedule: PoolSchedule) -> str:
     return week.label if week else f"Week {number}"
 
 
+def format_end_week(pool: Pool, league_schedule: PoolSchedule) -> str:
+    if pool.end_week is None and pool.rules.has_picks:
+        return "End of the playoffs" if pool.includes_playoffs else "End of the regular season"
+    return format_week(pool.end_week, league_schedule)
+
+
 def format_box_game(pool: Pool, league_schedule: PoolSchedule) -> str:
     games = (game for game in league_schedule.iterate_games() if game.id == pool.box_game_id)
     return next((f"{game.label}, week {game.week}" for game in games), "None")
@@ -41,7 +47,7 @@ def describe_settings(pool: Pool, league_schedule: PoolSchedule) -> dict[str, st
         "Pick visibility": VISIBILITY_LABELS[pool.visibility],
         "Entries per member": str(pool.max_entries),
         "First week": format_week(pool.start_week, league_schedule),
-        "Last week": format_week(pool.end_week, league_schedule),
+        "Last week": format_end_week(pool, league_schedule),
         "Against the spread": format_switch(pool.against_spread),
         "Calls per week": str(pool.td_picks_per_week),
         "Squares per member": str(pool.box_squares_per_member),

@@ -19,6 +19,8 @@ class PoolUpdate(PoolSettings):
 
     name: PoolName = ""
     format: FormatKey = FormatKey.PICKEM
+    includes_playoffs: bool = False
+    """With a null `endWeek`: play on through the playoffs."""
     is_confirmed: bool = False
     """Accepts the consequences that a 409 `confirmation_required` stated."""
 

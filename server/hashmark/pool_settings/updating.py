@@ -24,7 +24,7 @@ from hashmark.pools.access import PoolAccess
 from hashmark.realtime.publisher import publish_pool_changes
 from hashmark.standings.scoring import score_pools
 
-WEEK_SETTINGS = {"format", "start_week", "end_week"}
+WEEK_SETTINGS = {"format", "start_week", "end_week", "includes_playoffs"}
 
 
 async def store_changes(
@@ -37,8 +37,12 @@ async def store_changes(
 
     # No query may run between here and the validation: it would flush invalid values.
     pool.sqlmodel_update(dict(changes))
-    if changes.keys() & WEEK_SETTINGS and pool.rules.has_picks and not league.is_private:
+    if league.is_private:
+        pool.includes_playoffs = True
+    elif changes.keys() & WEEK_SETTINGS and pool.rules.has_picks:
+        has_chosen_playoffs = pool.includes_playoffs
         apply_default_weeks(pool, league_schedule)
+        pool.includes_playoffs |= has_chosen_playoffs
     validate_settings(pool, league_schedule)
 
     for label, new_value in describe_settings(pool, league_schedule).items():

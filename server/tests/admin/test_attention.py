@@ -35,7 +35,7 @@ def test_open_games_of_the_current_week_need_a_line(league, commissioner):
             "title": "2 games with no spread",
             "description": "Week 1 · PIT @ ATL, NYJ @ SF",
             "week": 1,
-            "entryId": None,
+            "entry": None,
         }
     ]
 

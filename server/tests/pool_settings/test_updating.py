@@ -105,6 +105,19 @@ def test_format_change_turns_off_unsupported_options(league, commissioner):
     assert (body["hasWeeklyTiebreak"], body["autoPickWeekLimit"]) == (False, 0)
 
 
+def test_playoffs_stay_included_when_the_first_week_changes(league, pool):
+    update_pool(pool, includesPlayoffs=True)
+    assert read_last_change(pool) == (
+        "Last week",
+        "End of the regular season",
+        "End of the playoffs",
+    )
+
+    body = update_pool(pool, startWeek=2)
+
+    assert (body["includesPlayoffs"], body["isEndWeekOpen"]) == (True, True)
+
+
 def test_box_pool_takes_the_default_weeks_of_its_new_format(league, commissioner):
     body = update_pool(create_box_pool(league, commissioner), format="pickem")
 

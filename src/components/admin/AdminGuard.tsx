@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { PropsWithChildren } from 'react';
 
+import { PoolNotFoundState } from '@/components/pool/PoolNotFoundState';
 import { QueryView } from '@/components/QueryView';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -15,12 +16,20 @@ import { hasErrorCode } from '@/services/api/errors';
 export function AdminGuard({ poolId, children }: PropsWithChildren<{ poolId: string }>) {
   const poolQuery = usePool(poolId);
   const isPoolGone = hasErrorCode(poolQuery.error, 'pool_not_found');
+  const header = <ScreenHeader title="Admin" onBack={router.back} />;
 
-  if (poolQuery.data?.isCommissioner && !isPoolGone) {
+  if (isPoolGone) {
+    return (
+      <Screen header={header}>
+        <PoolNotFoundState />
+      </Screen>
+    );
+  }
+  if (poolQuery.data?.isCommissioner) {
     return <AdminPoolContext value={poolQuery.data}>{children}</AdminPoolContext>;
   }
   return (
-    <Screen header={<ScreenHeader title="Admin" onBack={router.back} />}>
+    <Screen header={header}>
       <QueryView query={poolQuery} skeleton={<ListSkeleton label="Loading Admin" />}>
         {(pool) => (
           <EmptyState

@@ -4,8 +4,8 @@ import { useApi } from '@/contexts/ApiContext';
 import { MAX_PAGE_SIZE } from '@/services/api/models';
 import { queryKeys } from '@/services/query/queryKeys';
 
-/** The week's games as an array, in kickoff order, with the pool's lines, results and locks. */
-export function usePoolGames(poolId: string, week: number) {
+/** The games of `week`, or of every week, in kickoff order, with their lines, results and locks. */
+export function usePoolGames(poolId: string, week?: number) {
   const api = useApi();
   return useQuery({
     queryKey: queryKeys.pool(poolId, 'games', { week }),

@@ -1,0 +1,75 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { YardLineBackdrop } from '@/components/ui/YardLineBackdrop';
+import { formats } from '@/constants/formats';
+import { spacing } from '@/constants/theme';
+import { useSendReminder } from '@/hooks/admin/usePoolActions';
+import type { Pool } from '@/services/api/models';
+import type { AdminSummary } from '@/utils/admin/adminRows';
+import { pluralize } from '@/utils/formatText';
+
+const SQUARE_COUNT = 100;
+
+type Progress = { headline: string; bar?: { label: string; value: number; max: number } };
+
+function describeProgress(pool: Pool, summary: AdminSummary): Progress {
+  const { currentWeek: week, claimedSquareCount } = summary;
+  if (!week) return { headline: 'No games yet' };
+  if (pool.format === 'box') {
+    return {
+      headline: `${claimedSquareCount} of ${SQUARE_COUNT} claimed`,
+      bar: { label: 'Squares claimed', value: claimedSquareCount, max: SQUARE_COUNT },
+    };
+  }
+  if (pool.status === 'completed') return { headline: 'Every game is played' };
+  const { completeEntryCount, entryCount } = week;
+  if (entryCount === 0) return { headline: 'No active entries' };
+  return {
+    headline: `${completeEntryCount} of ${entryCount} ${entryCount === 1 ? 'is' : 'are'} in`,
+    bar: { label: 'Entries with all picks in', value: completeEntryCount, max: entryCount },
+  };
+}
+
+export function ProgressCard({ pool, summary }: { pool: Pool; summary: AdminSummary }) {
+  const sendReminder = useSendReminder(pool.id);
+  const { headline, bar } = describeProgress(pool, summary);
+  const dueMemberCount = summary.currentWeek?.dueMemberCount ?? 0;
+
+  return (
+    <Card style={styles.card}>
+      <YardLineBackdrop color={formats[pool.format].color} />
+      <View style={styles.row}>
+        <View style={styles.texts}>
+          <AppText variant="overline" color="textOnColor">
+            {[pool.name, summary.currentWeek?.label].filter(Boolean).join(' · ')}
+          </AppText>
+          <AppText variant="score" color="textOnColor">
+            {headline}
+          </AppText>
+        </View>
+        {dueMemberCount > 0 && (
+          <Button
+            label={`Remind ${dueMemberCount}`}
+            accessibilityLabel={`Remind ${pluralize(dueMemberCount, 'member')}`}
+            icon="notifications"
+            variant="onColor"
+            isCompact
+            isLoading={sendReminder.isPending}
+            onPress={sendReminder.mutate}
+          />
+        )}
+      </View>
+      {bar && <ProgressBar color="textOnColor" {...bar} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  texts: { flex: 1, gap: spacing.xs },
+});

@@ -1,0 +1,47 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import type { Schema } from '@/services/api/types';
+
+import { buildPage } from '../fakeServer/routes/pools';
+import { openPoolRoute } from '../support/openPoolRoute';
+import { pressButton } from '../support/pressButton';
+import { advanceTime } from '../support/renderApp';
+
+const EVENT: Schema<'ActivityPublic'> = {
+  id: '1',
+  action: 'resultSet',
+  category: 'results',
+  actorName: 'Priya',
+  summary: 'entered a result',
+  subject: 'KC @ BUF, week 1',
+  oldValue: 'Scheduled',
+  newValue: 'Final · KC 14, BUF 17',
+  createdAt: '2026-09-13T20:00:00Z',
+};
+
+function openActivity() {
+  return openPoolRoute('activity', {
+    pool: { isCommissioner: false },
+    arrange: (server) =>
+      server.on('get', '/pools/{poolId}/activity', ({ query }) =>
+        buildPage(query.category === 'members' ? [] : [EVENT]),
+      ),
+  });
+}
+
+it('shows a member who changed what, with the old and new values', async () => {
+  await openActivity();
+  for (const text of ['Priya entered a result', EVENT.subject, EVENT.oldValue, EVENT.newValue]) {
+    expect(screen.getByText(text!)).toBeOnTheScreen();
+  }
+});
+
+it('offers the whole log when a filter matches nothing', async () => {
+  await openActivity();
+  await pressButton('Filter');
+  fireEvent.press(screen.getByRole('radio', { name: 'Members and entries' }));
+  await advanceTime(100);
+  expect(screen.getByText('Nothing logged')).toBeOnTheScreen();
+  await pressButton('Show everything');
+  expect(screen.getByText('Priya entered a result')).toBeOnTheScreen();
+});
