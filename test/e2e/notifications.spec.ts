@@ -19,7 +19,7 @@ test('acceptance 11: a member with an open pick 1 h before lock gets a push nami
   expect(push).toMatchObject({
     deviceToken: 'fake-push-token',
     title: 'Family Pool',
-    body: 'Week 1: you have 4 picks due. The next lock is in 1 hour.',
+    body: 'Week 1: 4 picks due. Next lock in 1 hour.',
   });
   await page.evaluate(`window.hashmark.pushGateway.emitOpen(${JSON.stringify(push)})`);
   await expect(page).toHaveURL(`/pools/${pool.id}?tab=picks&week=1`);
@@ -41,7 +41,7 @@ test('a muted reminder sends no push but appears in the tab', async ({
   await server.runJobs();
 
   await page.getByRole('tab', { name: 'Notifications, 1 new' }).click();
-  await expect(page.getByText('you have 4 picks due')).toBeVisible();
+  await expect(page.getByText('4 picks due')).toBeVisible();
   expect(await server.listPushes()).toEqual([]);
 });
 
@@ -72,7 +72,7 @@ test('a commissioner’s message reaches a member on another device', async ({
   await page.getByRole('textbox', { name: 'Message' }).fill('Bagels on <b>Monday</b>');
   await page.getByRole('button', { name: 'Send' }).click();
 
-  await memberPage.getByRole('button', { name: /^Unread.*Bagels/ }).click();
+  await memberPage.getByRole('button', { name: /Bagels/ }).click();
   await expect(memberPage).toHaveURL(`/pools/${pool.id}/messages`);
   await expect(memberPage.getByText('Bagels on <b>Monday</b>').last()).toBeVisible();
 });

@@ -22,7 +22,7 @@ it('says what will appear when there is nothing', async () => {
 
 it('marks the unread notifications and counts them on the tab', async () => {
   await openList({ isRead: true }, { title: 'Family Pool' });
-  expect(screen.getByRole('button', { name: /^Unread/ })).toHaveTextContent(/Family Pool/);
+  expect(screen.getByRole('button', { name: /New/ })).toHaveTextContent(/Family Pool/);
   expect(screen.getByRole('tab', { name: 'Notifications, 1 new' })).toBeOnTheScreen();
 });
 
@@ -33,17 +33,17 @@ it('heads each day once', async () => {
 
 it('opens the pool and week of a notification, which is read on return', async () => {
   await openList({ week: 2 });
-  await pressButton(/^Unread/);
+  await pressButton(/New/);
   expect(screen).toHavePathnameWithParams('/pools/pool-1?tab=picks&week=2');
 
   await pressButton('Back');
-  expect(screen.getByRole('button', { name: /^Office Pool/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /Office Pool/ })).not.toHaveTextContent(/New/);
 });
 
 it('marks all as read', async () => {
   await openList({}, {});
   await pressButton('Mark all as read');
-  expect(screen.queryByRole('button', { name: /^Unread/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: /New/ })).toBeNull();
 });
 
 it('requests the next page at the end of the list', async () => {

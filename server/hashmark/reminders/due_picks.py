@@ -61,9 +61,9 @@ def build_reminder_drafts(
         lock_time = min(member.weeks_by_lock_time)
         week = member.weeks_by_lock_time[lock_time]
         body = (
-            f"{week.label}: you have "
+            f"{week.label}: "
             f"{format_count(member.pick_counts_by_week[week.number], 'pick')} due. "
-            f"The next lock is in {format_duration(lock_time - now)}."
+            f"Next lock in {format_duration(lock_time - now)}."
         )
         key = (member.pool.id, kind, lock_time, body)
         if key not in recipients:

@@ -20,9 +20,7 @@ def test_only_members_with_picks_due_are_reminded(pool, commissioner, member):
 
     assert send_reminder(pool) == 1
     assert read_notifications(commissioner) == []
-    assert read_notifications(member) == [
-        "Week 1: you have 3 picks due. The next lock is in 6 days."
-    ]
+    assert read_notifications(member) == ["Week 1: 3 picks due. Next lock in 6 days."]
 
 
 def test_second_reminder_within_an_hour_is_refused(server, pool, commissioner, member):

@@ -40,7 +40,7 @@ def test_acceptance_11_member_with_an_open_pick_gets_a_push_naming_the_pool(serv
 
     [push] = run_delivery(server)
     assert (push.title, push.data["poolId"], push.data["week"]) == ("Office Pool", pool.id, 1)
-    assert push.body == "Week 1: you have 1 pick due. The next lock is in 1 hour."
+    assert push.body == "Week 1: 1 pick due. Next lock in 1 hour."
 
 
 @pytest.mark.usefixtures("pool")
@@ -65,9 +65,7 @@ def test_reminder_missed_during_an_outage_states_the_time_left(league, commissio
     remind_before(league, "KC", hours=30)
     remind_before(league, "KC", hours=5)
 
-    assert read_notifications(commissioner) == [
-        "Week 1: you have 4 picks due. The next lock is in 5 hours."
-    ]
+    assert read_notifications(commissioner) == ["Week 1: 4 picks due. Next lock in 5 hours."]
 
 
 @pytest.mark.usefixtures("pool")
@@ -108,9 +106,7 @@ def test_nine_open_games_give_one_reminder(server, commissioner):
 
     run_reminders(server)
 
-    assert read_notifications(commissioner) == [
-        "Week 1: you have 9 picks due. The next lock is in 1 hour."
-    ]
+    assert read_notifications(commissioner) == ["Week 1: 9 picks due. Next lock in 1 hour."]
 
 
 def test_no_reminder_for_a_lock_whose_game_is_picked(pool, commissioner):
@@ -127,9 +123,7 @@ def test_member_with_two_entries_gets_one_reminder(league, commissioner):
 
     remind_before(league, "KC", hours=1)
 
-    assert read_notifications(commissioner) == [
-        "Week 1: you have 8 picks due. The next lock is in 1 hour."
-    ]
+    assert read_notifications(commissioner) == ["Week 1: 8 picks due. Next lock in 1 hour."]
 
 
 def test_member_who_joins_inside_a_window_is_reminded(server, pool, commissioner, member):

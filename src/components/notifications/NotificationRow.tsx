@@ -31,7 +31,6 @@ export function NotificationRow({ notification }: { notification: Notification }
   const markRead = useMarkRead();
   const { id, title, body, isRead, poolFormat, createdAt } = notification;
   const { label, icon } = KINDS[notification.kind];
-  const time = formatTime(createdAt);
 
   function openNotification() {
     if (!isRead) markRead.mutate(id);
@@ -39,11 +38,7 @@ export function NotificationRow({ notification }: { notification: Notification }
   }
 
   return (
-    <Touchable
-      aria-label={`${isRead ? '' : 'Unread. '}${title}. ${label}, ${time}. ${body}`}
-      onPress={openNotification}
-      style={[styles.row, !isRead && styles.unread]}
-    >
+    <Touchable onPress={openNotification} style={[styles.row, !isRead && styles.unread]}>
       <View style={[styles.iconCircle, { backgroundColor: formats[poolFormat].color }]}>
         <Icon name={icon} size={20} color="textOnColor" />
       </View>
@@ -58,7 +53,7 @@ export function NotificationRow({ notification }: { notification: Notification }
           {body}
         </AppText>
         <AppText variant="caption" color="textSecondary">
-          {label} · {time}
+          {label} · {formatTime(createdAt)}
         </AppText>
       </View>
     </Touchable>

@@ -16,7 +16,7 @@ export function installNotificationRoutes(server: FakeServerCore) {
       poolFormat: 'pickem',
       kind: 'finalReminder',
       title: 'Office Pool',
-      body: 'Week 1: you have 1 pick due. The next lock is in 1 hour.',
+      body: 'Week 1: 1 pick due. Next lock in 1 hour.',
       week: 1,
       inviteCode: null,
       createdAt: server.getNow().toISOString(),
