@@ -29,7 +29,7 @@ export type ResultBody = RequestOptions<'put', '/pools/{poolId}/results/{gameId}
 
 type Issue = { path: (string | number)[]; message: string };
 
-export function isPlayed(status: ResultValues['status']): boolean {
+export function isPlayed(status: ResultValues['status']): status is 'final' | 'live' {
   return status === 'final' || status === 'live';
 }
 

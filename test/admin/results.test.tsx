@@ -38,7 +38,7 @@ it('marks a saved result as an override, beside the feed’s', async () => {
   await renderEditor();
   await enterFinal();
   await pressControl('Save');
-  const name = 'Chiefs @ Bills. Final, KC 14, BUF 17. Override. Feed: Scheduled · 2 h ago';
+  const name = 'Chiefs @ Bills. Final, KC 14, BUF 17. Override. Feed: Scheduled · Updated 2 h ago';
   expect(screen.getByRole('button', { name })).toBeOnTheScreen();
 });
 
@@ -85,8 +85,8 @@ it('refuses a final with one score', async () => {
 it('asks before saving a result for a game that has not kicked off', async () => {
   const { listSentResults } = await renderEditor({ kickoff: getTimeInHours(3), isLocked: false });
   await enterFinal();
-  await pressControl('Save');
   expect(screen.getByText(/locks its picks now and reveals them/)).toBeOnTheScreen();
+  await pressControl('Save');
   expect(listSentResults()).toEqual([]);
   await pressControl('Save anyway');
   expect(listSentResults()).toEqual([FINAL]);

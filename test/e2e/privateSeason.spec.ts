@@ -15,7 +15,7 @@ async function createPrivatePool(page: Page) {
   await page.getByRole('radio', { name: 'Private schedule' }).click();
   await clickButton(page, 'Next');
   await clickButton(page, 'Create pool');
-  await clickButton(page, 'Done');
+  await page.getByRole('button', { name: 'Close sheet' }).click({ position: { x: 20, y: 200 } });
 }
 
 async function addGame(page: Page, awayTeam: string, homeTeam: string) {

@@ -21,6 +21,8 @@ export async function renderAdminRoute(path: string, server = createResultServer
 
 export async function pressControl(name: string | RegExp, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
+  // A sheet that the press opens after validation mounts in the first step, and presents in the next.
+  await advanceTime(0);
   await advanceTime(500);
 }
 

@@ -19,9 +19,10 @@ export function describeResult(game: AdminGame, result: AdminGame | AdminGame['f
   return `${STATUS_LABELS[status]}, ${score}`;
 }
 
-/** "Feed: Live, KC 7, BUF 10 · 5 min ago" */
+/** "Feed: Live, KC 7, BUF 10 · Updated 5 min ago" */
 export function describeFeed(game: AdminGame, now: number): string {
-  return `Feed: ${describeResult(game, game.feed)} · ${formatTimeAgo(game.feed.updatedAt, now)}`;
+  const updateTime = formatTimeAgo(game.feed.updatedAt, now).replace('Just', 'just');
+  return `Feed: ${describeResult(game, game.feed)} · Updated ${updateTime}`;
 }
 
 /** Returns what keeps a played game from scoring correctly in the pool's format. */

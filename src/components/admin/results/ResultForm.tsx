@@ -23,6 +23,7 @@ import { ScoreFields } from './ScoreFields';
 import { StatusField } from './StatusField';
 
 const EARLY_TITLE = 'This game hasn’t kicked off';
+const SHARED_EARLY_NOTE = ' It also locks, and can reveal, picks in your other pools.';
 
 const STATUS_NOTES = {
   scheduled: 'The game counts as not played yet.',
@@ -48,6 +49,7 @@ export function ResultForm({
   const pool = useAdminPool();
   const editor = useResultForm(pool, game, isShared);
   const { status } = editor;
+  const earlyWarning = describeEarlyResult(pool, game) + (isShared ? SHARED_EARLY_NOTE : '');
 
   return (
     <FormProvider {...editor.form}>
@@ -66,9 +68,7 @@ export function ResultForm({
             </AppText>
           </View>
         )}
-        {editor.isEarly && (
-          <Banner tone="warning" title={EARLY_TITLE} message={describeEarlyResult(pool, game)} />
-        )}
+        {editor.isEarly && <Banner tone="warning" title={EARLY_TITLE} message={earlyWarning} />}
         {isPlayed(status) && <ResultDetails pool={pool} game={game} />}
         {game.otherPools.length > 0 && (
           <SwitchRow
@@ -91,7 +91,7 @@ export function ResultForm({
           onClose={editor.cancelConfirmation}
           onConfirm={editor.confirmResult}
           title={EARLY_TITLE}
-          consequence={describeEarlyResult(pool, game)}
+          consequence={earlyWarning}
           confirmLabel="Save anyway"
         />
         <DiscardGuard hasUnsavedChanges={editor.hasUnsavedChanges} />
