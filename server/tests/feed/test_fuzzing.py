@@ -4,18 +4,12 @@ import csv
 import io
 
 import pytest
-from hypothesis import HealthCheck, given, settings
+from hypothesis import given
 from hypothesis import strategies as st
 
+from tests.support.fuzzing import SEEDED
 from tests.support.imports import GAMES_HEADER, KICKOFF, build_csv, build_workbook, import_feed
 
-SEEDED = settings(
-    derandomize=True,
-    database=None,
-    deadline=None,
-    max_examples=100,
-    suppress_health_check=list(HealthCheck),
-)
 ROWS = [GAMES_HEADER.split(","), ["1", KICKOFF, "BAL", "KC"]]
 TEAMS = ["KC", "BAL", "Eagles", "École", "ß", ""]
 SCORES = ["", "", "0", "7", "999"]
