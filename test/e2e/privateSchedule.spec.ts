@@ -28,7 +28,7 @@ test('imports games after two questions and a preview', async ({
   expect((await commissioner.get(`/pools/${pool.id}/games`)).totalCount).toBe(0);
   await page.getByRole('button', { name: 'Import 1 game' }).click();
 
-  await expect(page.getByRole('button', { name: /Edit Wildcats at Tigers/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /Wildcats.*@ Tigers/ })).toBeVisible();
   const { items } = await commissioner.get(`/pools/${pool.id}/games`);
   expect(items[0].kickoff).toBe('2099-09-05T00:00:00Z');
 });
@@ -41,11 +41,11 @@ test('adds a game by form, then deletes it', async ({ commissioner, openApp }) =
   await page.getByRole('textbox', { name: 'Away team' }).fill('Wildcats');
   await page.getByRole('textbox', { name: 'Home team' }).fill('Tigers');
   await page.getByRole('button', { name: 'Save game' }).click();
-  await page.getByRole('button', { name: /Edit Wildcats at Tigers/ }).click();
+  await page.getByRole('button', { name: /Wildcats.*@ Tigers/ }).click();
   await page.getByRole('button', { name: 'Delete game' }).click();
   await page.getByRole('button', { name: 'Delete', exact: true }).click();
 
-  await expect(page.getByText('No games yet')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'No games yet' })).toBeVisible();
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 

@@ -1,9 +1,9 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen, within } from 'expo-router/testing-library';
 
 import { press, renderAdminRoute, typeText } from './support';
 import { createErrorResponse } from '../fakeServer/core';
 
-const GAME_CARD = /Edit Wildcats at Tigers/;
+const GAME_CARD = '@ Tigers';
 
 async function fillNewGame(awayTeam: string, homeTeam: string) {
   await press('Add game');
@@ -18,7 +18,7 @@ it('shows an added game in its week', async () => {
   await typeText('Week', '2');
   await press('Save game');
 
-  expect(await screen.findByRole('button', { name: /Edit Hornets at Owls/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: '@ Owls' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: GAME_CARD })).toBeNull();
 });
 
@@ -46,7 +46,7 @@ it('completes a team name from the schedule', async () => {
   await renderAdminRoute('schedule', (server) => server.schedule.addGame());
 
   await fillNewGame('wild', '');
-  await press('Use Wildcats');
+  fireEvent.press(within(screen.getByLabelText('Suggested teams')).getByText('Wildcats'));
 
   expect(screen.getByLabelText('Away team')).toHaveDisplayValue('Wildcats');
 });
@@ -72,7 +72,7 @@ it('cancels a game', async () => {
   await press('Cancelled', 'radio');
   await press('Save game');
 
-  expect(screen.getByRole('button', { name: /Tigers, Cancelled/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Cancelled' })).toBeOnTheScreen();
 });
 
 it('keeps the status of a final game that is edited', async () => {
@@ -82,7 +82,8 @@ it('keeps the status of a final game that is edited', async () => {
   await typeText('Home team', 'Owls');
   await press('Save game');
 
-  expect(screen.getByRole('button', { name: /Owls, Final/ })).toBeOnTheScreen();
+  expect(screen.getByText('@ Owls')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Final' })).toBeOnTheScreen();
 });
 
 it('deletes a game after confirmation', async () => {

@@ -24,7 +24,11 @@ function uploadLines(...lines: string[]): Screen['steps'] {
 
 captureScreens([
   { ...games, name: 'games' },
-  { ...games, name: 'games-final', steps: (page) => page.getByText('Week 1').click() },
+  {
+    ...games,
+    name: 'games-final',
+    steps: (page) => page.getByText('Week 1', { exact: true }).click(),
+  },
   { ...games, name: 'games-empty', pool: 'Spring Scrimmages' },
   { ...games, name: 'games-loading', hold: ['/pools/:poolId/schedule'] },
   { ...games, name: 'games-error', fail: ['/pools/:poolId/schedule'] },
@@ -38,8 +42,8 @@ captureScreens([
       await pressButtons('Save game')(page);
     },
   },
-  { ...games, name: 'game-edit', steps: pressButtons(/Postponed/) },
-  { ...games, name: 'game-delete', steps: pressButtons(/Postponed/, 'Delete game') },
+  { ...games, name: 'game-edit', steps: pressButtons(/postponed/i) },
+  { ...games, name: 'game-delete', steps: pressButtons(/postponed/i, 'Delete game') },
   { ...players, name: 'players' },
   { ...players, name: 'players-empty', pool: 'Spring Scrimmages' },
   { ...players, name: 'players-loading', hold: ['/pools/:poolId/players'] },

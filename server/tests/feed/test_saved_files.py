@@ -166,7 +166,7 @@ def test_columns_that_name_no_side_are_not_read():
 
 
 def test_missing_column_is_named():
-    assert read_error(b"week,kickoff,home\n1,2,3\n").message.endswith(": away_team")
+    assert read_error(b"week,kickoff,home\n1,2,3\n").message.endswith(": Away team")
 
 
 def test_repeated_column_is_refused():

@@ -42,12 +42,11 @@ export function TeamNameField<Values extends FieldValues>({
     <View style={styles.field}>
       <FormTextField {...fieldProps} autoCapitalize="words" autoCorrect={false} />
       {suggestions.length > 0 && (
-        <View style={styles.suggestions}>
+        <View role="group" aria-label="Suggested teams" style={styles.suggestions}>
           {suggestions.map((team) => (
             <Card
               key={team.abbreviation}
               isPadded={false}
-              accessibilityLabel={`Use ${team.name}`}
               onPress={() => field.onChange(team.name)}
               style={styles.suggestion}
             >

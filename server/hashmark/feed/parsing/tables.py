@@ -98,10 +98,11 @@ def read_table(content: bytes, columns: ColumnSet) -> ImportTable:
             if len(header.missing_fields) < len(closest_header.missing_fields):
                 closest_header = header
     missing_fields = list(dict.fromkeys(closest_header.missing_fields))
+    column_names = [field.replace("_", " ").capitalize() for field in missing_fields]
     raise InvalidInputError(
         "missing_columns",
         f"The file needs a header row with {format_count(len(missing_fields), 'more column')}: "
-        f"{', '.join(missing_fields)}",
+        f"{', '.join(column_names)}",
         f"No header row has the required columns; missing {missing_fields}",
     )
 

@@ -21,18 +21,13 @@ const STATUS_BADGES = {
 export function ScheduleGameCard({ game, onPress }: { game: ScheduleGame; onPress: () => void }) {
   const styles = useStyles();
   const badge = STATUS_BADGES[game.status];
-  const time = formatTime(game.kickoff);
   const sides = [
     { team: game.away, score: game.awayScore, prefix: '' },
     { team: game.home, score: game.homeScore, prefix: '@ ' },
   ];
 
   return (
-    <Card
-      accessibilityLabel={`Edit ${game.away.name} at ${game.home.name}, ${badge?.label ?? time}`}
-      onPress={onPress}
-      style={styles.card}
-    >
+    <Card onPress={onPress} style={styles.card}>
       <View style={styles.teams}>
         {sides.map(({ team, score, prefix }) => (
           <View key={team.abbreviation} style={styles.side}>
@@ -46,7 +41,7 @@ export function ScheduleGameCard({ game, onPress }: { game: ScheduleGame; onPres
         ))}
       </View>
       <View style={styles.details}>
-        <AppText color="textSecondary">{time}</AppText>
+        <AppText color="textSecondary">{formatTime(game.kickoff)}</AppText>
         {badge && <Badge {...badge} />}
       </View>
       <Icon name="chevron-forward" size={18} color="textSecondary" />

@@ -1,10 +1,13 @@
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 
+import { useIsOutOfDate } from '@/components/QueryView';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
+import { OfflineLabel } from '@/components/ui/OfflineLabel';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import type { ImportKind } from '@/constants/importFiles';
+import { usePool } from '@/hooks/pools/usePool';
 import { useFileImport } from '@/hooks/schedule/useFileImport';
 
 import { ChooseFileStep } from './ChooseFileStep';
@@ -17,12 +20,17 @@ export function ImportScreen({ poolId, initialKind }: { poolId: string; initialK
   const [kind, setKind] = useState(initialKind);
   const fileImport = useFileImport(poolId, kind);
   const { upload, report, previewError, clearFile } = fileImport;
+  const { error: poolError, dataUpdatedAt } = usePool(poolId);
+  const isOutOfDate = useIsOutOfDate(poolError);
   const header = (
-    <ScreenHeader
-      title={upload ? `Import ${kind}` : 'Import'}
-      subtitle={upload?.file.name}
-      onBack={upload && !fileImport.isApplying ? clearFile : router.back}
-    />
+    <>
+      <ScreenHeader
+        title={upload ? `Import ${kind}` : 'Import'}
+        subtitle={upload?.file.name}
+        onBack={upload && !fileImport.isApplying ? clearFile : router.back}
+      />
+      {isOutOfDate && <OfflineLabel updatedAt={dataUpdatedAt} />}
+    </>
   );
   const stepProps = { header, fileImport };
 

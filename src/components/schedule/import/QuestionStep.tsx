@@ -4,6 +4,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { OptionList } from '@/components/ui/OptionList';
 import { Screen } from '@/components/ui/Screen';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { TextField } from '@/components/ui/TextField';
 import type { ImportAnswers } from '@/hooks/schedule/useFileImport';
 import { ApiError } from '@/services/api/errors';
@@ -11,12 +12,12 @@ import { listTimeZoneOptions } from '@/utils/timeZones';
 
 import type { ImportStepProps } from './types';
 
-const QUESTION_CODES = [
-  'timezone_required',
-  'day_order_required',
-  'season_required',
-  'season_not_in_file',
-];
+const QUESTION_TITLES: Record<string, string> = {
+  timezone_required: 'Time zone',
+  day_order_required: 'Date order',
+  season_required: 'Season',
+  season_not_in_file: 'Season',
+};
 
 const DAY_ORDER_OPTIONS = [
   { value: false, label: 'Month first', description: '9/4 is September 4' },
@@ -25,7 +26,7 @@ const DAY_ORDER_OPTIONS = [
 
 /** Returns `error` if the server refused the file only because it needs an answer. */
 export function findQuestion(error: Error | null): ApiError | undefined {
-  return error instanceof ApiError && QUESTION_CODES.includes(error.code) ? error : undefined;
+  return error instanceof ApiError && error.code in QUESTION_TITLES ? error : undefined;
 }
 
 export function QuestionStep({
@@ -43,10 +44,8 @@ export function QuestionStep({
       header={header}
       footer={<Button label="Continue" isDisabled={!answer} onPress={submitAnswer} />}
     >
-      <AppText role="heading" variant="title">
-        {question.message}
-      </AppText>
-      <AppText color="textSecondary">Your answer applies to the whole file.</AppText>
+      <SectionHeading title={QUESTION_TITLES[question.code] ?? ''} detail="For the whole file" />
+      <AppText variant="bodyLarge">{question.message}</AppText>
       {question.code === 'timezone_required' && (
         <OptionList
           label="Time zone"
@@ -68,6 +67,7 @@ export function QuestionStep({
       {question.code.startsWith('season') && (
         <TextField
           label="Season"
+          isLabelHidden
           keyboardType="numbers-and-punctuation"
           value={answer?.season ?? ''}
           onChangeText={(season) => setAnswer(season.trim() ? { season } : undefined)}
