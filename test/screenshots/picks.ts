@@ -37,6 +37,13 @@ async function moveToKickoff({ server, user, pool }, minutesBefore: number) {
   await server.setTimeBefore(game.kickoff, { minutes: minutesBefore });
 }
 
+async function pickAfterKickoff(page: Page, context) {
+  context.errors.allowStatus(409);
+  await page.getByRole('radiogroup', { name: '49ers @ Seahawks' }).waitFor();
+  await moveToKickoff(context, 0);
+  await pickOtherTeam(page, '49ers @ Seahawks');
+}
+
 async function openTypedWeights(page: Page) {
   await page.getByRole('button', { name: /^Weight \d+ for 49ers/ }).click();
   await page.getByRole('button', { name: 'Type all weights' }).click();
@@ -72,13 +79,17 @@ captureScreens([
   {
     name: 'rejected',
     ...pickem,
-    steps: async (page, context) => {
-      context.errors.allowStatus(409);
-      await page.getByText('Next lock in').waitFor();
-      await moveToKickoff(context, 0);
-      await pickOtherTeam(page, '49ers @ Seahawks');
-    },
+    steps: pickAfterKickoff,
     waitFor: '1 rejected',
+  },
+  {
+    name: 'rejected-my-pools',
+    ...pickem,
+    steps: async (page, context) => {
+      await pickAfterKickoff(page, context);
+      await page.getByRole('button', { name: 'Back' }).dispatchEvent('click');
+    },
+    waitFor: '1 pick rejected',
   },
   { name: 'high5', pool: 'Friday Five', route },
   { name: 'bestbet', pool: 'Lock of the Week', route },
@@ -98,8 +109,7 @@ captureScreens([
       await openTypedWeights(page);
       const fields = page.getByRole('textbox');
       await fields.nth(1).fill(await fields.first().inputValue());
-      await page.getByRole('button', { name: 'Save weights' }).click();
-      await fields.first().scrollIntoViewIfNeeded();
+      await page.getByRole('button', { name: 'Save weights' }).dispatchEvent('click');
     },
   },
   { name: 'margin', pool: 'Blowout Club', route: `${route}?week=8` },

@@ -4,6 +4,8 @@ import { Badge } from '@/components/ui/Badge';
 import { LiveLabel } from '@/components/ui/LiveLabel';
 import { StatusLabel } from '@/components/ui/StatusLabel';
 import type { Pool } from '@/services/api/models';
+import { countPendingPicks, usePendingPicksStore } from '@/store/pendingPicks';
+import { pluralize } from '@/utils/formatText';
 import { findBestEntry } from '@/utils/poolText';
 
 /** While a lock is this near, a member wants to know that their picks are in more than the score. */
@@ -12,7 +14,20 @@ const NEAR_LOCK_HOURS = 12;
 export function PoolCardStatus({ pool, now }: { pool: Pool; now: number }) {
   const entry = findBestEntry(pool);
   const isBox = pool.format === 'box';
+  const rejectedCount = usePendingPicksStore(
+    ({ rejections }) => rejections.filter(({ target }) => target.poolId === pool.id).length,
+  );
+  const pendingCount = usePendingPicksStore(({ edits }) =>
+    countPendingPicks(edits.filter(({ target }) => target.poolId === pool.id)),
+  );
 
+  if (rejectedCount > 0) {
+    return <Badge tone="error" label={`${pluralize(rejectedCount, 'pick')} rejected`} />;
+  }
+  if (pendingCount > 0) {
+    const label = `${pluralize(pendingCount, 'pick')} pending`;
+    return <StatusLabel icon="cloud-offline" color="warning" label={label} />;
+  }
   if (pool.duePickCount > 0) {
     return (
       <Badge label={pool.duePickCount === 1 ? 'Pick due' : `${pool.duePickCount} picks due`} />

@@ -5,6 +5,7 @@ import { PushDeniedBanner } from '@/components/notifications/PushDeniedBanner';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { spacing } from '@/constants/theme';
+import { usePickPrefetch } from '@/hooks/picks/usePickPrefetch';
 import { useListBottomPadding } from '@/hooks/useListBottomPadding';
 import { useServerNow } from '@/hooks/useServerNow';
 import type { Pool } from '@/services/api/models';
@@ -20,6 +21,7 @@ type PoolListProps = { pools: Pool[]; onRefresh: () => Promise<unknown> };
 export function PoolList({ pools, onRefresh }: PoolListProps) {
   const now = useServerNow(COUNTDOWN_INTERVAL_MS);
   const paddingBottom = useListBottomPadding({ hasTabBar: true });
+  usePickPrefetch(pools);
 
   if (pools.length === 0) return <NoPoolsState onRefresh={onRefresh} />;
   return (

@@ -4,7 +4,7 @@ import { useMemo, type ReactElement } from 'react';
 
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { usePickEditor } from '@/contexts/PickEditorContext';
-import { usePickRefresh } from '@/hooks/picks/usePickRefresh';
+import { useRefreshPool } from '@/hooks/pools/useRefreshPool';
 import type { PoolGame } from '@/services/api/models';
 import { isGameOpen } from '@/utils/picks/games';
 
@@ -30,8 +30,8 @@ function buildItems(games: PoolGame[]): ListItem[] {
 
 /** The week's games under day headings. Give it stable props, or every row re-renders. */
 export function GameList({ header, ...rowProps }: GameListProps) {
-  const { games } = usePickEditor();
-  const refreshPicks = usePickRefresh();
+  const { target, games } = usePickEditor();
+  const refreshPool = useRefreshPool(target.poolId);
   const items = useMemo(() => buildItems(games), [games]);
   const nextGame = games.find(isGameOpen);
 
@@ -49,7 +49,7 @@ export function GameList({ header, ...rowProps }: GameListProps) {
       getItemType={({ type }) => type}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={header && listStyles.header}
-      refreshControl={<PullToRefresh onRefresh={refreshPicks} />}
+      refreshControl={<PullToRefresh onRefresh={refreshPool} />}
       contentContainerStyle={listStyles.content}
     />
   );

@@ -19,7 +19,7 @@ export function GameStatus(props: GameStatusProps) {
   const label =
     getVoidLabel(game) ?? (game.status === 'final' ? 'Final' : formatTime(game.kickoff));
   return (
-    <View style={styles.column}>
+    <View style={[styles.column, game.status === 'final' && styles.finalColumn]}>
       {game.status === 'live' ? <LiveLabel /> : <AppText variant="caption">{label}</AppText>}
       <PickState {...props} />
     </View>
@@ -45,4 +45,5 @@ function PickState({ game, pick, isPickRequired }: GameStatusProps) {
 
 const styles = StyleSheet.create({
   column: { alignItems: 'center', justifyContent: 'center', minWidth: 58 },
+  finalColumn: { minWidth: 46 },
 });

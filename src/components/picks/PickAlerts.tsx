@@ -1,11 +1,13 @@
+import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { Banner } from '@/components/ui/Banner';
+import { spacing } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useServerNow } from '@/hooks/useServerNow';
 import { usePendingPicksStore } from '@/store/pendingPicks';
 import { describeLockRisk } from '@/utils/picks/syncStatus';
-import type { PendingEdit, PickTarget } from '@/utils/picks/types';
+import type { PickTarget } from '@/utils/picks/types';
 
 import { RejectedPicks } from './RejectedPicks';
 
@@ -23,16 +25,18 @@ export function PickAlerts({ poolId }: { poolId?: string }) {
       edits.filter(isInScope).filter((edit) => !isOnline || edit.hasFailed),
     ),
   );
+  const lockWarning = describeLockRisk(delayedEdits, useServerNow(CLOCK_INTERVAL_MS));
 
+  if (!lockWarning && rejections.length === 0) return null;
   return (
-    <>
-      {delayedEdits.length > 0 && <LockWarning edits={delayedEdits} />}
+    <View style={[styles.stack, !poolId && styles.inset]}>
+      {lockWarning && <Banner tone="warning" message={lockWarning} />}
       {rejections.length > 0 && <RejectedPicks rejections={rejections} hasPoolNames={!poolId} />}
-    </>
+    </View>
   );
 }
 
-function LockWarning({ edits }: { edits: PendingEdit[] }) {
-  const message = describeLockRisk(edits, useServerNow(CLOCK_INTERVAL_MS));
-  return message ? <Banner tone="warning" message={message} /> : null;
-}
+const styles = StyleSheet.create({
+  stack: { gap: spacing.sm },
+  inset: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+});

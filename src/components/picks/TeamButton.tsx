@@ -11,6 +11,9 @@ import { useIsNarrow } from '@/hooks/picks/useIsNarrow';
 import { useTeamColors } from '@/hooks/useTeamColors';
 import type { Team } from '@/utils/picks/types';
 
+/** From "Commanders" up, a name does not fit beside a score or a check mark at full size. */
+const LONG_NAME_LENGTH = 10;
+
 type TeamButtonProps = {
   team: Team;
   /** `away` and `home` face each other across a game row. `compact` is a Confidence cell. */
@@ -28,6 +31,9 @@ export function TeamButton(props: TeamButtonProps) {
   const teamColors = useTeamColors(team);
   const isNarrow = useIsNarrow();
   const isCompact = layout === 'compact';
+  const isCrowded = team.nickname.length >= LONG_NAME_LENGTH && (isPicked || score !== null);
+  // Beside a score, a check mark would say that the team won.
+  const hasCheckMark = isPicked && score === null;
   const align = layout === 'home' ? 'right' : 'left';
   const unpickedColor = isGreyedOut ? colors.textSecondary : colors.text;
   const nameStyle = { color: isPicked ? teamColors.text : unpickedColor };
@@ -54,7 +60,7 @@ export function TeamButton(props: TeamButtonProps) {
       <View style={styles.text}>
         <View style={isCompact && styles.nameRow}>
           <AppText
-            variant="bodyStrong"
+            variant={isCrowded ? 'captionStrong' : 'bodyStrong'}
             align={align}
             numberOfLines={team.nickname.includes(' ') ? 2 : 1}
             adjustsFontSizeToFit
@@ -62,22 +68,22 @@ export function TeamButton(props: TeamButtonProps) {
           >
             {team.nickname}
           </AppText>
-          {isPicked && isCompact && <Icon name="checkmark-circle" size={14} style={nameStyle} />}
+          {hasCheckMark && isCompact && (
+            <Icon name="checkmark-circle" size={14} style={nameStyle} />
+          )}
         </View>
         {detail !== '' && (
           <AppText variant={isCompact ? 'footnote' : 'caption'} align={align} style={detailStyle}>
-            {detail}
+            {isCompact && score !== null ? `${score} · ${detail}` : detail}
           </AppText>
         )}
       </View>
-      {score !== null && (
+      {score !== null && !isCompact && (
         <AppText variant="score" maxFontSizeMultiplier={1.2} style={nameStyle}>
           {score}
         </AppText>
       )}
-      {isPicked && !isCompact && score === null && (
-        <Icon name="checkmark-circle" size={20} style={nameStyle} />
-      )}
+      {hasCheckMark && !isCompact && <Icon name="checkmark-circle" size={20} style={nameStyle} />}
     </Touchable>
   );
 }

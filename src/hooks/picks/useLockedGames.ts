@@ -1,17 +1,16 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 
+import { useLockRefetch } from '@/hooks/pools/useLockRefetch';
 import type { PoolGame } from '@/services/api/models';
-import { invalidatePool } from '@/services/query/queryKeys';
 import { getServerNow, useServerClock } from '@/store/serverClock';
 import { getEarliestLockTime } from '@/utils/picks/games';
 
 /** setTimeout fires at once for a delay over 2^31 ms, which a future week's lock can exceed. */
 const MAX_TIMER_DELAY_MS = 24 * 60 * 60 * 1000;
 
-/** Marks each game locked when its lock time arrives, offline too, and refetches the pool then. */
+/** Refetches `games` at each lock, and marks the game locked meanwhile, as it must when offline. */
 export function useLockedGames(poolId: string, games: PoolGame[]): PoolGame[] {
-  const queryClient = useQueryClient();
+  useLockRefetch(poolId, games);
   const skewMs = useServerClock((clock) => clock.skewMs);
   const [checkedAt, setCheckedAt] = useState(() => Date.now());
 
@@ -27,15 +26,10 @@ export function useLockedGames(poolId: string, games: PoolGame[]): PoolGame[] {
   useEffect(() => {
     const nextLockTime = getEarliestLockTime(lockedGames.filter((game) => !game.isLocked));
     if (nextLockTime === undefined) return;
-    const timer = setTimeout(
-      () => {
-        setCheckedAt(Date.now());
-        void invalidatePool(queryClient, poolId);
-      },
-      Math.min(nextLockTime - getServerNow(), MAX_TIMER_DELAY_MS),
-    );
+    const delayMs = Math.min(nextLockTime - getServerNow(), MAX_TIMER_DELAY_MS);
+    const timer = setTimeout(() => setCheckedAt(Date.now()), delayMs);
     return () => clearTimeout(timer);
-  }, [lockedGames, poolId, queryClient]);
+  }, [lockedGames]);
 
   return lockedGames;
 }

@@ -1,13 +1,12 @@
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery } from '@tanstack/react-query';
 
 import { useApi } from '@/contexts/ApiContext';
 import { MAX_PAGE_SIZE } from '@/services/api/models';
+import type { Api } from '@/services/api/types';
 import { queryKeys } from '@/services/query/queryKeys';
 
-/** The games of `week`, or of every week, in kickoff order, with their lines, results and locks. */
-export function usePoolGames(poolId: string, week?: number) {
-  const api = useApi();
-  return useQuery({
+export function buildPoolGamesQuery(api: Api, poolId: string, week?: number) {
+  return queryOptions({
     queryKey: queryKeys.pool(poolId, 'games', { week }),
     queryFn: async ({ signal }) => {
       const query = { week, limit: MAX_PAGE_SIZE };
@@ -15,4 +14,9 @@ export function usePoolGames(poolId: string, week?: number) {
     },
     meta: { isPersisted: true },
   });
+}
+
+/** The games of `week`, or of every week, in kickoff order, with their lines, results and locks. */
+export function usePoolGames(poolId: string, week?: number) {
+  return useQuery(buildPoolGamesQuery(useApi(), poolId, week));
 }

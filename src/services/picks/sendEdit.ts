@@ -1,4 +1,4 @@
-import type { QueryClient } from '@tanstack/react-query';
+import { matchQuery, type QueryClient } from '@tanstack/react-query';
 import { z } from 'zod';
 
 import { findEdit, settleEdit, usePendingPicksStore } from '@/store/pendingPicks';
@@ -51,6 +51,20 @@ function fetchPickSet(context: SyncContext, id: PickSetId): Promise<PickSet> {
   return cacheResponse(context, id, () => context.api.get(PICK_SET_ROUTE, { path }));
 }
 
+/** A save changes the picks due, the Field and the other weeks' used teams. */
+function invalidateDependentQueries(queryClient: QueryClient, id: PickSetId): void {
+  const unaffectedKeys = [
+    getPickSetQueryKey(id),
+    queryKeys.pool(id.poolId, 'games'),
+    queryKeys.pool(id.poolId, 'rosters'),
+  ];
+  void queryClient.invalidateQueries({ queryKey: queryKeys.pools });
+  void queryClient.invalidateQueries({
+    queryKey: queryKeys.pool(id.poolId),
+    predicate: (query) => !unaffectedKeys.some((queryKey) => matchQuery({ queryKey }, query)),
+  });
+}
+
 async function saveEdit(context: SyncContext, edit: PendingEdit): Promise<void> {
   const { api, queryClient } = context;
   const { target } = edit;
@@ -66,9 +80,7 @@ async function saveEdit(context: SyncContext, edit: PendingEdit): Promise<void> 
   const storedEdit = getStoredEdit(context, target);
   if (!storedEdit) return;
   settleEdit(target, trimEdit(storedEdit, picks));
-  // The pool and My Pools hold the count of picks due.
-  void queryClient.invalidateQueries({ queryKey: queryKeys.pool(target.poolId), exact: true });
-  void queryClient.invalidateQueries({ queryKey: queryKeys.pools });
+  invalidateDependentQueries(queryClient, target);
 }
 
 async function rebaseEdit(context: SyncContext, id: PickSetId, error: ApiError): Promise<void> {

@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 
 import { PoolList } from '@/components/myPools/PoolList';
 import { PoolListSkeleton } from '@/components/myPools/PoolListSkeleton';
+import { PickAlerts } from '@/components/picks/PickAlerts';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader, type HeaderAction } from '@/components/ui/ScreenHeader';
@@ -27,6 +28,7 @@ export default function MyPoolsRoute() {
       isScrollable={false}
       header={<ScreenHeader leading={<Wordmark />} actions={actions} />}
     >
+      <PickAlerts />
       <QueryView query={poolsQuery} skeleton={<PoolListSkeleton />}>
         {(pools) => <PoolList pools={pools} onRefresh={poolsQuery.refetch} />}
       </QueryView>

@@ -9,10 +9,11 @@ import { Button } from '@/components/ui/Button';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { sizes, spacing } from '@/constants/theme';
 import { usePickEditor } from '@/contexts/PickEditorContext';
-import { usePickRefresh } from '@/hooks/picks/usePickRefresh';
+import { useRefreshPool } from '@/hooks/pools/useRefreshPool';
 import { useRanking } from '@/hooks/picks/useRanking';
 import { pluralize } from '@/utils/formatText';
 import { dropRow, isMovable, sumPossiblePoints } from '@/utils/picks/confidence';
+import { getVoidLabel } from '@/utils/picks/games';
 
 import { ConfidenceRow } from './ConfidenceRow';
 import { TypedWeightsSheet } from './TypedWeightsSheet';
@@ -25,13 +26,14 @@ const DRAGGED_ROW_STYLE = { opacity: 1 };
 const INITIAL_ROW_COUNT = 16;
 
 export function ConfidencePicks() {
-  const { validateChange } = usePickEditor();
-  const refreshPicks = usePickRefresh();
+  const { target, validateChange } = usePickEditor();
+  const refreshPool = useRefreshPool(target.poolId);
   const { rows, picks, pickTeam, saveRows } = useRanking();
   const [weightGameId, setWeightGameId] = useState<string>();
   const [isTyping, setIsTyping] = useState(false);
   const [isDragging, setIsDragging] = useState(false);
   const weightRow = rows.find((row) => row.game.id === weightGameId && isMovable(row));
+  const isWeekOver = rows.every(({ game }) => game.status === 'final' || getVoidLabel(game));
   const canTypeWeights = rows.some((row) => isMovable(row) && row.team);
 
   // Confined to the handles, the drag competes with neither pull to refresh nor the back swipe.
@@ -66,7 +68,7 @@ export function ConfidencePicks() {
           {rows.some(isMovable) ? 'Drag your surest picks to the top' : 'This week is locked'}
         </AppText>
         <AppText variant="caption" color="textSecondary">
-          {pluralize(sumPossiblePoints(rows, picks), 'pt')} possible
+          {pluralize(sumPossiblePoints(rows, picks), 'pt')} {isWeekOver ? 'earned' : 'possible'}
         </AppText>
       </View>
       <ReorderableList
@@ -87,7 +89,7 @@ export function ConfidencePicks() {
         onDragStart={handleDragStart}
         onDragEnd={handleDragEnd}
         onReorder={({ from, to }) => saveRows(dropRow(rows, from, to))}
-        refreshControl={<PullToRefresh enabled={!isDragging} onRefresh={refreshPicks} />}
+        refreshControl={<PullToRefresh enabled={!isDragging} onRefresh={refreshPool} />}
         ListFooterComponent={
           canTypeWeights ? (
             <Button label="Type weights" icon="keypad" variant="text" onPress={openTypedWeights} />

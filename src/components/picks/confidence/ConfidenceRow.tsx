@@ -43,14 +43,14 @@ export const ConfidenceRow = memo(function ConfidenceRow(props: ConfidenceRowPro
   function renderTeam(side: 'away' | 'home', note: string) {
     const { abbreviation } = game[side];
     const isPicked = pick?.team === abbreviation;
-    const figure =
-      getTeamScore(game, abbreviation)?.toString() ??
-      formatTeamLine(game, abbreviation, usesSpread);
+    const score = getTeamScore(game, abbreviation);
+    const line = score === null && formatTeamLine(game, abbreviation, usesSpread);
     return (
       <TeamButton
         team={game[side]}
         layout="compact"
-        detail={[figure, isPicked && isDelayed ? 'Pending' : note].filter(Boolean).join(' · ')}
+        detail={[line, isPicked && isDelayed ? 'Pending' : note].filter(Boolean).join(' · ')}
+        score={score}
         isPicked={isPicked}
         isGreyedOut={!isPicked && getVoidLabel(game) !== undefined}
         onPress={() => onPressTeam(game, abbreviation)}

@@ -10,7 +10,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { spacing } from '@/constants/theme';
 import { usePickEditor } from '@/contexts/PickEditorContext';
-import { usePickRefresh } from '@/hooks/picks/usePickRefresh';
+import { useRefreshPool } from '@/hooks/pools/useRefreshPool';
 import { getServerNow } from '@/store/serverClock';
 import { describeGameState, formatMatchup } from '@/utils/picks/games';
 import {
@@ -40,8 +40,8 @@ function renderItem({ item }: { item: PlayerListItem }) {
 }
 
 export function PlayerList({ rosters }: { rosters: Roster[] }) {
-  const { games } = usePickEditor();
-  const refreshPicks = usePickRefresh();
+  const { target, games } = usePickEditor();
+  const refreshPool = useRefreshPool(target.poolId);
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const [text, setText] = useState('');
   const [position, setPosition] = useState('');
@@ -77,7 +77,7 @@ export function PlayerList({ rosters }: { rosters: Roster[] }) {
           message="Try another name or position. Only teams that play this week are listed."
         />
       }
-      refreshControl={<PullToRefresh onRefresh={refreshPicks} />}
+      refreshControl={<PullToRefresh onRefresh={refreshPool} />}
       contentContainerStyle={listStyles.content}
     />
   );

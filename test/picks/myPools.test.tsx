@@ -1,0 +1,41 @@
+import { screen } from 'expo-router/testing-library';
+
+import { HOUR_MS, listSavedTeams, pressTeams, renderPicks } from './support';
+import { pressButton } from '../support/pressButton';
+import { advanceTime, setOnline } from '../support/renderApp';
+
+/** Opens the pool for the first time with no network, picks the Chiefs, and returns to My Pools. */
+async function pickOffline() {
+  const app = await renderPicks({ route: '/', pool: { duePickCount: 4, dueWeek: 1 } });
+  await setOnline(false);
+  await pressButton(/Third Floor Picks/);
+  await pressTeams('Chiefs');
+  await pressButton('Back');
+  return app;
+}
+
+it('prefetches a week with picks due, so that it can be picked offline', async () => {
+  const { server } = await pickOffline();
+
+  await setOnline(true);
+  await advanceTime(10);
+
+  expect(listSavedTeams(server)).toEqual(['KC']);
+});
+
+it('marks a pool that has pending picks', async () => {
+  await pickOffline();
+
+  expect(screen.getByText('1 pick pending')).toBeOnTheScreen();
+});
+
+it('marks a pool that has rejected picks, and lists them', async () => {
+  const { server } = await pickOffline();
+  server.clockSkewMs = 3.5 * HOUR_MS;
+
+  await setOnline(true);
+  await advanceTime(10);
+
+  expect(screen.getByText('1 pick rejected')).toBeOnTheScreen();
+  expect(screen.getByText('Third Floor Picks · Week 1 · Picks are locked')).toBeOnTheScreen();
+});

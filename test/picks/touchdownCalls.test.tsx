@@ -1,0 +1,54 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { renderPicks } from './support';
+import type { FakeServer } from '../fakeServer';
+import { buildTeam } from '../fixtures/games';
+import { advanceTime, setOnline } from '../support/renderApp';
+
+// Without a layout every row is 0 points high, and the list would render them all.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 600 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 600 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
+}));
+
+function addRosters(server: FakeServer) {
+  for (const team of ['KC', 'PHI']) {
+    const players = Array.from({ length: 1500 }, (_, index) => ({
+      name: `Player ${index}`,
+      position: 'WR',
+    }));
+    server.picks.rosters.push({ team: buildTeam(team), players });
+  }
+}
+
+it('renders only a window of 3,000 players', async () => {
+  await renderPicks({ pool: { format: 'tdcalls' }, arrangeServer: addRosters });
+
+  expect(screen.getAllByRole('checkbox').length).toBeLessThan(50);
+});
+
+it('searches and calls a player offline', async () => {
+  const { server } = await renderPicks({
+    pool: { format: 'tdcalls' },
+    arrangeServer: addRosters,
+  });
+  await setOnline(false);
+
+  fireEvent.changeText(screen.getByLabelText('Search players or teams'), 'eagles 1499');
+  await advanceTime(100);
+  fireEvent.press(screen.getByRole('checkbox'));
+  await setOnline(true);
+  await advanceTime(10);
+
+  expect(server.picks.getPickSet().picks).toMatchObject([
+    { team: 'PHI', playerName: 'Player 1499' },
+  ]);
+});
+
+it("offers a private schedule's commissioner to add players when there are none", async () => {
+  await renderPicks({ pool: { format: 'tdcalls', isCommissioner: true, leagueId: null } });
+
+  expect(screen.getByRole('button', { name: 'Add players' })).toBeOnTheScreen();
+});
