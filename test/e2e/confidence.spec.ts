@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
 import type { League } from './support/League';
-import { getSavedStatus, getTeamButton } from './support/picks';
+import { getRejectedPicks, getSavedStatus, getTeamButton } from './support/picks';
 import type { Pool, User } from './support/User';
 
 const NICKNAMES = ['Chiefs', 'Eagles', '49ers', 'Vikings'];
@@ -87,13 +87,13 @@ test('an offline order is reweighted around a pick that locked meanwhile', async
   const page = await openApp({ user: commissioner, route: `/pools/${pool.id}` });
   await getTeamButton(page, 'Chiefs').waitFor();
   await network.goOffline(page);
-  await page.getByRole('button', { name: 'Reorder Vikings' }).click();
+  await page.getByRole('button', { name: 'Weight 1 for Vikings' }).click();
   await page.getByRole('radio', { name: '4', exact: true }).click();
   await server.setTime(league.getGame('KC').kickoff);
 
   await network.goOnline(page);
 
-  await expect(page.getByText('Chiefs @ Bills: Chiefs at weight 2')).toBeVisible();
+  await expect(getRejectedPicks(page, 'Chiefs @ Bills: Chiefs at weight 2')).toBeVisible();
   await expect
     .poll(() => getSavedWeights(commissioner, pool))
     .toEqual({ MIN: 4, KC: 3, PHI: 2, SF: 1 });

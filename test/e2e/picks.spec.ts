@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { getSavedStatus, getTeamButton } from './support/picks';
+import { getRejectedPicks, getSavedStatus, getTeamButton } from './support/picks';
 
 const PENDING_STATUS = 'Pending – sends when you’re back online';
 
@@ -40,7 +40,7 @@ test('acceptance check 3: the server refuses the change of a phone that missed t
 
   await getTeamButton(page, 'Bills').click();
 
-  await expect(page.getByText('Picks are locked')).toBeVisible();
+  await expect(getRejectedPicks(page, 'Picks are locked')).toBeVisible();
   await expect(getTeamButton(page, 'Chiefs')).toBeChecked();
   expect(await commissioner.listPicks(pool)).toMatchObject([{ team: 'KC' }]);
 });
@@ -196,7 +196,7 @@ test('an offline move of a Best Bet to a game that then starts keeps the earlier
 
   await network.goOnline(page);
 
-  await expect(page.getByText('Chiefs @ Bills: Chiefs')).toBeVisible();
+  await expect(getRejectedPicks(page, 'Chiefs @ Bills: Chiefs')).toBeVisible();
   await expect(getTeamButton(page, 'Eagles')).toBeChecked();
   expect(await commissioner.listPicks(pool)).toMatchObject([{ team: 'PHI' }]);
 });

@@ -9,3 +9,8 @@ export function getTeamButton(page: Page, nickname: string) {
 export function getSavedStatus(page: Page) {
   return page.getByText(/^Saved /);
 }
+
+/** Matches the list of rejected picks on the visible screen. */
+export function getRejectedPicks(page: Page, text: string) {
+  return page.getByRole('alert').filter({ hasText: text });
+}

@@ -79,7 +79,7 @@ export const ConfidenceRow = memo(function ConfidenceRow(props: ConfidenceRowPro
           {renderTeam('away', describeGameState(game, getServerNow()).replace('Today ', ''))}
           {renderTeam('home', 'Home')}
         </View>
-        <DragHandle game={game} pick={pick} isPinned={isPinned} onPress={onPressWeight} />
+        <DragHandle game={game} pick={pick} isPinned={isPinned} onActivate={onPressWeight} />
       </View>
       <PickNote source={pick?.source} />
     </Card>

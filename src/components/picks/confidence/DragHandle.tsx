@@ -14,12 +14,12 @@ type DragHandleProps = {
   game: PoolGame;
   pick: DisplayedPick | undefined;
   isPinned: boolean;
-  /** A tap, which is all that a screen reader can send, leads to choosing a weight. */
-  onPress: (gameId: string) => void;
+  /** A screen reader cannot drag, so activating the handle leads to choosing a weight. */
+  onActivate: (gameId: string) => void;
 };
 
 /** The end of a Confidence row: its handle, or its lock or result once it is pinned. */
-export function DragHandle({ game, pick, isPinned, onPress }: DragHandleProps) {
+export function DragHandle({ game, pick, isPinned, onActivate }: DragHandleProps) {
   const startDrag = useReorderableDrag();
 
   if (isPinned) {
@@ -37,7 +37,8 @@ export function DragHandle({ game, pick, isPinned, onPress }: DragHandleProps) {
     <Touchable
       aria-label={`Reorder ${formatMatchup(game)}`}
       onPressIn={startDrag}
-      onPress={() => onPress(game.id)}
+      accessibilityActions={[{ name: 'activate' }]}
+      onAccessibilityAction={() => onActivate(game.id)}
       style={styles.cell}
     >
       <Icon name="reorder-three" size={26} color="textSecondary" />
