@@ -29,7 +29,8 @@ function describeProgress(pool: Pool, summary: AdminSummary): Progress {
   const { completeEntryCount, entryCount } = week;
   if (entryCount === 0) return { headline: 'No active entries' };
   return {
-    headline: `${completeEntryCount} of ${entryCount} ${entryCount === 1 ? 'is' : 'are'} in`,
+    // The no-break space keeps the last two words together on a narrow phone.
+    headline: `${completeEntryCount} of ${entryCount} ${entryCount === 1 ? 'is' : 'are'}\u00a0in`,
     bar: { label: 'Entries with all picks in', value: completeEntryCount, max: entryCount },
   };
 }
