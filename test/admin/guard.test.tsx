@@ -1,6 +1,7 @@
 import { act, screen } from 'expo-router/testing-library';
 
 import { createErrorResponse } from '../fakeServer/core';
+import { buildPage } from '../fakeServer/routes/pools';
 import { openPoolRoute } from '../support/openPoolRoute';
 import { advanceTime, setOnline } from '../support/renderApp';
 
@@ -12,6 +13,7 @@ it('tells a member who runs the pool, and requests no Admin data', async () => {
 
 it('closes Admin when the pool is deleted on another device', async () => {
   const { server, services } = await openPoolRoute('admin');
+  server.on('get', '/pools', () => buildPage([]));
   server.on('get', '/pools/{poolId}', () => createErrorResponse(404, 'pool_not_found', 'Gone'));
   act(() => services.sockets[0]!.emitMessage({ poolId: null, poolVersion: null }));
   await advanceTime(2000);
