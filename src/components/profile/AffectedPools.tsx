@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -15,6 +16,10 @@ type AffectedPoolsProps = {
   action?: { label: string; onPress: (poolId: string) => void };
 };
 
+function openPool(poolId: string) {
+  router.push({ pathname: '/pools/[poolId]', params: { poolId } });
+}
+
 export function AffectedPools({ title, explanation, pools, action }: AffectedPoolsProps) {
   if (pools.length === 0) return null;
 
@@ -30,7 +35,7 @@ export function AffectedPools({ title, explanation, pools, action }: AffectedPoo
           leading={<FormatIcon format={pool.format} />}
           title={pool.name}
           subtitle={action?.label ?? formats[pool.format].label}
-          onPress={action && (() => action.onPress(pool.id))}
+          onPress={() => (action?.onPress ?? openPool)(pool.id)}
         />
       ))}
     </View>

@@ -1,4 +1,4 @@
-import { router, type Href } from 'expo-router';
+import { router } from 'expo-router';
 
 import { Banner } from '@/components/ui/Banner';
 import type { Schema } from '@/services/api/types';
@@ -6,7 +6,7 @@ import type { Schema } from '@/services/api/types';
 import { AffectedPools } from './AffectedPools';
 
 function openMembers(poolId: string) {
-  router.push(`/pools/${poolId}/admin/members` as Href);
+  router.push({ pathname: '/pools/[poolId]/admin/members', params: { poolId } });
 }
 
 export function DeletionPreview({ preview }: { preview: Schema<'DeletionPreviewPublic'> }) {
