@@ -23,7 +23,8 @@ class WeekTotal(Totals, table=True):
 
     __tablename__ = "week_totals"
     __table_args__ = (
-        Index(None, "pool_id", "week", "rank"),
+        # Without `rank`, so that each final can rewrite these rows in place.
+        Index(None, "pool_id", "week"),
         Index("ix_week_totals_winners", "pool_id", postgresql_where="is_week_winner"),
     )
 

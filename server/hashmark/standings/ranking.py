@@ -43,6 +43,15 @@ def build_update_clause(table: str, columns: Sequence[str]) -> str:
     """
 
 
+def build_week_join(alias: str, *, week: str) -> str:
+    """Join each entry's row of one week. Without the LIMIT, the planner reads all of its weeks."""
+    return f"""
+        LEFT JOIN LATERAL (
+            SELECT * FROM week_totals WHERE entry_id = entries.id AND week = {week} LIMIT 1
+        ) {alias} ON true
+    """
+
+
 WEEK_ORDER = build_order(points="points", tiebreak="tiebreak, prediction_error NULLS LAST")
 HISTORY_ORDER = build_order(points="season_points + adjustment_points", tiebreak="season_tiebreak")
 SEASON_ORDER = build_order(points="points", tiebreak="tiebreak")
@@ -95,8 +104,7 @@ def build_week_upsert(sums_query: str) -> TextClause:
             ) AS pool(id, previous_week, is_complete, total_points)
             JOIN entries ON entries.pool_id = pool.id
             LEFT JOIN ({sums_query}) sums ON sums.entry_id = entries.id
-            LEFT JOIN week_totals previous
-                ON previous.entry_id = entries.id AND previous.week = pool.previous_week
+            {build_week_join("previous", week="pool.previous_week")}
             LEFT JOIN (
                 SELECT entry_id, sum(points) AS points FROM adjustments
                 WHERE pool_id = ANY(:pool_ids) AND week <= :week GROUP BY entry_id
@@ -127,10 +135,8 @@ UPSERT_STANDINGS = text(f"""
             CAST(:pool_ids AS uuid[]), CAST(:latest_weeks AS int[]), CAST(:previous_weeks AS int[])
         ) AS pool(id, latest_week, previous_week)
         JOIN entries ON entries.pool_id = pool.id
-        LEFT JOIN week_totals latest
-            ON latest.entry_id = entries.id AND latest.week = pool.latest_week
-        LEFT JOIN week_totals previous
-            ON previous.entry_id = entries.id AND previous.week = pool.previous_week
+        {build_week_join("latest", week="pool.latest_week")}
+        {build_week_join("previous", week="pool.previous_week")}
         LEFT JOIN (
             SELECT entry_id, sum(points) AS points FROM adjustments
             WHERE pool_id = ANY(:pool_ids) GROUP BY entry_id

@@ -774,10 +774,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("entry_id", "week", name=op.f("pk_week_totals")),
     )
     op.create_index(
-        op.f("ix_week_totals_pool_id_week_rank"),
-        "week_totals",
-        ["pool_id", "week", "rank"],
-        unique=False,
+        op.f("ix_week_totals_pool_id_week"), "week_totals", ["pool_id", "week"], unique=False
     )
     op.create_index(
         "ix_week_totals_winners",
@@ -792,7 +789,7 @@ def downgrade() -> None:
     op.drop_index(
         "ix_week_totals_winners", table_name="week_totals", postgresql_where="is_week_winner"
     )
-    op.drop_index(op.f("ix_week_totals_pool_id_week_rank"), table_name="week_totals")
+    op.drop_index(op.f("ix_week_totals_pool_id_week"), table_name="week_totals")
     op.drop_table("week_totals")
     op.drop_index(op.f("ix_standings_pool_id_rank"), table_name="standings")
     op.drop_table("standings")
