@@ -17,7 +17,13 @@ captureScreens([
     route,
     steps: (page) => openInvite(page).then(() => page.getByText('Show QR').click()),
   },
-  { name: 'closed', pool: 'Last One Standing', route, steps: openInvite, waitFor: 'Joining is closed' },
+  {
+    name: 'closed',
+    pool: 'Last One Standing',
+    route,
+    steps: openInvite,
+    waitFor: 'Joining is closed',
+  },
   { name: 'join', route: '/join', waitFor: 'Enter your invite code' },
   {
     name: 'notFound',

@@ -13,7 +13,7 @@ captureScreens([
   { name: 'end', route: '/', steps: (page) => scrollList(page, 2000), waitFor: 'Finished' },
   { name: 'loading', route: '/', hold: ['/pools'] },
   { name: 'error', route: '/', fail: ['/pools'] },
-  { name: 'offline', route: '/', isOffline: true },
+  { name: 'offline', route: '/', isOffline: true, waitFor: 'Offline' },
   {
     name: 'empty',
     route: '/',

@@ -29,7 +29,7 @@ captureScreens([
   { name: 'boxRules', pool: 'Rivalry Squares', route, waitFor: 'How to play' },
   { name: 'rulesLoading', pool: 'End Zone Club', route, hold: ['/pools/:poolId/rules'] },
   { name: 'rulesError', pool: 'Friday Five', route, fail: ['/pools/:poolId/rules'] },
-  { name: 'rulesOffline', pool: 'Last One Standing', route, isOffline: true },
+  { name: 'rulesOffline', pool: 'Last One Standing', route, isOffline: true, waitFor: 'Offline' },
   {
     name: 'actions',
     pool: 'Westmoreland Warehouse Workers',

@@ -45,7 +45,7 @@ export function installAuthRoutes(server: FakeServerCore) {
     if (body.code !== SIGN_IN_CODE) {
       return createErrorResponse(
         401,
-        'wrong_code',
+        'invalid_code',
         "That code isn't right. Check it and try again.",
       );
     }
