@@ -1,4 +1,5 @@
-import { ScrollView, View } from 'react-native';
+import { useRef } from 'react';
+import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
@@ -15,8 +16,16 @@ type EntrySwitcherProps = {
 
 export function EntrySwitcher({ entries, selectedEntryId, onSelect }: EntrySwitcherProps) {
   const styles = useStyles();
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  // A card or a link can select an entry whose chip starts off screen.
+  function revealChip({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, layout.x - spacing.xxl), animated: false });
+  }
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       role="radiogroup"
       aria-label="Your entries"
@@ -32,6 +41,7 @@ export function EntrySwitcher({ entries, selectedEntryId, onSelect }: EntrySwitc
             role="radio"
             aria-checked={isSelected}
             onPress={() => onSelect(entry.id)}
+            onLayout={isSelected ? revealChip : undefined}
             style={styles.target}
           >
             <View style={[styles.chip, isSelected && styles.selectedChip]}>
@@ -67,5 +77,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   selectedChip: { backgroundColor: colors.text },
-  name: { maxWidth: 180 },
+  name: { maxWidth: 150 },
 }));
