@@ -60,10 +60,6 @@ export function getRowKey(row: RankedRow | null, index: number): string {
   return row?.entryId ?? String(index);
 }
 
-export function getRowType(row: RankedRow | null): string {
-  return row ? 'entry' : 'placeholder';
-}
-
 function listLaterOffsets({ first, last }: IndexRange, pageSize: number, rowCount: number) {
   const startPage = Math.max(1, Math.floor((first - PREFETCH_ROW_COUNT) / pageSize));
   const endPage = Math.floor(Math.min(last + PREFETCH_ROW_COUNT, rowCount - 1) / pageSize);

@@ -9,6 +9,7 @@ import { installPoolRoutes } from './routes/pools';
 import { installPoolSetupRoutes } from './routes/poolSetup';
 import { installResultRoutes } from './routes/results';
 import { installScheduleRoutes } from './routes/schedule';
+import { installStandingsRoutes } from './routes/standings';
 
 /** Each feature installs its routes, and returns the functions that tests arrange it with. */
 export function createFakeServer() {
@@ -25,6 +26,7 @@ export function createFakeServer() {
     results: installResultRoutes(core),
     schedule: installScheduleRoutes(core),
     poolSetup: installPoolSetupRoutes(core, pools),
+    standings: installStandingsRoutes(core),
   });
 }
 

@@ -10,6 +10,19 @@ function getGameHeaders(page: Page) {
   return page.getByRole('button', { name: /See who picked each side/ });
 }
 
+/** The seed has no automatic or commissioner's picks, so two rows of the response are relabeled. */
+function relabelPickSources(page: Page) {
+  return page.route(/\/field\?/, async (request) => {
+    const response = await request.fetch();
+    const json = await response.json();
+    ['automatic', 'commissioner'].forEach((source, index) => {
+      for (const pick of json.items[index].cells.flatMap(({ picks }) => picks))
+        pick.source = source;
+    });
+    await request.fulfill({ response, json });
+  });
+}
+
 captureScreens([
   { name: 'pickem', pool, route },
   { name: 'spread', pool: 'Third Floor Picks', route: pastRoute },
@@ -33,6 +46,7 @@ captureScreens([
   { name: 'survivor', pool: 'Knockout League', route: `${route}&week=4` },
   { name: 'tdcalls', pool: 'End Zone Club', route: pastRoute },
   { name: 'long-names', pool: 'Westmoreland Warehouse Workers', route },
+  { name: 'sources', pool, route: pastRoute, prepare: relabelPickSources },
   { name: 'loading', pool, route, hold: ['/pools/:poolId/field'] },
   { name: 'error', pool, route, fail: ['/pools/:poolId/field'] },
   { name: 'offline', pool, route, isOffline: true },

@@ -21,7 +21,15 @@ const addAdjustment: Screen['prepare'] = (_page, { user, pool }) =>
     reason: 'Picks sent by text during the power cut',
   });
 
-const eliminateOthers: Screen['prepare'] = async (_page, { user, pool }) => {
+const makeSoleSurvivor: Screen['prepare'] = async (_page, { user, pool }) => {
+  const picksPath = `/entries/${pool!.myEntries[0]!.id}/weeks/9/picks`;
+  const usedTeams = (await user!.get(picksPath)).usedTeams.map(({ team }) => team.abbreviation);
+  const games = await user!.get(`/pools/${pool!.id}/games?week=9`);
+  const game = games.items.find((item) => !item.isLocked && !usedTeams.includes(item.homeTeam));
+  await user!.put(picksPath, { picks: [{ gameId: game.id, team: game.homeTeam }] });
+  const result = { status: 'final', homeScore: 24, awayScore: 17 };
+  await user!.put(`/pools/${pool!.id}/results/${game.id}`, result);
+
   const { items } = await user!.get(`/pools/${pool!.id}/standings?limit=200`);
   for (const { entryId, isMine, eliminated } of items) {
     if (!isMine && !eliminated) await user!.post(`/entries/${entryId}/mark-eliminated`);
@@ -29,7 +37,7 @@ const eliminateOthers: Screen['prepare'] = async (_page, { user, pool }) => {
 };
 
 captureScreens([
-  { name: 'season', pool, route },
+  { name: 'season', pool, route, waitFor: 'Your rank' },
   { name: 'week-live', pool, route, steps: (page) => selectWeek(page, 9) },
   {
     name: 'week-recap',
@@ -79,5 +87,11 @@ captureScreens([
     prepare: addAdjustment,
   },
   { name: 'adjustment', pool, route, prepare: addAdjustment },
-  { name: 'survivor-winner', pool: 'Last One Standing', route, prepare: eliminateOthers },
+  {
+    name: 'survivor-winner',
+    pool: 'Last One Standing',
+    route,
+    prepare: makeSoleSurvivor,
+    waitFor: 'Sole survivor',
+  },
 ]);

@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 
+import { EdgeSwipes } from '@/components/navigation/EdgeSwipes';
 import { SignedInGuard } from '@/components/navigation/SignedInGuard';
 import { useUserQuery } from '@/hooks/auth/useUserQuery';
 import { usePushMessages } from '@/hooks/notifications/usePushMessages';
@@ -27,8 +28,10 @@ function SignedInStack() {
   usePushMessages();
 
   return (
-    <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
-      <Stack.Screen name="(tabs)" />
-    </Stack>
+    <EdgeSwipes>
+      <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
+        <Stack.Screen name="(tabs)" />
+      </Stack>
+    </EdgeSwipes>
   );
 }

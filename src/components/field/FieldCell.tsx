@@ -28,7 +28,7 @@ export function buildPickChip(pick: FieldPick): PickChipProps {
 
 export function FieldCell({ width, isHidden, chips }: FieldCellProps) {
   return (
-    <View style={[styles.cell, { width }]}>
+    <View testID={isHidden ? 'hidden-pick' : undefined} style={[styles.cell, { width }]}>
       {isHidden && <Icon name="lock-closed" size={13} color="borderStrong" />}
       {!isHidden && chips.length === 0 && <AppText color="textSecondary">–</AppText>}
       {chips.map((chip, index) => (
@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 2,
+    gap: 3,
     minHeight: 32,
     paddingHorizontal: 2,
     borderRadius: radii.card,

@@ -22,6 +22,7 @@ import { PinnedCell } from './PinnedCell';
 const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE };
 
 type FieldHeaderProps = {
+  games: PoolGame[];
   layout: FieldLayout;
   scrollX: SharedValue<number>;
   entryCount: number;
@@ -30,11 +31,11 @@ type FieldHeaderProps = {
 };
 
 export function FieldHeader(props: FieldHeaderProps) {
-  const { layout, scrollX, entryCount, distributions, isRefreshing } = props;
+  const { games, layout, scrollX, entryCount, distributions, isRefreshing } = props;
   const styles = useStyles();
   const { colors } = useTheme();
   const [selectedGameId, setSelectedGameId] = useState<string>();
-  const selectedGame = layout.games.find(({ id }) => id === selectedGameId);
+  const selectedGame = games.find(({ id }) => id === selectedGameId);
   const findDistribution = (game: PoolGame) =>
     distributions.find(({ gameId }) => gameId === game.id);
   const columnStyle = [styles.column, { width: layout.cellWidth }];
@@ -50,10 +51,11 @@ export function FieldHeader(props: FieldHeaderProps) {
           </AppText>
         )}
       </PinnedCell>
-      {layout.games.map((game) => (
+      {games.map((game) => (
         <Touchable
           key={game.id}
-          aria-label={`${describeGameState(game)}. See who picked each side`}
+          aria-label={`${game.awayTeam} @ ${game.homeTeam}, ${formatShortState(game)}. See who picked each side`}
+          accessibilityHint={describeGameState(game)}
           onPress={() => setSelectedGameId(game.id)}
           style={columnStyle}
         >

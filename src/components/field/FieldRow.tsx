@@ -47,7 +47,7 @@ export const FieldRow = memo(function FieldRow({ poolId, entry, layout, scrollX 
             >
               {isMine ? `${entryName} (you)` : entryName}
             </AppText>
-            {note !== undefined && (
+            {note !== '' && (
               <AppText
                 variant="footnote"
                 color="textSecondary"

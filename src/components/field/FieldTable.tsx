@@ -15,7 +15,7 @@ import {
   type FieldPage,
 } from '@/hooks/field/useField';
 import { useRefreshPool } from '@/hooks/pools/useRefreshPool';
-import { getRowKey, getRowType } from '@/hooks/usePagedRows';
+import { getRowKey } from '@/hooks/usePagedRows';
 import type { Pool, PoolGame } from '@/services/api/models';
 
 import { FieldHeader } from './FieldHeader';
@@ -67,6 +67,7 @@ export function FieldTable({ pool, games, firstPage }: FieldTableProps) {
           >
             <View style={[styles.scrollContent, { width: layout.tableWidth }]}>
               <FieldHeader
+                games={games}
                 layout={layout}
                 scrollX={scrollX}
                 entryCount={firstPage.totalCount}
@@ -77,7 +78,6 @@ export function FieldTable({ pool, games, firstPage }: FieldTableProps) {
                 data={rows}
                 renderItem={renderRow}
                 keyExtractor={getRowKey}
-                getItemType={getRowType}
                 onViewableItemsChanged={onViewableItemsChanged}
                 maintainVisibleContentPosition={{ disabled: true }}
                 refreshControl={<PullToRefresh onRefresh={handleRefresh} />}

@@ -1,4 +1,5 @@
-import { useMemo } from 'react';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import type { PoolFormat } from '@/constants/formats';
@@ -17,22 +18,28 @@ const CELL_WIDTHS: Partial<Record<PoolFormat, number>> = {
 };
 const SINGLE_PICK_FORMATS: PoolFormat[] = ['bestbet', 'margin', 'survivor'];
 
-export type FieldLayout = ReturnType<typeof useFieldLayout>;
+export type FieldLayout = ReturnType<typeof buildLayout>;
 
-/** The columns that the header and every row share. */
+function buildLayout(format: PoolFormat, games: PoolGame[], hasPrediction: boolean, scale: number) {
+  const entryWidth = Math.round(ENTRY_COLUMN_WIDTH * scale);
+  const cellWidth = Math.round((CELL_WIDTHS[format] ?? DEFAULT_CELL_WIDTH) * scale);
+  return {
+    games: games.map(({ id, away, home, lockTime }) => ({ id, away, home, lockTime })),
+    hasPrediction,
+    hasSinglePick: SINGLE_PICK_FORMATS.includes(format),
+    entryWidth,
+    cellWidth,
+    tableWidth: entryWidth + cellWidth * (games.length + Number(hasPrediction)),
+  };
+}
+
+/** The columns that every row shares. A live score keeps their identity, so it renders no row. */
 export function useFieldLayout(format: PoolFormat, games: PoolGame[], hasPrediction: boolean) {
   const { fontScale } = useWindowDimensions();
-  return useMemo(() => {
-    const scale = Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
-    const entryWidth = Math.round(ENTRY_COLUMN_WIDTH * scale);
-    const cellWidth = Math.round((CELL_WIDTHS[format] ?? DEFAULT_CELL_WIDTH) * scale);
-    return {
-      games,
-      hasPrediction,
-      hasSinglePick: SINGLE_PICK_FORMATS.includes(format),
-      entryWidth,
-      cellWidth,
-      tableWidth: entryWidth + cellWidth * (games.length + Number(hasPrediction)),
-    };
-  }, [fontScale, format, games, hasPrediction]);
+  const scale = Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
+  const builtLayout = buildLayout(format, games, hasPrediction, scale);
+  const [previousLayout, setPreviousLayout] = useState(builtLayout);
+  const layout = replaceEqualDeep(previousLayout, builtLayout);
+  if (layout !== previousLayout) setPreviousLayout(layout);
+  return layout;
 }

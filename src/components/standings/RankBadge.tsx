@@ -7,9 +7,7 @@ export const MEDAL_COLORS = [palette.gold, palette.silver, palette.bronze];
 
 const SIZE = 26;
 
-/** A rank, on a medal if it is in the top three and `canHaveMedal` is set. */
-export function RankBadge({ rank, canHaveMedal }: { rank: number; canHaveMedal: boolean }) {
-  const medalColor = canHaveMedal ? MEDAL_COLORS[rank - 1] : undefined;
+export function RankBadge({ rank, medalColor }: { rank: number; medalColor: string | undefined }) {
   return (
     <View style={[styles.badge, { backgroundColor: medalColor }]}>
       <AppText

@@ -8,6 +8,8 @@ import type { Schema } from '@/services/api/types';
 
 const HEIGHT = 60;
 const DOT_RADIUS = 4;
+/** Keeps a change of one rank from filling the chart's height. */
+const MIN_RANK_SPAN = 4;
 
 /** The season rank after each week, best at the top. It draws nothing for fewer than two weeks. */
 export function RankChart({ weeks }: { weeks: Schema<'WeekTotalPublic'>[] }) {
@@ -17,11 +19,13 @@ export function RankChart({ weeks }: { weeks: Schema<'WeekTotalPublic'>[] }) {
   if (!previousWeek || !lastWeek) return null;
 
   const ranks = weeks.map(({ seasonRank }) => seasonRank);
-  const bestRank = Math.min(...ranks);
-  const rankSpan = Math.max(...ranks) - bestRank;
+  const [bestRank, worstRank] = [Math.min(...ranks), Math.max(...ranks)];
+  const rankSpan = Math.max(worstRank - bestRank, MIN_RANK_SPAN);
   const getX = (index: number) => insetPosition(index / (ranks.length - 1), width);
   const getY = (rank: number) =>
-    insetPosition(rankSpan === 0 ? 0.5 : (rank - bestRank) / rankSpan, HEIGHT);
+    insetPosition(0.5 + (rank - (bestRank + worstRank) / 2) / rankSpan, HEIGHT);
+  const change = previousWeek.seasonRank - lastWeek.seasonRank;
+  const changeColor = change > 0 ? colors.success : colors.error;
 
   return (
     <View style={styles.chart} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
@@ -40,7 +44,7 @@ export function RankChart({ weeks }: { weeks: Schema<'WeekTotalPublic'>[] }) {
               cx={getX(ranks.length - 1)}
               cy={getY(lastWeek.seasonRank)}
               r={DOT_RADIUS}
-              fill={lastWeek.seasonRank > previousWeek.seasonRank ? colors.error : colors.success}
+              fill={change === 0 ? colors.text : changeColor}
             />
           </>
         )}

@@ -4,16 +4,16 @@ import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Touchable } from '@/components/ui/Touchable';
 import type { PoolFormat } from '@/constants/formats';
+import { palette } from '@/constants/theme';
 import type { Standing } from '@/hooks/standings/useStandings';
 import { formatPoints, formatRecord } from '@/utils/formatNumber';
 
-import { RankBadge } from './RankBadge';
+import { EntryName } from './EntryName';
+import { MEDAL_COLORS, RankBadge } from './RankBadge';
 import { RankChange } from './RankChange';
-import { describeStanding, describeStatus, getRankChange, listStandingNotes } from './standingText';
+import { describeStanding, describeStatus, getRankChange } from './standingText';
 import { getTableRules } from './tableRules';
-import { useTableStyles } from './tableStyles';
-
-const MAX_LARGE_NAME_LENGTH = 18;
+import { useRowHeight, useTableStyles } from './tableStyles';
 
 type StandingRowProps = {
   standing: Standing;
@@ -24,9 +24,9 @@ type StandingRowProps = {
 
 export function StandingRow({ standing, format, onPress, accessibilityLabel }: StandingRowProps) {
   const table = useTableStyles();
-  const { entryName, isMine, eliminated, points } = standing;
+  const height = useRowHeight();
+  const { isMine, eliminated, points } = standing;
   const { detail } = getTableRules(format);
-  const notes = listStandingNotes(standing, format);
   const color = eliminated ? 'textSecondary' : 'text';
   // Survivors are level until one is left, so their order earns no medal and shows no movement.
   const isRankedByPoints = detail !== 'status';
@@ -35,36 +35,16 @@ export function StandingRow({ standing, format, onPress, accessibilityLabel }: S
     <Touchable
       aria-label={accessibilityLabel ?? describeStanding(standing, format)}
       onPress={onPress}
-      style={[table.columns, table.row, isMine && table.ownRow]}
+      style={[table.columns, table.row, { height }, isMine && table.ownRow]}
     >
       {isMine && <View style={table.ownMarker} />}
-      <RankBadge
-        rank={standing.rank}
-        canHaveMedal={isRankedByPoints ? points > 0 && !eliminated : standing.isSoleSurvivor}
-      />
+      <RankBadge rank={standing.rank} medalColor={getMedalColor(standing, isRankedByPoints)} />
       {isRankedByPoints && standing.previousRank !== null && (
         <View style={styles.change}>
           <RankChange change={getRankChange(standing)} />
         </View>
       )}
-      <View style={table.name}>
-        <AppText
-          variant={entryName.length > MAX_LARGE_NAME_LENGTH ? 'captionStrong' : 'label'}
-          color={color}
-        >
-          {entryName}
-          {isMine && (
-            <AppText variant="caption" color="textSecondary">
-              {' (you)'}
-            </AppText>
-          )}
-        </AppText>
-        {notes.length > 0 && (
-          <AppText variant="footnote" color="textSecondary">
-            {notes.join(' · ')}
-          </AppText>
-        )}
-      </View>
+      <EntryName standing={standing} format={format} />
       {detail === 'record' && (
         <AppText variant="caption" color="textSecondary" style={table.detail}>
           {formatRecord(standing.wins, standing.losses, standing.ties)}
@@ -76,6 +56,12 @@ export function StandingRow({ standing, format, onPress, accessibilityLabel }: S
       </AppText>
     </Touchable>
   );
+}
+
+function getMedalColor(standing: Standing, isRankedByPoints: boolean): string | undefined {
+  const { isWeekWinner, isSoleSurvivor, eliminated, points, rank } = standing;
+  if (isWeekWinner || isSoleSurvivor) return palette.gold;
+  return isRankedByPoints && points > 0 && !eliminated ? MEDAL_COLORS[rank - 1] : undefined;
 }
 
 function StatusBadge({ standing }: { standing: Standing }) {

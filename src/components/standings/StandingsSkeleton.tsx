@@ -5,13 +5,14 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { SkeletonBlock } from '@/components/ui/SkeletonBlock';
 import { radii, spacing } from '@/constants/theme';
 
-import { useTableStyles } from './tableStyles';
+import { useRowHeight, useTableStyles } from './tableStyles';
 
 const ROW_COUNT = 7;
 
-export function StandingsSkeleton() {
+export function StandingsSkeleton({ hasSwitch }: { hasSwitch: boolean }) {
   return (
     <Skeleton label="Loading standings" style={styles.skeleton}>
+      {hasSwitch && <SkeletonBlock height={40} radius={radii.full} />}
       <SkeletonBlock height={104} radius={radii.card} />
       <Card variant="outlined" isPadded={false}>
         <SkeletonBlock width={80} height={10} style={styles.heading} />
@@ -25,8 +26,9 @@ export function StandingsSkeleton() {
 
 export function PlaceholderRow() {
   const table = useTableStyles();
+  const height = useRowHeight();
   return (
-    <View style={[table.columns, table.row]}>
+    <View style={[table.columns, table.row, { height }]}>
       <SkeletonBlock width={26} height={26} radius={radii.full} />
       <View style={table.name}>
         <SkeletonBlock width="55%" />

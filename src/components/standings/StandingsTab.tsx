@@ -23,11 +23,12 @@ export function StandingsTab({ pool }: { pool: Pool }) {
   const week = scoredWeeks.find((scoredWeek) => scoredWeek === selectedWeek);
   const switchWeek = week ?? scoredWeeks.at(-1);
   const standings = useStandings(pool.id, week);
+  const { hasWeekTables } = getTableRules(pool.format);
   const refreshPool = useRefreshPool(pool.id);
 
   return (
     <View style={styles.tab}>
-      {getTableRules(pool.format).hasWeekTables && switchWeek !== undefined && (
+      {hasWeekTables && switchWeek !== undefined && (
         <View style={styles.switch}>
           <PillSwitch
             label="Standings for"
@@ -47,7 +48,10 @@ export function StandingsTab({ pool }: { pool: Pool }) {
           onSelect={setSelectedWeek}
         />
       )}
-      <QueryView query={standings} skeleton={<StandingsSkeleton />}>
+      <QueryView
+        query={standings}
+        skeleton={<StandingsSkeleton hasSwitch={hasWeekTables && switchWeek === undefined} />}
+      >
         {(page) =>
           page.scoredWeeks.length === 0 && page.items.every(({ points }) => points === 0) ? (
             <UnscoredStandings pool={pool} onRefresh={refreshPool} />

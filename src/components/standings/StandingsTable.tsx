@@ -1,6 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useRef, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
+import { FlatList, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PageErrorBanner } from '@/components/PageErrorBanner';
@@ -10,7 +9,7 @@ import { spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import { useStandingRows, type Standing, type StandingsPage } from '@/hooks/standings/useStandings';
 import { useListBottomPadding } from '@/hooks/useListBottomPadding';
-import { getRowKey, getRowType } from '@/hooks/usePagedRows';
+import { getRowKey } from '@/hooks/usePagedRows';
 import type { Pool } from '@/services/api/models';
 import { formatOrdinal } from '@/utils/formatNumber';
 
@@ -18,7 +17,9 @@ import { StandingRow } from './StandingRow';
 import { PlaceholderRow } from './StandingsSkeleton';
 import { TableHeading } from './TableHeading';
 import { TableRow } from './TableRow';
-import { ROW_HEIGHT, useTableStyles } from './tableStyles';
+import { useRowHeight, useTableStyles } from './tableStyles';
+
+const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 80 };
 
 type StandingsTableProps = {
   pool: Pool;
@@ -28,12 +29,15 @@ type StandingsTableProps = {
   onRefresh: () => Promise<unknown>;
 };
 
+/** A FlatList of equal rows, because FlashList only estimates the offset of a distant row. */
 export function StandingsTable({ pool, week, firstPage, header, onRefresh }: StandingsTableProps) {
   const styles = useStyles();
   const table = useTableStyles();
   const { bottom } = useSafeAreaInsets();
   const bottomPadding = useListBottomPadding();
-  const listRef = useRef<FlashListRef<Standing | null>>(null);
+  const rowHeight = useRowHeight();
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const listRef = useRef<FlatList<Standing | null>>(null);
   const { id: poolId, format } = pool;
   const { totalCount, myItems } = firstPage;
   const { rows, visibleRange, hasPageError, onViewableItemsChanged } = useStandingRows(
@@ -63,22 +67,29 @@ export function StandingsTable({ pool, week, firstPage, header, onRefresh }: Sta
   return (
     <View style={styles.container}>
       {hasPageError && <PageErrorBanner onRetry={onRefresh} />}
-      <FlashList
+      <FlatList
         ref={listRef}
         data={rows}
         renderItem={renderRow}
         keyExtractor={getRowKey}
-        getItemType={getRowType}
+        getItemLayout={(_, index) => ({
+          index,
+          length: rowHeight,
+          offset: headerHeight + index * rowHeight,
+        })}
+        windowSize={5}
         onViewableItemsChanged={onViewableItemsChanged}
-        // Otherwise the viewport would follow an entry that changes rank.
-        maintainVisibleContentPosition={{ disabled: true }}
+        viewabilityConfig={VIEWABILITY_CONFIG}
         refreshControl={<PullToRefresh onRefresh={onRefresh} />}
         contentContainerStyle={{
           paddingHorizontal: spacing.gutter,
-          paddingBottom: bottomPadding + ROW_HEIGHT,
+          paddingBottom: bottomPadding + rowHeight,
         }}
         ListHeaderComponent={
-          <View style={styles.header}>
+          <View
+            style={styles.header}
+            onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
+          >
             {header}
             <TableHeading pool={pool} week={week} />
           </View>
@@ -95,6 +106,7 @@ export function StandingsTable({ pool, week, firstPage, header, onRefresh }: Sta
                 listRef.current?.scrollToIndex({
                   index: pinnedStanding.rank - 1,
                   viewPosition: 0.5,
+                  animated: false,
                 })
               }
             />

@@ -13,7 +13,7 @@ import type { Standing } from '@/hooks/standings/useStandings';
 
 import { openBreakdown } from './openBreakdown';
 import { StandingRow } from './StandingRow';
-import { ROW_HEIGHT, useTableStyles } from './tableStyles';
+import { useRowHeight, useTableStyles } from './tableStyles';
 
 const SLIDE_DURATION_MS = 450;
 const MAX_SLIDE_ROW_COUNT = 8;
@@ -28,7 +28,7 @@ export const TableRow = memo(function TableRow({
   isLast,
 }: TableRowProps) {
   const table = useTableStyles();
-  const slideStyle = useRankSlideStyle(standing);
+  const slideStyle = useRankSlideStyle(standing.rank);
   return (
     <View style={[table.sides, isLast && table.bottom]}>
       <Animated.View style={slideStyle}>
@@ -42,23 +42,19 @@ export const TableRow = memo(function TableRow({
   );
 });
 
-function useRankSlideStyle({ entryId, rank }: Standing) {
+function useRankSlideStyle(rank: number) {
   const isMotionReduced = useReducedMotion();
+  const rowHeight = useRowHeight();
   const offset = useSharedValue(0);
-  const previousRef = useRef({ entryId, rank });
+  const previousRankRef = useRef(rank);
 
   useLayoutEffect(() => {
-    const previous = previousRef.current;
-    previousRef.current = { entryId, rank };
-    // The list recycles rows: a different entryId is a scroll, not a change of rank.
-    if (previous.entryId !== entryId || previous.rank === rank || isMotionReduced) {
-      offset.set(0);
-      return;
-    }
-    const rowCount = clamp(previous.rank - rank, -MAX_SLIDE_ROW_COUNT, MAX_SLIDE_ROW_COUNT);
-    offset.set(rowCount * ROW_HEIGHT);
+    const change = previousRankRef.current - rank;
+    previousRankRef.current = rank;
+    if (change === 0 || isMotionReduced) return;
+    offset.set(clamp(change, -MAX_SLIDE_ROW_COUNT, MAX_SLIDE_ROW_COUNT) * rowHeight);
     offset.set(withTiming(0, { duration: SLIDE_DURATION_MS }));
-  }, [entryId, rank, isMotionReduced, offset]);
+  }, [rank, rowHeight, isMotionReduced, offset]);
 
   return useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 }

@@ -13,20 +13,24 @@ import { useWeekRecap } from '@/hooks/standings/useWeekResults';
 import type { Pool } from '@/services/api/models';
 import type { Schema } from '@/services/api/types';
 import { formatPoints } from '@/utils/formatNumber';
-import { getWeekLabel } from '@/utils/weeks';
 
 import { ResultCard } from './ResultCard';
-import { buildRecapText, describeMover, formatTotal, formatWinners } from './standingText';
+import {
+  buildRecapText,
+  describeMover,
+  formatTotal,
+  formatWinners,
+  formatWinnersTitle,
+} from './standingText';
 
 export function WeekRecapCard({ pool, week }: { pool: Pool; week: number }) {
   const query = useWeekRecap(pool.id, week);
   const { sharing } = useServices();
   const toast = useToast();
-  const weekLabel = getWeekLabel(pool, week);
 
   function shareRecap(recap: Schema<'WeekRecapPublic'>) {
     sharing
-      .shareText(buildRecapText(recap, pool, weekLabel))
+      .shareText(buildRecapText(recap, pool))
       .catch(() => toast.showError('Couldn’t open sharing. Try again.'));
   }
 
@@ -40,7 +44,7 @@ export function WeekRecapCard({ pool, week }: { pool: Pool; week: number }) {
       {(recap) => (
         <ResultCard
           format={pool.format}
-          title={`${weekLabel} ${recap.winnerCount === 1 ? 'winner' : 'winners'}`}
+          title={formatWinnersTitle(pool, recap)}
           winner={formatWinners(recap)}
           caption={formatTotal(recap.points, pool.format)}
         >

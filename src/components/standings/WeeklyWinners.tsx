@@ -11,7 +11,7 @@ import type { Pool } from '@/services/api/models';
 import type { Schema } from '@/services/api/types';
 import { getWeekLabel } from '@/utils/weeks';
 
-import { formatTotal, formatWinners } from './standingText';
+import { formatTotal, formatWinners, formatWinnersTitle } from './standingText';
 
 type WeeklyWinnersProps = {
   pool: Pool;
@@ -25,21 +25,19 @@ export function WeeklyWinners({ pool, results, onSelectWeek }: WeeklyWinnersProp
   const [isOpen, setIsOpen] = useState(false);
   const [latest] = results;
   if (!latest) return null;
-  const summary = `${getWeekLabel(pool, latest.week)}: ${formatWinners(latest)}`;
+  const title = formatWinnersTitle(pool, latest);
 
   return (
     <>
       <Card
-        accessibilityLabel={`Weekly winners. ${summary}`}
+        accessibilityLabel={`Weekly winners. ${title}: ${formatWinners(latest)}`}
         onPress={() => setIsOpen(true)}
         style={styles.card}
       >
         <Icon name="trophy" size={16} color="warning" />
-        <AppText variant="bodyStrong" numberOfLines={1} style={styles.summary}>
-          {summary}
-        </AppText>
-        <AppText variant="caption" color="textSecondary">
-          Weekly winners
+        <AppText variant="bodyStrong" style={styles.summary}>
+          <AppText color="textSecondary">{title}: </AppText>
+          {formatWinners(latest)}
         </AppText>
         <Icon name="chevron-forward" size={16} color="textSecondary" />
       </Card>
@@ -63,6 +61,11 @@ export function WeeklyWinners({ pool, results, onSelectWeek }: WeeklyWinnersProp
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: 0 },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
   summary: { flex: 1 },
 });

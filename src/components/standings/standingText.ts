@@ -9,6 +9,7 @@ import {
   formatSignedPoints,
 } from '@/utils/formatNumber';
 import { pluralize } from '@/utils/formatText';
+import { getWeekLabel } from '@/utils/weeks';
 
 import { getTableRules } from './tableRules';
 
@@ -79,21 +80,21 @@ export function formatWinners({ winners, winnerCount }: Schema<'WeekWinnersPubli
   return names.length > 0 ? `${names.join(', ')} and ${lastName}` : lastName;
 }
 
+/** "Week 8 winner" or "Week 8 winners" */
+export function formatWinnersTitle(pool: Pool, { week, winnerCount }: Schema<'WeekWinnersPublic'>) {
+  return `${getWeekLabel(pool, week)} ${winnerCount === 1 ? 'winner' : 'winners'}`;
+}
+
 export function describeMover({ entryName, previousRank, rank }: Schema<'RankChangePublic'>) {
   return `${entryName}, up ${previousRank - rank} to ${formatOrdinal(rank)}`;
 }
 
-export function buildRecapText(
-  recap: Schema<'WeekRecapPublic'>,
-  { name, format }: Pool,
-  weekLabel: string,
-): string {
-  const winnerTitle = recap.winnerCount === 1 ? 'Winner' : 'Winners';
+export function buildRecapText(recap: Schema<'WeekRecapPublic'>, pool: Pool): string {
   const topLines = recap.topEntries.map(
-    ({ rank, entryName, points }) => `${rank}. ${entryName}: ${formatTotal(points, format)}`,
+    ({ rank, entryName, points }) => `${rank}. ${entryName}: ${formatTotal(points, pool.format)}`,
   );
   return [
-    `${name} · ${weekLabel}\n${winnerTitle}: ${formatWinners(recap)}`,
+    `${pool.name}\n${formatWinnersTitle(pool, recap)}: ${formatWinners(recap)}`,
     topLines.join('\n'),
     recap.biggestMover && `Biggest mover: ${describeMover(recap.biggestMover)}`,
   ]

@@ -1,7 +1,16 @@
+import { useWindowDimensions } from 'react-native';
+
 import { radii, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 
-export const ROW_HEIGHT = 54;
+const ROW_HEIGHT = 56;
+const MAX_FONT_SCALE = 2;
+
+/** Every row has this height, so that the offset of any rank is known without loading it. */
+export function useRowHeight(): number {
+  const { fontScale } = useWindowDimensions();
+  return Math.round(ROW_HEIGHT * Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE));
+}
 
 /** The table's outline is drawn in parts, because its rows are separate items of a list. */
 export const useTableStyles = createThemedStyles(({ colors }) => ({
@@ -26,8 +35,6 @@ export const useTableStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: spacing.md,
   },
   row: {
-    minHeight: ROW_HEIGHT,
-    paddingVertical: spacing.xs,
     borderTopWidth: 1,
     borderTopColor: colors.border,
     backgroundColor: colors.background,

@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { EdgeSwipeBlocker } from '@/components/navigation/EdgeSwipeBlocker';
 import { radii, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 
@@ -52,41 +53,43 @@ export function WeekSelector({ weeks, selectedWeek, onSelect }: WeekSelectorProp
   }, [selectedOffset, selectedWidth, viewportWidth, isMotionReduced]);
 
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      horizontal
-      role="tablist"
-      aria-label="Weeks"
-      showsHorizontalScrollIndicator={false}
-      onLayout={(event) => setViewportWidth(event.nativeEvent.layout.width)}
-      style={styles.scrollView}
-      contentContainerStyle={styles.content}
-    >
-      {selectedIndex >= 0 && (
-        <SlidingIndicator offset={selectedOffset} width={selectedWidth} style={styles.outline} />
-      )}
-      {weeks.map(({ week, label }, index) => {
-        const isSelected = index === selectedIndex;
-        return (
-          <Touchable
-            key={week}
-            role="tab"
-            aria-selected={isSelected}
-            onPress={() => onSelect(week)}
-            style={[styles.chip, { width: chipWidths[index] }]}
-          >
-            <AppText
-              variant={isSelected ? 'label' : 'bodyLarge'}
-              color={isSelected ? 'text' : 'textSecondary'}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
-              numberOfLines={1}
+    <EdgeSwipeBlocker>
+      <ScrollView
+        ref={scrollViewRef}
+        horizontal
+        role="tablist"
+        aria-label="Weeks"
+        showsHorizontalScrollIndicator={false}
+        onLayout={(event) => setViewportWidth(event.nativeEvent.layout.width)}
+        style={styles.scrollView}
+        contentContainerStyle={styles.content}
+      >
+        {selectedIndex >= 0 && (
+          <SlidingIndicator offset={selectedOffset} width={selectedWidth} style={styles.outline} />
+        )}
+        {weeks.map(({ week, label }, index) => {
+          const isSelected = index === selectedIndex;
+          return (
+            <Touchable
+              key={week}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => onSelect(week)}
+              style={[styles.chip, { width: chipWidths[index] }]}
             >
-              {label}
-            </AppText>
-          </Touchable>
-        );
-      })}
-    </ScrollView>
+              <AppText
+                variant={isSelected ? 'label' : 'bodyLarge'}
+                color={isSelected ? 'text' : 'textSecondary'}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                numberOfLines={1}
+              >
+                {label}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </ScrollView>
+    </EdgeSwipeBlocker>
   );
 }
 

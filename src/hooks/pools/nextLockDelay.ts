@@ -2,7 +2,7 @@ import type { Pool } from '@/services/api/models';
 import { getServerNow } from '@/store/serverClock';
 
 /** Covers the error in the estimate of the server's clock. */
-const LOCK_MARGIN_MS = 1000;
+export const LOCK_MARGIN_MS = 1000;
 const RETRY_DELAY_MS = 15_000;
 const MAX_DELAY_MS = 60 * 60 * 1000;
 

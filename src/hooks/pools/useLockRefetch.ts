@@ -6,6 +6,8 @@ import { invalidatePool } from '@/services/query/queryKeys';
 import { useServerClock } from '@/store/serverClock';
 import { getEarliestLockTime, isGameOpen } from '@/utils/picks/games';
 
+import { LOCK_MARGIN_MS } from './nextLockDelay';
+
 const RETRY_INTERVAL_MS = 3000;
 /** A longer delay overflows `setTimeout`. */
 const MAX_DELAY_MS = 2 ** 31 - 1;
@@ -26,7 +28,8 @@ export function useLockRefetch(poolId: string, games: PoolGame[] = []): void {
       await invalidatePool(queryClient, poolId);
       if (isActive) timeout = setTimeout(refetchPool, RETRY_INTERVAL_MS);
     }
-    let timeout = setTimeout(refetchPool, Math.min(lockTime - skewMs - Date.now(), MAX_DELAY_MS));
+    const delayMs = lockTime + LOCK_MARGIN_MS - skewMs - Date.now();
+    let timeout = setTimeout(refetchPool, Math.min(delayMs, MAX_DELAY_MS));
     return () => {
       isActive = false;
       clearTimeout(timeout);

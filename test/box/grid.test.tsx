@@ -1,0 +1,118 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import type { Box } from '@/hooks/box/useBox';
+
+import { createFakeServer } from '../fakeServer';
+import { createErrorResponse } from '../fakeServer/core';
+import { buildBox, buildSquare } from '../fixtures/standings';
+import { advanceTime, renderApp } from '../support/renderApp';
+
+const SQUARE_ROUTE = '/pools/{poolId}/box/squares/{row}/{col}';
+const DIGITS = [7, 3, 0, 1, 2, 4, 5, 6, 8, 9];
+const DRAWN = { isLocked: true, rowDigits: DIGITS, colDigits: DIGITS };
+const OWN_SQUARE = buildSquare({ entryId: 'entry-1', entryName: 'Dana', isMine: true });
+const FIRST_QUARTER = { quarter: 1, row: 0, col: 0, homeScore: 7, awayScore: 7 };
+
+async function openGrid(fields: Partial<Box> = {}, { isCommissioner = false, path = '' } = {}) {
+  const server = createFakeServer();
+  const box = buildBox(fields);
+  server.pools.addPool({ format: 'box', boxGame: box.game, isCommissioner });
+  server.on('get', '/pools/{poolId}/box', () => box);
+  await renderApp({ route: `/pools/pool-1${path}`, server });
+  await advanceTime(500);
+  return { server, box };
+}
+
+async function pressButton(label: string | RegExp) {
+  fireEvent.press(screen.getByLabelText(label));
+  await advanceTime(500);
+}
+
+describe('a member', () => {
+  it('claims an open square for their entry', async () => {
+    const { server, box } = await openGrid();
+    server.on('put', SQUARE_ROUTE, ({ path, body }) => {
+      box.squares.push({ ...OWN_SQUARE, row: Number(path.row), col: Number(path.col), ...body });
+      return box;
+    });
+    await pressButton('Row 3, column 5: open');
+    expect(screen.getByLabelText('Row 3, column 5: Dana (you)')).toBeOnTheScreen();
+    expect(screen.getByText('You have 1 of 2 squares')).toBeOnTheScreen();
+  });
+
+  it('is told why a claim was refused', async () => {
+    const { server } = await openGrid();
+    server.on('put', SQUARE_ROUTE, () =>
+      createErrorResponse(409, 'square_limit_reached', 'Each member can claim 2 squares'),
+    );
+    await pressButton('Row 1, column 1: open');
+    expect(screen.getByText('Each member can claim 2 squares')).toBeOnTheScreen();
+  });
+
+  it('releases their own square', async () => {
+    const { server, box } = await openGrid({ squares: [OWN_SQUARE] });
+    server.on('delete', SQUARE_ROUTE, () => Object.assign(box, { squares: [] }));
+    await pressButton('Row 1, column 1: Dana (you)');
+    await pressButton('Release square');
+    expect(screen.getByLabelText('Row 1, column 1: open')).toBeOnTheScreen();
+  });
+
+  it('sees the full name of another claimer, and cannot release their square', async () => {
+    await openGrid({ squares: [buildSquare()] });
+    await pressButton(/Priya/);
+    expect(screen.getByText('Priya Natarajan')).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/Release|Unclaim/)).toBeNull();
+  });
+
+  it('cannot claim on a locked grid', async () => {
+    await openGrid({ isLocked: true });
+    expect(screen.getByLabelText('Row 1, column 1: unclaimed')).toBeDisabled();
+  });
+
+  it('sees "No winner" for a quarter on an unclaimed square', async () => {
+    await openGrid({ ...DRAWN, winners: [{ ...FIRST_QUARTER, entryId: null, entryName: null }] });
+    expect(screen.getByText('No winner')).toBeOnTheScreen();
+  });
+
+  it('sees the square that wins if the score holds', async () => {
+    await openGrid({
+      ...DRAWN,
+      squares: [OWN_SQUARE],
+      leader: { ...FIRST_QUARTER, ...OWN_SQUARE },
+    });
+    expect(
+      screen.getByLabelText('Chiefs 7, Bills 7: Dana (you). Wins if the score holds'),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('the commissioner', () => {
+  const adminOptions = { isCommissioner: true, path: '/admin/box' };
+
+  it('draws the digits only after confirming', async () => {
+    const { server, box } = await openGrid({ isLocked: true }, { isCommissioner: true });
+    server.on('post', '/pools/{poolId}/box/draw', () => Object.assign(box, DRAWN));
+    await pressButton('Draw digits');
+    expect(box.rowDigits).toBeNull();
+    await pressButton('Draw');
+    expect(screen.getByLabelText('Bills digit 7')).toBeOnTheScreen();
+  });
+
+  it('unlocks the grid from Admin', async () => {
+    const { server, box } = await openGrid({ isLocked: true, canUnlock: true }, adminOptions);
+    server.on('post', '/pools/{poolId}/box/unlock', () => Object.assign(box, { isLocked: false }));
+    await pressButton('Unlock grid');
+    await pressButton('Unlock');
+    expect(screen.getByText('Open · 0 of 100 claimed')).toBeOnTheScreen();
+  });
+
+  it('unclaims a square after the draw, warned that it is final', async () => {
+    const { server, box } = await openGrid({ ...DRAWN, squares: [buildSquare()] }, adminOptions);
+    server.on('delete', SQUARE_ROUTE, () => Object.assign(box, { squares: [] }));
+    await pressButton(/Priya/);
+    await pressButton('Unclaim square');
+    expect(screen.getByText(/can’t be undone/)).toBeOnTheScreen();
+    await pressButton('Unclaim');
+    expect(screen.getByLabelText('Chiefs 7, Bills 7: unclaimed')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,32 @@
+import { expect, test } from './support/fixtures';
+
+const DIGITS = [...'0123456789'];
+
+test('acceptance check 8: the draw gives each digit once and ends claiming', async ({
+  commissioner,
+  member,
+  league,
+  openApp,
+}) => {
+  const pool = await commissioner.createPool({ format: 'box', boxGameId: league.getGame('KC').id });
+  await member.joinPool(pool);
+  const memberPage = await openApp({ user: member, route: `/pools/${pool.id}` });
+  for (const index of [1, 2, 3]) {
+    await memberPage.getByRole('button', { name: `Row ${index}, column ${index}: open` }).click();
+  }
+  await expect(memberPage.getByRole('button', { name: /: Wen \(you\)/ })).toHaveCount(3);
+
+  const commissionerPage = await openApp({ user: commissioner, route: `/pools/${pool.id}` });
+  for (const name of ['Lock grid', 'Lock', 'Draw digits', 'Draw']) {
+    await commissionerPage.getByRole('button', { name, exact: true }).click();
+  }
+
+  for (const team of ['Bills', 'Chiefs']) {
+    const digits = memberPage.getByRole('img', { name: new RegExp(`${team} digit \\d`) });
+    await expect(digits).toHaveCount(10);
+    expect((await digits.allTextContents()).sort()).toEqual(DIGITS);
+  }
+  await expect(memberPage.getByRole('button', { name: /: unclaimed/, disabled: true })).toHaveCount(
+    97,
+  );
+});
