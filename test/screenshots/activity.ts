@@ -27,10 +27,9 @@ captureScreens([
     },
   },
 
-  { ...history, name: 'history' },
   {
     ...history,
-    name: 'history-two-entries',
+    name: 'history',
     pool: 'Neighborhood Picks',
     prepare: async (_, { user, pool }) => {
       const path = `/entries/${pool!.myEntries[0]!.id}/weeks/10/picks`;
