@@ -1,0 +1,5 @@
+// Adds what differs between publishers to app.json.
+module.exports = ({ config }) => ({
+  ...config,
+  android: { ...config.android, googleServicesFile: process.env.GOOGLE_SERVICES_FILE },
+});
