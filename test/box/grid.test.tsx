@@ -36,7 +36,7 @@ describe('a member', () => {
       return box;
     });
     await pressButton('Row 3, column 5: open');
-    expect(screen.getByLabelText('Row 3, column 5: Dana (you)')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Row 3, column 5: Dana (you). Marked DA')).toBeOnTheScreen();
     expect(screen.getByText('You have 1 of 2 squares')).toBeOnTheScreen();
   });
 
@@ -52,7 +52,7 @@ describe('a member', () => {
   it('releases their own square', async () => {
     const { server, box } = await openGrid({ squares: [OWN_SQUARE] });
     server.on('delete', SQUARE_ROUTE, () => Object.assign(box, { squares: [] }));
-    await pressButton('Row 1, column 1: Dana (you)');
+    await pressButton('Row 1, column 1: Dana (you). Marked DA');
     await pressButton('Release square');
     expect(screen.getByLabelText('Row 1, column 1: open')).toBeOnTheScreen();
   });
@@ -81,7 +81,7 @@ describe('a member', () => {
       leader: { ...FIRST_QUARTER, ...OWN_SQUARE },
     });
     expect(
-      screen.getByLabelText('Chiefs 7, Bills 7: Dana (you). Wins if the score holds'),
+      screen.getByLabelText('Chiefs 7, Bills 7: Dana (you). Wins if the score holds. Marked DA'),
     ).toBeOnTheScreen();
   });
 });

@@ -1,6 +1,7 @@
 import type { Box, SquarePosition } from '@/hooks/box/useBox';
 import type { Schema } from '@/services/api/types';
 import { formatOrdinal } from '@/utils/formatNumber';
+import { getInitials } from '@/utils/formatText';
 
 export const GRID_INDEXES = Array.from({ length: 10 }, (_, index) => index);
 
@@ -42,5 +43,7 @@ export function describeSquare(box: Box, position: SquarePosition): string {
   const square = findSquare(box, position);
   const claimer = square ? formatClaimer(square) : box.isLocked ? 'unclaimed' : 'open';
   const summary = `${describePosition(box, position)}: ${claimer}`;
-  return [summary, ...listSquareResults(box, position)].join('. ');
+  // Voice control finds a button by its visible text.
+  const initials = square ? [`Marked ${getInitials(square.entryName)}`] : [];
+  return [summary, ...listSquareResults(box, position), ...initials].join('. ');
 }
