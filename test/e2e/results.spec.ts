@@ -36,7 +36,9 @@ for (const { name, hasOwnWorker, isSocketBlocked } of CONNECTIONS) {
 
     await page.getByRole('button', { name: 'Chiefs @ Bills' }).click();
     await enterScores(page, { Chiefs: 14, Bills: 17 });
+    const saveResponse = page.waitForResponse((response) => response.request().method() === 'PUT');
     await page.getByRole('button', { name: 'Save', exact: true }).click();
+    await saveResponse;
 
     await expect(memberPage.getByLabel(/^1st, Wen \(you\), 1 pt/).first()).toBeVisible({
       timeout: UPDATE_TIMEOUT_MS + (isSocketBlocked ? POLL_INTERVAL_MS : 0),

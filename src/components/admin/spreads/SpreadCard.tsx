@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { TeamButton } from '@/components/picks/TeamButton';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { IconButton } from '@/components/ui/IconButton';
 import { StatusLabel } from '@/components/ui/StatusLabel';
 import { Stepper } from '@/components/ui/Stepper';
+import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import type { AdminGame } from '@/services/api/models';
@@ -66,6 +66,11 @@ function OpenSpreadCard({ game, draft, hasFeed, onChange, onValidityChange }: Sp
   const isEdited = draft !== undefined && !draft.isReset;
   const isOwnLine = !draft?.isReset && (isChanged || game.isLineOverridden);
   const hasLine = isOwnLine || game.feed.homeLine !== null;
+  const stateLabel = (
+    <AppText variant="caption" color={isChanged ? 'warning' : 'text'}>
+      {isChanged ? 'Not saved' : formatTime(game.kickoff)}
+    </AppText>
+  );
 
   function resetSpread() {
     setResetCount(resetCount + 1);
@@ -93,14 +98,18 @@ function OpenSpreadCard({ game, draft, hasFeed, onChange, onValidityChange }: Sp
     <Card isPadded={false}>
       <View role="radiogroup" aria-label={`Favorite in ${matchup}`} style={styles.sides}>
         {renderSide('away')}
-        <View style={styles.center}>
-          <AppText variant="caption">{formatTime(game.kickoff)}</AppText>
-          {isChanged && (
-            <AppText variant="captionStrong" color="warning">
-              Not saved
-            </AppText>
-          )}
-        </View>
+        {isOwnLine ? (
+          <Touchable
+            aria-label={hasFeed ? `Reset ${matchup} to the feed` : `Reset ${matchup}`}
+            onPress={resetSpread}
+            style={styles.center}
+          >
+            {stateLabel}
+            <StatusLabel icon="arrow-undo-outline" label="Reset" color="text" />
+          </Touchable>
+        ) : (
+          <View style={styles.center}>{stateLabel}</View>
+        )}
         {renderSide('home')}
       </View>
       <View style={styles.controls}>
@@ -112,24 +121,14 @@ function OpenSpreadCard({ game, draft, hasFeed, onChange, onValidityChange }: Sp
           onValidityChange={onValidityChange}
           {...SPREAD_RANGE}
         >
-          <View style={styles.summary}>
-            <View style={styles.texts}>
-              <AppText variant="label" color={hasLine ? 'text' : 'warning'}>
-                {hasLine ? describeSpread(game, spread) : 'No spread yet'}
+          <View style={styles.texts}>
+            <AppText variant="label" color={hasLine ? 'text' : 'warning'}>
+              {hasLine ? describeSpread(game, spread) : 'No spread yet'}
+            </AppText>
+            {hasFeed && (
+              <AppText variant="caption" color="textSecondary">
+                {describeFeedLine(game)}
               </AppText>
-              {hasFeed && (
-                <AppText variant="caption" color="textSecondary">
-                  {describeFeedLine(game)}
-                </AppText>
-              )}
-            </View>
-            {isOwnLine && (
-              <IconButton
-                icon="arrow-undo-outline"
-                label={hasFeed ? `Reset ${matchup} to the feed` : `Reset ${matchup}`}
-                size={20}
-                onPress={resetSpread}
-              />
             )}
           </View>
         </Stepper>
@@ -148,6 +147,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   center: { alignItems: 'center', justifyContent: 'center', minWidth: 64 },
   controls: { padding: spacing.sm, paddingLeft: spacing.md },
-  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
   texts: { flex: 1 },
 }));
