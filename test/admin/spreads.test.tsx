@@ -50,7 +50,7 @@ it('resets a line to the feed’s', async () => {
     homeLine: 7,
     isLineOverridden: true,
   });
-  await pressControl('Reset Chiefs @ Bills to the feed');
+  await pressControl(/Reset Chiefs @ Bills to the feed/);
   await pressControl('Save 1 change');
   expect(listSentLines()).toEqual([{ 'game-1-KC-BUF': null }]);
 });

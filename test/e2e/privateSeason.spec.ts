@@ -56,12 +56,12 @@ test('runs a pool on a private schedule from creation to final standings', async
   const games = (await commissioner.get(`/pools/${pool.id}/games`)).items;
   await server.setTime(games.at(-1).kickoff);
   const adminPage = await openApp({ user: commissioner, route: `/pools/${pool.id}/admin/results` });
-  await adminPage.getByRole('button', { name: 'Wildcats @ Hornets' }).click();
+  await adminPage.getByRole('button', { name: 'Wildcats' }).click();
   await enterScores(adminPage, { Wildcats: 14, Hornets: 17 });
   await clickButton(adminPage, 'Save and next game');
   await enterScores(adminPage, { Owls: 6, Tigers: 28 });
   await clickButton(adminPage, 'Save');
-  await expect(adminPage.getByRole('button', { name: 'Owls @ Tigers. Final' })).toBeVisible();
+  await expect(adminPage.getByRole('button', { name: 'Owls 6 Tigers 28 Final' })).toBeVisible();
 
   await memberPage.getByRole('tab', { name: 'Standings' }).click();
   await expect(memberPage.getByLabel(/^1st, Wen \(you\), 2 pts/).first()).toBeVisible();

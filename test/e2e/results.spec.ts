@@ -34,7 +34,7 @@ for (const { name, hasOwnWorker, isSocketBlocked } of CONNECTIONS) {
     await expect(memberPage.getByLabel(/^2nd, Wen \(you\), 0 pts/).first()).toBeVisible();
     const page = await openApp({ user: commissioner, route: `/pools/${pool.id}/admin/results` });
 
-    await page.getByRole('button', { name: 'Chiefs @ Bills' }).click();
+    await page.getByRole('button', { name: 'Chiefs' }).click();
     await enterScores(page, { Chiefs: 14, Bills: 17 });
     const saveResponse = page.waitForResponse((response) => response.request().method() === 'PUT');
     await page.getByRole('button', { name: 'Save', exact: true }).click();
@@ -43,7 +43,9 @@ for (const { name, hasOwnWorker, isSocketBlocked } of CONNECTIONS) {
     await expect(memberPage.getByLabel(/^1st, Wen \(you\), 1 pt/).first()).toBeVisible({
       timeout: UPDATE_TIMEOUT_MS + (isSocketBlocked ? POLL_INTERVAL_MS : 0),
     });
-    await expect(page.getByRole('button', { name: 'KC 14, BUF 17. Override' })).toBeVisible();
+    await expect(
+      page.getByRole('button', { name: 'Chiefs 14 Bills 17 Final Override' }),
+    ).toBeVisible();
   });
 }
 

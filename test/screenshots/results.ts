@@ -47,7 +47,7 @@ captureScreens([
     ...results,
     name: 'editor',
     steps: async (page) => {
-      await clickButton(page, /^Chiefs @ Bills/);
+      await clickButton(page, 'Chiefs');
       await enterScores(page, { Chiefs: 14, Bills: 17 });
     },
   },
@@ -56,7 +56,7 @@ captureScreens([
     name: 'quarters',
     pool: 'Rivalry Squares',
     steps: async (page) => {
-      await clickButton(page, /^Chiefs @ Bills/);
+      await clickButton(page, 'Chiefs');
       await page.getByLabel('Chiefs after the 2nd quarter').fill('3');
       await clickButton(page, 'Save');
     },
@@ -72,14 +72,14 @@ captureScreens([
   {
     ...touchdownResults,
     name: 'scorerSearch',
-    steps: (page) => clickButton(page, /@/).then(() => clickButton(page, 'Add scorer')),
+    steps: (page) => clickButton(page, 'Eagles').then(() => clickButton(page, 'Add scorer')),
     waitFor: /Search to find/,
   },
   {
     ...results,
     name: 'early',
     steps: async (page) => {
-      await clickButton(page, /^49ers @ Seahawks/);
+      await clickButton(page, '49ers');
       await enterScores(page, { '49ers': 14, Seahawks: 17 });
       await clickButton(page, 'Save and next game');
     },
@@ -110,7 +110,7 @@ captureScreens([
   { ...results, name: 'listLoading', hold: [GAMES_PATH] },
   { ...results, name: 'listError', fail: [GAMES_PATH] },
   { ...results, name: 'listEmpty', prepare: emptyWeek },
-  { ...results, name: 'listOffline', isOffline: true },
+  { ...results, name: 'listOffline', isOffline: true, waitFor: /^Offline/ },
   { ...results, name: 'editorNotFound', route: `${results.route}?gameId=deleted` },
   { ...standings, name: 'standingsLoading', hold: [ADJUSTMENTS_PATH] },
   { ...standings, name: 'standingsError', fail: [ADJUSTMENTS_PATH] },

@@ -11,15 +11,8 @@ import { spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import { isPlayed, SIDES } from '@/schemas/result';
 import type { AdminGame, Pool } from '@/services/api/models';
-import { getServerNow } from '@/store/serverClock';
-import {
-  describeFeed,
-  describeResult,
-  findResultProblem,
-  STATUS_LABELS,
-} from '@/utils/admin/resultText';
+import { findResultProblem, STATUS_LABELS } from '@/utils/admin/resultText';
 import { formatTime } from '@/utils/formatTime';
-import { formatMatchup } from '@/utils/picks/games';
 
 import { FeedStatus } from './FeedStatus';
 
@@ -30,25 +23,16 @@ export function ResultCard({ pool, game, onPress }: ResultCardProps) {
   const hasFeed = pool.leagueId !== null;
   const isOverride = hasFeed && game.isResultOverridden;
   const problem = findResultProblem(pool, game);
-  const labelParts = [
-    formatMatchup(game),
-    describeResult(game, game),
-    isOverride && 'Override',
-    problem,
-    hasFeed && describeFeed(game, getServerNow()),
-  ];
 
   return (
-    <Card
-      accessibilityLabel={labelParts.filter(Boolean).join('. ')}
-      onPress={onPress}
-      style={styles.card}
-    >
+    <Card onPress={onPress} style={styles.card}>
       <View style={styles.row}>
         <View style={styles.teams}>
           {SIDES.map((side) => (
             <View key={side} style={styles.row}>
-              <TeamBadge team={game[side]} size={30} />
+              <View aria-hidden>
+                <TeamBadge team={game[side]} size={30} />
+              </View>
               <AppText variant="label" numberOfLines={2} style={styles.name}>
                 {game[side].nickname}
               </AppText>

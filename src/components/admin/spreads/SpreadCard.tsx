@@ -66,9 +66,10 @@ function OpenSpreadCard({ game, draft, hasFeed, onChange, onValidityChange }: Sp
   const isEdited = draft !== undefined && !draft.isReset;
   const isOwnLine = !draft?.isReset && (isChanged || game.isLineOverridden);
   const hasLine = isOwnLine || game.feed.homeLine !== null;
+  const stateText = isChanged ? 'Not saved' : formatTime(game.kickoff);
   const stateLabel = (
     <AppText variant="caption" color={isChanged ? 'warning' : 'text'}>
-      {isChanged ? 'Not saved' : formatTime(game.kickoff)}
+      {stateText}
     </AppText>
   );
 
@@ -100,7 +101,7 @@ function OpenSpreadCard({ game, draft, hasFeed, onChange, onValidityChange }: Sp
         {renderSide('away')}
         {isOwnLine ? (
           <Touchable
-            aria-label={hasFeed ? `Reset ${matchup} to the feed` : `Reset ${matchup}`}
+            aria-label={`${stateText}. Reset ${matchup}${hasFeed ? ' to the feed' : ''}`}
             onPress={resetSpread}
             style={styles.center}
           >
