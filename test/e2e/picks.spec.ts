@@ -142,6 +142,8 @@ test('a pending pick survives a reload and is sent afterwards', async ({
   await expect(getTeamButton(page, 'Chiefs')).toBeChecked();
   await expect(page.getByText(PENDING_STATUS)).toBeVisible();
   await network.goOnline(page);
+  // NetInfo listens for this event, which Chromium omits for a page that was loaded offline.
+  await page.evaluate("navigator.connection.dispatchEvent(new Event('change'))");
   await expect(getSavedStatus(page)).toBeVisible();
   expect(await commissioner.listPicks(pool)).toMatchObject([
     { gameId: league.getGame('KC').id, team: 'KC' },

@@ -25,7 +25,7 @@ describe('High 5', () => {
       picks: [buildTeamPick('KC'), buildTeamPick('SF')],
     });
 
-    await pressButton(/^Remove Chiefs/);
+    await pressButton('Remove KC +3.5');
 
     expect(listSavedTeams(server)).toEqual(['SF']);
   });

@@ -9,7 +9,7 @@ import { radii, spacing } from '@/constants/theme';
 import { usePickEditor } from '@/contexts/PickEditorContext';
 import { useTeamColors } from '@/hooks/useTeamColors';
 import type { PoolGame } from '@/services/api/models';
-import { describeSelection, getTeam } from '@/utils/picks/games';
+import { getTeam } from '@/utils/picks/games';
 import { subtractSlots } from '@/utils/picks/selections';
 import type { DisplayedPick } from '@/utils/picks/types';
 
@@ -29,7 +29,8 @@ export function FilledSlot({ pick, game, badgeSize, title, detail }: FilledSlotP
   const team = getTeam(game, pick.team);
   const { fill, text } = useTeamColors(team);
   const outcome = pick.outcome && OUTCOMES[pick.outcome];
-  const summary = `${describeSelection(pick, game)}, ${detail}`;
+  // Voice control matches a label against the visible text.
+  const summary = [team.abbreviation, title, detail].filter(Boolean).join(' ');
   const textStyle = { color: text };
 
   return (

@@ -75,6 +75,6 @@ const styles = StyleSheet.create({
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flex: 1 },
   teams: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
-  team: { alignItems: 'center', gap: 2, width: '12.5%', minWidth: 34 },
+  team: { alignItems: 'center', gap: 2, width: '12.5%', minWidth: 38 },
   weekRow: { flexDirection: 'row', alignItems: 'center' },
 });

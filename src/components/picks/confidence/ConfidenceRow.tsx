@@ -31,6 +31,11 @@ type ConfidenceRowProps = {
   onPressWeight: (gameId: string) => void;
 };
 
+/** A cell has room for "4:25 PM", "Mon 8:15 PM" or "Nov 22", but not for "Nov 22, 1:00 PM". */
+function describeGameBriefly(game: PoolGame): string {
+  return describeGameState(game, getServerNow()).replace(/^Today |, .*$/, '');
+}
+
 export const ConfidenceRow = memo(function ConfidenceRow(props: ConfidenceRowProps) {
   const { game, weight, onPressTeam, onPressWeight } = props;
   const { usesSpread, isEliminated } = usePickEditor();
@@ -76,7 +81,7 @@ export const ConfidenceRow = memo(function ConfidenceRow(props: ConfidenceRowPro
           </AppText>
         </Touchable>
         <View role="radiogroup" aria-label={matchup} style={styles.teams}>
-          {renderTeam('away', describeGameState(game, getServerNow()).replace('Today ', ''))}
+          {renderTeam('away', describeGameBriefly(game))}
           {renderTeam('home', 'Home')}
         </View>
         <DragHandle game={game} pick={pick} isPinned={isPinned} onActivate={onPressWeight} />
