@@ -141,8 +141,10 @@ test('a pending pick survives a reload and is sent at the next launch', async ({
 
   await expect(getTeamButton(page, 'Chiefs')).toBeChecked();
   await expect(page.getByText(PENDING_STATUS)).toBeVisible();
+  // Chromium denies loopback requests to a page that was served offline, so it is closed first.
+  await page.goto('about:blank');
   await network.goOnline(page);
-  await page.reload();
+  await page.goto(`/pools/${pool.id}`);
   await expect(getSavedStatus(page)).toBeVisible();
   expect(await commissioner.listPicks(pool)).toMatchObject([
     { gameId: league.getGame('KC').id, team: 'KC' },
