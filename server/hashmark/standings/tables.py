@@ -5,7 +5,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from hashmark.core.database import execute_sql
 from hashmark.core.dependencies import Pagination
-from hashmark.pools.access import PoolAccess
+from hashmark.pools.access import PoolAccess, build_entry_not_found_error
 from hashmark.pools.models import Entry, Pool
 from hashmark.standings.schemas import StandingPublic, StandingsPage
 
@@ -97,4 +97,8 @@ async def load_standings_page(
 async def load_standing(
     session: AsyncSession, *, access: PoolAccess, entry: Entry
 ) -> StandingPublic:
-    return (await select_rows(session, SELECT_SEASON_ROW, access, entry_id=entry.id))[0]
+    rows = await select_rows(session, SELECT_SEASON_ROW, access, entry_id=entry.id)
+    if not rows:
+        # A read takes no lock, so the entry can be removed after the access check.
+        raise build_entry_not_found_error(entry.id)
+    return rows[0]
