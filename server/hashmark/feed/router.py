@@ -1,9 +1,10 @@
+import logging
 from dataclasses import dataclass
 from typing import Annotated
 
 from fastapi import APIRouter, BackgroundTasks, Depends, File
 
-from hashmark.core.dependencies import RuntimeDep, SessionDep
+from hashmark.core.dependencies import Runtime, RuntimeDep, SessionDep
 from hashmark.feed.authorization import FEED_BEARER, FeedRoute
 from hashmark.feed.game_import import import_games
 from hashmark.feed.player_import import import_players
@@ -20,6 +21,17 @@ router = APIRouter(
     route_class=FeedRoute,
     dependencies=[Depends(FEED_BEARER)],
 )
+
+
+logger = logging.getLogger(__name__)
+
+
+async def score_after_response(runtime: Runtime) -> None:
+    """An exception here would make uvicorn close the connection under the feed's next request."""
+    try:
+        await drain_scoring_jobs(runtime)
+    except Exception:
+        logger.exception("Scoring after an import failed; the scheduled job will repeat it")
 
 
 @dataclass(frozen=True)
@@ -40,7 +52,7 @@ class FeedRequest:
             source=await read_upload(self.upload, season=self.season),
             clock=self.runtime.services.clock,
         )
-        self.background_tasks.add_task(drain_scoring_jobs, self.runtime)
+        self.background_tasks.add_task(score_after_response, self.runtime)
         return report
 
 
