@@ -1,13 +1,8 @@
 import pytest
-from fastapi.testclient import TestClient
 
 from dev.databases import create_temporary_database, get_database_url
-from hashmark.application import create_app
-from hashmark.core.services import Services
-from hashmark.core.settings import Settings
 from tests.support.league import create_league
-from tests.support.server import FEED_TOKEN, SIGN_IN_CODE, Server
-from tests.support.stand_ins import FakeClock, RecordingMailer, RecordingPushSender
+from tests.support.server import run_test_server
 
 
 @pytest.fixture(scope="session")
@@ -18,16 +13,8 @@ def database_url():
 
 @pytest.fixture(scope="session")
 def running_server(database_url):
-    clock, mailer = FakeClock(), RecordingMailer()
-    settings = Settings(database_url=database_url, secret_key="k" * 32, feed_token=FEED_TOKEN)
-    services = Services(
-        clock=clock,
-        mailer=mailer,
-        push_sender=RecordingPushSender(),
-        generate_sign_in_code=lambda _: SIGN_IN_CODE,
-    )
-    with TestClient(create_app(settings, services, should_run_jobs=False)) as client:
-        yield Server(client, clock, mailer)
+    with run_test_server(database_url) as server:
+        yield server
 
 
 @pytest.fixture

@@ -1,3 +1,4 @@
+from contextlib import contextmanager
 from dataclasses import dataclass
 from functools import partial
 
@@ -5,13 +6,16 @@ from fastapi.testclient import TestClient
 from sqlalchemy import text
 from sqlmodel import SQLModel
 
+from hashmark.application import create_app
 from hashmark.auth.models import UserSession
 from hashmark.auth.tokens import encode_token
 from hashmark.core.database import execute_sql, open_transaction
+from hashmark.core.services import Services
+from hashmark.core.settings import Settings
 from hashmark.jobs import JOBS
 from hashmark.standings.jobs import drain_scoring_jobs, process_due_locks
 from hashmark.users.models import User
-from tests.support.stand_ins import START_TIME, FakeClock, RecordingMailer
+from tests.support.stand_ins import START_TIME, FakeClock, RecordingMailer, RecordingPushSender
 
 FEED_TOKEN = "test-feed-token"
 SIGN_IN_CODE = "012345"
@@ -116,3 +120,17 @@ class Server:
         self.mailer.messages.clear()
         self.push_sender.messages.clear()
         self.push_sender.replies.clear()
+
+
+@contextmanager
+def run_test_server(database_url):
+    clock, mailer = FakeClock(), RecordingMailer()
+    settings = Settings(database_url=database_url, secret_key="k" * 32, feed_token=FEED_TOKEN)
+    services = Services(
+        clock=clock,
+        mailer=mailer,
+        push_sender=RecordingPushSender(),
+        generate_sign_in_code=lambda _: SIGN_IN_CODE,
+    )
+    with TestClient(create_app(settings, services, should_run_jobs=False)) as client:
+        yield Server(client, clock, mailer)

@@ -62,9 +62,10 @@ class SmtpHandler(BaseRequestHandler):
 
 class SmtpServer(ThreadingTCPServer):
     daemon_threads = True
+    allow_reuse_address = True
 
-    def __init__(self, security, certificate_path):
-        super().__init__(("127.0.0.1", 0), SmtpHandler)
+    def __init__(self, security, certificate_path, port):
+        super().__init__(("127.0.0.1", port), SmtpHandler)
         self.port = self.server_address[1]
         self.security = security
         self.certificate_path = certificate_path
@@ -76,8 +77,8 @@ class SmtpServer(ThreadingTCPServer):
 
 
 @contextmanager
-def run_smtp_server(security="none", certificate_path=None):
-    with SmtpServer(security, certificate_path) as server:
+def run_smtp_server(security="none", certificate_path=None, port=0):
+    with SmtpServer(security, certificate_path, port) as server:
         Thread(target=server.serve_forever, kwargs={"poll_interval": 0.01}).start()
         try:
             yield server
