@@ -1,6 +1,7 @@
 from starlette.middleware import Middleware
 from starlette.middleware.gzip import GZipMiddleware
 
+from hashmark.core.cache_control import CacheControlMiddleware
 from hashmark.core.clock import Clock
 from hashmark.core.error_boundary import ErrorBoundaryMiddleware
 from hashmark.core.request_guard import RequestGuardMiddleware
@@ -12,6 +13,7 @@ def build_middleware(clock: Clock) -> list[Middleware]:
     """Outermost first. All are plain ASGI: BaseHTTPMiddleware would start a task for each poll."""
     return [
         Middleware(ServerTimeMiddleware, clock=clock),
+        Middleware(CacheControlMiddleware),
         Middleware(RequestLogMiddleware),
         Middleware(ErrorBoundaryMiddleware),
         Middleware(RequestGuardMiddleware),

@@ -54,8 +54,5 @@ async def build_csv_response(rows: Rows, *, file_name: str) -> CsvResponse:
         # From here on, read_chunks closes the file.
         stack.pop_all()
     encoded_name = quote(UNSAFE_FILE_NAME_CHARACTERS.sub("-", file_name))
-    headers = {
-        "Content-Disposition": f"attachment; filename*=UTF-8''{encoded_name}",
-        "Cache-Control": "no-store",
-    }
+    headers = {"Content-Disposition": f"attachment; filename*=UTF-8''{encoded_name}"}
     return CsvResponse(read_chunks(file), headers=headers)
