@@ -32,6 +32,10 @@ export const usePendingPicksStore = create<PendingPicksState>()(
     name: getUserStorageKey('pendingPicks'),
     storage: createJSONStorage(() => AsyncStorage),
     skipHydration: true,
+    // Raise `version` with any incompatible change of the state, and convert it in `migrate`.
+    // Without `migrate`, zustand discards the state of every other version.
+    version: 1,
+    migrate: (storedState) => storedState as PendingPicksState,
     // The default would discard an edit that was made while storage was being read.
     merge: (storedState, state) => {
       const { edits = [], rejections = [] } = (storedState ?? {}) as Partial<PendingPicksState>;

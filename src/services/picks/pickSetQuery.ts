@@ -15,6 +15,13 @@ export function getCachedPickSet(queryClient: QueryClient, id: PickSetId): PickS
   return queryClient.getQueryData<PickSet>(getPickSetQueryKey(id));
 }
 
+/** `setQueryData` alone would create a query without `meta`, which is not persisted. */
+export function setCachedPickSet(queryClient: QueryClient, id: PickSetId, pickSet: PickSet): void {
+  const queryKey = getPickSetQueryKey(id);
+  queryClient.setQueryDefaults(queryKey, { meta: { isPersisted: true } });
+  queryClient.setQueryData(queryKey, pickSet);
+}
+
 /** Returns the response to `sendRequest`, unless a later revision was cached while it was slow. */
 export async function requestLatestPickSet(
   queryClient: QueryClient,

@@ -12,6 +12,7 @@ import {
   getPickSetQueryKey,
   PICK_SET_ROUTE,
   requestLatestPickSet,
+  setCachedPickSet,
 } from './pickSetQuery';
 import { ApiError, UNEXPECTED_RESPONSE_CODE } from '../api/errors';
 import { MAX_PAGE_SIZE } from '../api/models';
@@ -42,7 +43,7 @@ async function cacheResponse(
   sendRequest: () => Promise<PickSet>,
 ): Promise<PickSet> {
   const pickSet = await requestLatestPickSet(queryClient, id, sendRequest);
-  queryClient.setQueryData(getPickSetQueryKey(id), pickSet);
+  setCachedPickSet(queryClient, id, pickSet);
   return pickSet;
 }
 
