@@ -1,9 +1,8 @@
 import { z } from 'zod';
 
-import type { Services, Socket, Unsubscribe } from './services';
+import { getRetryDelayMs, MAX_RETRY_DELAY_MS } from '@/utils/retryDelay';
 
-const MIN_RETRY_DELAY_MS = 1000;
-const MAX_RETRY_DELAY_MS = 30_000;
+import type { Services, Socket, Unsubscribe } from './services';
 
 const messageSchema = z.object({ poolId: z.string().nullable() });
 
@@ -46,10 +45,4 @@ export function connectRealtime({ openSocket, token, onPoolChange }: RealtimeOpt
     socket.onclose = null;
     socket.close();
   };
-}
-
-/** The jitter keeps every phone from reconnecting at the same moment after a server restart. */
-function getRetryDelayMs(retryCount: number): number {
-  const delayMs = Math.min(MIN_RETRY_DELAY_MS * 2 ** retryCount, MAX_RETRY_DELAY_MS);
-  return delayMs * (0.5 + Math.random() / 2);
 }

@@ -96,6 +96,17 @@ it('shows hidden picks when their game locks', async () => {
   expect(screen.getByLabelText('Entry 1, 0 this week. Chiefs')).toBeOnTheScreen();
 });
 
+it('backs off while the server does not confirm a lock', async () => {
+  const game = buildGame({ kickoff: getTimeInHours(1 / 60) });
+  const server = createServer([buildFieldEntry(1)], {}, game);
+  server.on('get', '/pools/{poolId}/games', () => ({ items: [game], totalCount: 1 }));
+  await openField(server);
+
+  await advanceTime(120_000);
+
+  expect(server.getRequests('get', '/pools/pool-1/field').length).toBeLessThanOrEqual(10);
+});
+
 it('renders only the changed row after a live update', async () => {
   const game = buildGame({ status: 'live', isLocked: true });
   const field = Array.from({ length: 1000 }, (_, index) => buildFieldEntry(index + 1));

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { renderPicks } from './support';
 import type { FakeServer } from '../fakeServer';
@@ -51,4 +51,16 @@ it("offers a private schedule's commissioner to add players when there are none"
   await renderPicks({ pool: { format: 'tdcalls', isCommissioner: true, leagueId: null } });
 
   expect(screen.getByRole('button', { name: 'Add players' })).toBeOnTheScreen();
+});
+
+it.each([
+  ['a shared league', 'nfl', 1],
+  ['a private schedule', null, 2],
+])('refetches the rosters of %s only if they can change', async (_, leagueId, expectedCount) => {
+  const { server, services } = await renderPicks({ pool: { format: 'tdcalls', leagueId } });
+
+  act(() => services.sockets[0]!.emitMessage({ poolId: 'pool-1', poolVersion: 2 }));
+  await advanceTime(1000);
+
+  expect(server.getRequests('get', '/pools/pool-1/rosters')).toHaveLength(expectedCount);
 });

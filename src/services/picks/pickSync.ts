@@ -2,21 +2,14 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 
 import { restorePendingPicks, settleEdit, usePendingPicksStore } from '@/store/pendingPicks';
 import type { PendingEdit } from '@/utils/picks/types';
+import { getRetryDelayMs } from '@/utils/retryDelay';
 
 import { sendEdit, type SyncContext } from './sendEdit';
 import { ApiError, ConnectionError } from '../api/errors';
 
-const INITIAL_RETRY_DELAY_MS = 1000;
-const MAX_RETRY_DELAY_MS = 30_000;
 const MAX_CONSECUTIVE_CONFLICTS = 5;
 
 type PickSyncOptions = SyncContext & { reportError: (error: unknown) => void };
-
-/** The jitter spreads the retries of the phones that one outage has failed together. */
-function getRetryDelay(failureCount: number): number {
-  const delayMs = Math.min(MAX_RETRY_DELAY_MS, INITIAL_RETRY_DELAY_MS * 2 ** failureCount);
-  return delayMs * (0.5 + Math.random() / 2);
-}
 
 function getNextEdit(entryId: string): PendingEdit | undefined {
   return usePendingPicksStore.getState().edits.find(({ target }) => target.entryId === entryId);
@@ -46,7 +39,7 @@ export async function startPickSync({ reportError, ...context }: PickSyncOptions
     if (!edit || signal.aborted) return;
     settleEdit(edit.target, { ...edit, hasFailed: true });
     const failureCount = retries.get(entryId)?.failureCount ?? 0;
-    const timer = setTimeout(() => syncEntry(entryId), getRetryDelay(failureCount));
+    const timer = setTimeout(() => syncEntry(entryId), getRetryDelayMs(failureCount));
     retries.set(entryId, { failureCount: failureCount + 1, timer });
   }
 

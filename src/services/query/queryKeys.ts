@@ -1,4 +1,6 @@
-import type { QueryClient } from '@tanstack/react-query';
+import { matchQuery, type QueryClient, type QueryFilters } from '@tanstack/react-query';
+
+import type { Pool } from '@/services/api/models';
 
 /** Everything about one pool starts with `['pool', poolId]`, so one invalidation covers it. */
 export const queryKeys = {
@@ -16,9 +18,24 @@ export const queryKeys = {
 };
 
 /** Refetches everything about the pool, and its card in My Pools. */
-export async function invalidatePool(queryClient: QueryClient, poolId: string): Promise<void> {
+export async function invalidatePool(
+  queryClient: QueryClient,
+  poolId: string,
+  predicate?: QueryFilters['predicate'],
+): Promise<void> {
   await Promise.all([
-    queryClient.invalidateQueries({ queryKey: queryKeys.pool(poolId) }),
+    queryClient.invalidateQueries({ queryKey: queryKeys.pool(poolId), predicate }),
     queryClient.invalidateQueries({ queryKey: queryKeys.pools }),
   ]);
+}
+
+/** `invalidatePool` without a shared league's rosters, which are large and no pool event changes. */
+export async function invalidateLiveData(queryClient: QueryClient, poolId: string): Promise<void> {
+  const hasSharedLeague = Boolean(queryClient.getQueryData<Pool>(queryKeys.pool(poolId))?.leagueId);
+  const rosters = { queryKey: queryKeys.pool(poolId, 'rosters') };
+  await invalidatePool(
+    queryClient,
+    poolId,
+    (query) => !(hasSharedLeague && matchQuery(rosters, query)),
+  );
 }
