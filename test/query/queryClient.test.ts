@@ -22,6 +22,29 @@ it('loses focus when the app moves to the background', () => {
   expect(focusManager.isFocused()).toBe(false);
 });
 
+it('reads the connection again on return to the foreground', () => {
+  connectQueryManagers();
+  const [, listener] = jest.mocked(AppState.addEventListener).mock.lastCall!;
+  listener('active');
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
+});
+
+it('drops a throttled write once the saved cache is deleted', async () => {
+  const client = createQueryClient();
+  client.setQueryDefaults([], { meta: { isPersisted: true } });
+  const { restoration, stopSaving, deleteSavedCache } = startQueryPersistence(client, 'deleted');
+  await restoration;
+  client.setQueryData(['first'], 1);
+  await jest.advanceTimersByTimeAsync(10);
+  client.setQueryData(['second'], 2);
+
+  stopSaving();
+  await deleteSavedCache();
+  await jest.advanceTimersByTimeAsync(3000);
+
+  expect(await AsyncStorage.getItem('deleted')).toBeNull();
+});
+
 it('persists only the newest queries that fit the size limit', async () => {
   const client = createQueryClient();
   client.setQueryDefaults([], { meta: { isPersisted: true } });

@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 
+import { EdgeSwipeBlocker } from '@/components/navigation/EdgeSwipeBlocker';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Touchable } from '@/components/ui/Touchable';
@@ -24,41 +25,43 @@ export function EntrySwitcher({ entries, selectedEntryId, onSelect }: EntrySwitc
   }
 
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      horizontal
-      role="radiogroup"
-      aria-label="Your entries"
-      showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}
-      contentContainerStyle={styles.content}
-    >
-      {entries.map((entry) => {
-        const isSelected = entry.id === selectedEntryId;
-        return (
-          <Touchable
-            key={entry.id}
-            role="radio"
-            aria-checked={isSelected}
-            onPress={() => onSelect(entry.id)}
-            onLayout={isSelected ? revealChip : undefined}
-            style={styles.target}
-          >
-            <View style={[styles.chip, isSelected && styles.selectedChip]}>
-              <AppText
-                variant="bodyStrong"
-                color={isSelected ? 'textInverse' : 'text'}
-                numberOfLines={1}
-                style={styles.name}
-              >
-                {entry.eliminated ? `${entry.name} (out)` : entry.name}
-              </AppText>
-              {entry.duePickCount > 0 && <Badge label={`${entry.duePickCount} due`} />}
-            </View>
-          </Touchable>
-        );
-      })}
-    </ScrollView>
+    <EdgeSwipeBlocker>
+      <ScrollView
+        ref={scrollViewRef}
+        horizontal
+        role="radiogroup"
+        aria-label="Your entries"
+        showsHorizontalScrollIndicator={false}
+        style={styles.scrollView}
+        contentContainerStyle={styles.content}
+      >
+        {entries.map((entry) => {
+          const isSelected = entry.id === selectedEntryId;
+          return (
+            <Touchable
+              key={entry.id}
+              role="radio"
+              aria-checked={isSelected}
+              onPress={() => onSelect(entry.id)}
+              onLayout={isSelected ? revealChip : undefined}
+              style={styles.target}
+            >
+              <View style={[styles.chip, isSelected && styles.selectedChip]}>
+                <AppText
+                  variant="bodyStrong"
+                  color={isSelected ? 'textInverse' : 'text'}
+                  numberOfLines={1}
+                  style={styles.name}
+                >
+                  {entry.eliminated ? `${entry.name} (out)` : entry.name}
+                </AppText>
+                {entry.duePickCount > 0 && <Badge label={`${entry.duePickCount} due`} />}
+              </View>
+            </Touchable>
+          );
+        })}
+      </ScrollView>
+    </EdgeSwipeBlocker>
   );
 }
 

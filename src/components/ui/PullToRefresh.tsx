@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 
 import { useTheme } from '@/contexts/ThemeContext';
+import { useIsOnline } from '@/hooks/useIsOnline';
 
 type PullToRefreshProps = Omit<RefreshControlProps, 'refreshing' | 'onRefresh'> & {
   onRefresh: () => Promise<unknown>;
@@ -11,6 +12,7 @@ type PullToRefreshProps = Omit<RefreshControlProps, 'refreshing' | 'onRefresh'> 
 export function PullToRefresh({ onRefresh, ...controlProps }: PullToRefreshProps) {
   const { colors } = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const isOnline = useIsOnline();
 
   function handleRefresh() {
     setIsRefreshing(true);
@@ -20,7 +22,8 @@ export function PullToRefresh({ onRefresh, ...controlProps }: PullToRefreshProps
   // On Android the scroll view passes itself to this element as children, through controlProps.
   return (
     <RefreshControl
-      refreshing={isRefreshing}
+      // Offline, a refetch stays pending until the phone reconnects.
+      refreshing={isRefreshing && isOnline}
       onRefresh={handleRefresh}
       tintColor={colors.textSecondary}
       colors={[colors.text]}

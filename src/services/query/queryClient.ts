@@ -35,9 +35,11 @@ export function connectQueryManagers(): void {
     NetInfo.addEventListener((state) => setOnline(state.isConnected !== false)),
   );
   focusManager.setEventListener((setFocused) => {
-    const subscription = AppState.addEventListener('change', (state) =>
-      setFocused(state !== 'background'),
-    );
+    const subscription = AppState.addEventListener('change', (state) => {
+      // iOS reports no change of connection that happened while the app was in the background.
+      if (state === 'active') void NetInfo.refresh();
+      setFocused(state !== 'background');
+    });
     return () => subscription.remove();
   });
 }

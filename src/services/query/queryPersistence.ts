@@ -11,8 +11,14 @@ export const MAX_CACHE_LENGTH = 1_000_000;
 
 /** Restores the queries marked `isPersisted` from `storageKey`, then saves them as they change. */
 export function startQueryPersistence(queryClient: QueryClient, storageKey: string) {
+  let isDeleted = false;
   const persister = createAsyncStoragePersister({
-    storage: AsyncStorage,
+    storage: {
+      getItem: (key) => AsyncStorage.getItem(key),
+      removeItem: (key) => AsyncStorage.removeItem(key),
+      // The persister throttles its writes, so one may still be scheduled at the deletion.
+      setItem: (key, value) => (isDeleted ? undefined : AsyncStorage.setItem(key, value)),
+    },
     key: storageKey,
     serialize: serializeCache,
   });
@@ -29,7 +35,13 @@ export function startQueryPersistence(queryClient: QueryClient, storageKey: stri
         query.meta?.isPersisted === true && query.state.data !== undefined,
     },
   });
-  return { restoration, stopSaving, deleteSavedCache: () => persister.removeClient() };
+
+  function deleteSavedCache() {
+    isDeleted = true;
+    return persister.removeClient();
+  }
+
+  return { restoration, stopSaving, deleteSavedCache };
 }
 
 /** Keeps the most recently fetched queries that fit in `MAX_CACHE_LENGTH` characters. */
