@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Href } from 'expo-router';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
@@ -14,8 +15,8 @@ type SessionState = {
   token: string | null;
   /** The owner of the data on this phone. It outlives an expired token, as pending picks do. */
   user: User | null;
-  /** The path of a link that was opened while signed out. */
-  pendingPath: string | null;
+  /** A link that was opened while signed out. */
+  pendingHref: Href | null;
 };
 
 export type SessionStatus = 'restoring' | 'signedOut' | 'needsUser' | 'needsProfile' | 'signedIn';
@@ -26,12 +27,12 @@ export const useSessionStore = create<SessionState>()(
       isRestored: false,
       token: null,
       user: null,
-      pendingPath: null,
+      pendingHref: null,
     }),
     {
       name: 'hashmark.session',
       storage: createJSONStorage(() => AsyncStorage),
-      partialize: ({ user, pendingPath }) => ({ user, pendingPath }),
+      partialize: ({ user, pendingHref }) => ({ user, pendingHref }),
       skipHydration: true,
     },
   ),
@@ -82,6 +83,6 @@ export async function expireSession(tokenStorage: TokenStorage, token: string | 
 
 /** Removes the session and everything that belongs to its user from this phone. */
 export async function endSession(tokenStorage: TokenStorage): Promise<void> {
-  useSessionStore.setState({ token: null, user: null, pendingPath: null });
+  useSessionStore.setState({ token: null, user: null, pendingHref: null });
   await Promise.all([tokenStorage.deleteToken(), clearUserData()]);
 }

@@ -18,8 +18,8 @@ async function createAccount() {
   await submitDisplayName('Dana');
 }
 
-async function openLink() {
-  await act(async () => router.navigate(LINK));
+async function openLink(link = LINK) {
+  await act(async () => router.navigate(link));
   await advanceTime(0);
 }
 
@@ -37,6 +37,28 @@ describe('a link opened while signed out', () => {
     await createAccount();
     await screen.findByText('Linked screen');
     expect(screen).toHavePathname(LINK);
+  });
+
+  it('keeps its query string', async () => {
+    await renderApp({ route: `${LINK}?tab=field&week=2`, user: null, extraRoutes });
+    await createAccount();
+    await screen.findByText('Linked screen');
+    expect(screen).toHavePathnameWithParams(`${LINK}?tab=field&week=2`);
+  });
+
+  it('keeps its query string when the app was already running', async () => {
+    await renderApp({ user: null, extraRoutes });
+    await openLink(`${LINK}?week=2`);
+    await createAccount();
+    await screen.findByText('Linked screen');
+    expect(screen).toHavePathnameWithParams(`${LINK}?week=2`);
+  });
+
+  it('mounts the signed-in stack once', async () => {
+    const { services } = await renderApp({ route: LINK, user: null, extraRoutes });
+    await createAccount();
+    await screen.findByText('Linked screen');
+    expect(services.sockets.filter((socket) => !socket.isClosed)).toHaveLength(1);
   });
 
   it('survives a restart', async () => {

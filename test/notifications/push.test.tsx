@@ -106,7 +106,7 @@ describe('a tap', () => {
     [{ kind: 'results', week: 1 }, '/pools/pool-1?tab=standings&week=1'],
     [{ kind: 'results', week: null }, '/pools/pool-1?tab=standings'],
     [{ kind: 'message', week: null }, '/pools/pool-1/messages'],
-    [{ kind: 'renewal', inviteCode: 'K7PM4Q' }, '/join/K7PM4Q'],
+    [{ kind: 'renewal', inviteCode: 'R3NEW8' }, '/join/R3NEW8'],
     [{ poolId: undefined }, '/notifications'],
   ])('on %j opens %s', async (data, expectedPath) => {
     const phone = setUpPhone();
@@ -125,6 +125,14 @@ describe('a tap', () => {
 
     fireEvent.press(screen.getByRole('button', { name: 'Back' }));
     expect(screen).toHavePathname('/');
+  });
+
+  it('mounts the signed-in stack once on a cold start', async () => {
+    const phone = setUpPhone();
+    phone.pushGateway.emitOpen(buildPush({ kind: 'earlyReminder', week: 2 }));
+    await renderApp(phone);
+    await advanceTime(100);
+    expect(phone.services.sockets).toHaveLength(1);
   });
 
   it('marks its notification read', async () => {

@@ -1,4 +1,4 @@
-import { router, usePathname, type Href } from 'expo-router';
+import { router, useGlobalSearchParams, usePathname, useSegments, type Href } from 'expo-router';
 import { useEffect, useState, type PropsWithChildren } from 'react';
 
 import { selectStatus, useSessionStore } from '@/store/sessionStore';
@@ -11,31 +11,36 @@ export function SignedInGuard({ children }: PropsWithChildren) {
   const [wasOpenedSignedOut] = useState(!isSignedIn);
 
   useEffect(() => {
-    const { pendingPath } = useSessionStore.getState();
-    if (!isSignedIn || !pendingPath) return;
-    useSessionStore.setState({ pendingPath: null });
-    router.push(pendingPath as Href);
+    const { pendingHref } = useSessionStore.getState();
+    if (!isSignedIn || !pendingHref) return;
+    useSessionStore.setState({ pendingHref: null });
+    router.push(pendingHref);
   }, [isSignedIn]);
 
   if (isSignedIn) return children;
   return (
     <AuthRedirect
       href={status === 'needsProfile' ? '/profile-setup' : '/sign-in'}
-      shouldSavePath={wasOpenedSignedOut}
+      shouldSaveLink={wasOpenedSignedOut}
     />
   );
 }
 
-function AuthRedirect({ href, shouldSavePath }: { href: Href; shouldSavePath: boolean }) {
-  const [requestedPath] = useState(usePathname());
+function AuthRedirect({ href, shouldSaveLink }: { href: Href; shouldSaveLink: boolean }) {
+  const [requestedHref] = useState(useRequestedHref());
 
   useEffect(() => {
-    if (shouldSavePath && requestedPath !== '/') {
-      useSessionStore.setState({ pendingPath: requestedPath });
-    }
+    if (shouldSaveLink && requestedHref) useSessionStore.setState({ pendingHref: requestedHref });
     // Unlike a replace, this returns to a sign-in form that is already open, with its text.
     router.dismissTo(href);
-  }, [href, requestedPath, shouldSavePath]);
+  }, [href, requestedHref, shouldSaveLink]);
 
   return null;
+}
+
+/** The current route with its path and query parameters, or null for My Pools. */
+function useRequestedHref(): Href | null {
+  const pathname = `/${useSegments().join('/')}`;
+  const params = useGlobalSearchParams();
+  return usePathname() === '/' ? null : ({ pathname, params } as Href);
 }
