@@ -4,6 +4,7 @@ import { RootStack } from '@/components/navigation/RootStack';
 import { UiProviders } from '@/components/ui/UiProviders';
 import { ApiProvider } from '@/contexts/ApiContext';
 import { QueryProvider } from '@/contexts/QueryProvider';
+import { useSessionRevocation } from '@/hooks/auth/useSessionRevocation';
 import { useStartup } from '@/hooks/useStartup';
 
 export { CrashScreen as ErrorBoundary } from '@/components/navigation/CrashScreen';
@@ -12,6 +13,7 @@ void SplashScreen.preventAutoHideAsync();
 
 export default function RootLayout() {
   const isReady = useStartup();
+  useSessionRevocation();
   if (!isReady) return null;
 
   return (

@@ -42,5 +42,3 @@ export type PlayerFormValues = z.infer<typeof playerFormSchema>;
 export const rowErrorsSchema = z.array(
   z.object({ row: z.number(), column: z.string().optional(), cause: z.string() }),
 );
-
-export type RowError = z.infer<typeof rowErrorsSchema>[number];

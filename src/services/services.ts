@@ -19,6 +19,9 @@ export type TokenStorage = {
   getToken(): Promise<string | null>;
   setToken(token: string): Promise<void>;
   deleteToken(): Promise<void>;
+  /** The tokens of sessions that ended on this phone and that the server has yet to revoke. */
+  getSignedOutTokens(): Promise<string[]>;
+  setSignedOutTokens(tokens: string[]): Promise<void>;
 };
 
 export type PushPermission = 'granted' | 'denied' | 'undetermined';

@@ -76,6 +76,34 @@ describe('sign-out', () => {
     expect(await services.tokenStorage.getToken()).toBeNull();
   });
 
+  it('revokes an offline sign-out on reconnect', async () => {
+    const { server } = await renderApp(atSignOutRoute);
+    await setOnline(false);
+    await signOut();
+    await setOnline(true);
+    await advanceTime(10);
+    expect(server.usersByToken.has('token-1')).toBe(false);
+  });
+
+  it('retries the revocation after a restart until the server is reachable', async () => {
+    const { server, restartApp } = await renderApp(atSignOutRoute);
+    server.isReachable = false;
+    await signOut();
+    await restartApp('/');
+    server.isReachable = true;
+    await advanceTime(1000);
+    expect(server.usersByToken.has('token-1')).toBe(false);
+  });
+
+  it('discards a token that the server has already revoked', async () => {
+    const { server, services } = await renderApp(atSignOutRoute);
+    await advanceTime(100);
+    server.auth.revokeSessions();
+    await signOut();
+    await advanceTime(10);
+    expect(await services.tokenStorage.getSignedOutTokens()).toEqual([]);
+  });
+
   it('leaves nothing about the user in storage', async () => {
     await renderApp(atSignOutRoute);
     await AsyncStorage.setItem(getUserStorageKey('draft'), 'user-1');

@@ -48,6 +48,7 @@ export function createFakeServices(server: FakeServerCore) {
   http.defaults.adapter = server.adapter;
   const sockets: FakeSocket[] = [];
   let storedToken: string | null = null;
+  let signedOutTokens: string[] = [];
 
   return {
     http,
@@ -64,6 +65,10 @@ export function createFakeServices(server: FakeServerCore) {
       },
       deleteToken: async () => {
         storedToken = null;
+      },
+      getSignedOutTokens: async () => signedOutTokens,
+      setSignedOutTokens: async (tokens: string[]) => {
+        signedOutTokens = tokens;
       },
     },
     pushGateway: new FakePushGateway(),

@@ -1,15 +1,14 @@
-import { useApi } from '@/contexts/ApiContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { endSession } from '@/store/sessionStore';
+import { queueRevocation } from '@/services/sessionRevocation';
+import { endSession, useSessionStore } from '@/store/sessionStore';
 
+/** Clears the phone without waiting for the server, which `useSessionRevocation` informs. */
 export function useSignOut(): () => Promise<void> {
-  const api = useApi();
-  const { tokenStorage } = useServices();
+  const { tokenStorage, crashReporter } = useServices();
 
   return async function signOut() {
-    // The phone is cleared even when the server cannot be told.
-    const revocation = Promise.allSettled([api.post('/auth/sign-out')]);
+    const { token } = useSessionStore.getState();
+    if (token) await queueRevocation(tokenStorage, token).catch(crashReporter.reportError);
     await endSession(tokenStorage);
-    await revocation;
   };
 }

@@ -15,9 +15,9 @@ type ApiClientOptions = {
   http: AxiosInstance;
   token: string | null;
   isOnline: () => boolean;
-  onServerTime: (serverTimeMs: number) => void;
+  onServerTime?: (serverTimeMs: number) => void;
   /** Called when the server answers 401 to a request that carried `token`. */
-  onTokenRejected: () => void;
+  onTokenRejected?: () => void;
   reportError: (error: Error) => void;
 };
 
@@ -49,11 +49,11 @@ export function createApiClient(options: ApiClientOptions): Api {
   async function callRoute(route: string, config: AxiosRequestConfig): Promise<AxiosResponse> {
     const response = await sendRequest(config);
     const serverTimeMs = Date.parse(response.headers['x-server-time']);
-    if (!Number.isNaN(serverTimeMs)) onServerTime(serverTimeMs);
+    if (!Number.isNaN(serverTimeMs)) onServerTime?.(serverTimeMs);
     if (response.status < 400) return response;
 
     const error = new ApiError(response.status, response.data);
-    if (error.status === 401 && token) onTokenRejected();
+    if (error.status === 401 && token) onTokenRejected?.();
     if (error.status >= 500 || error.code === UNEXPECTED_RESPONSE_CODE) {
       reportError(new Error(`${config.method?.toUpperCase()} ${route} returned ${error.status}`));
     }
