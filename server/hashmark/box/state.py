@@ -3,7 +3,7 @@ from dataclasses import dataclass, field
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlmodel import col, select, tuple_
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from hashmark.box.models import BoxGrid, BoxSquare
@@ -60,9 +60,16 @@ class BoxState:
 
 
 async def load_box_states(
-    session: AsyncSession, *, pools: Sequence[Pool], schedules: Mapping[UUID, PoolSchedule]
+    session: AsyncSession,
+    *,
+    pools: Sequence[Pool],
+    schedules: Mapping[UUID, PoolSchedule],
+    should_load_all_claims: bool = True,
 ) -> dict[UUID, BoxState]:
-    """Return the state of each Box pool among `pools` that has its game, by pool id."""
+    """Return the state of each Box pool among `pools` that has its game, by pool id.
+
+    Without `should_load_all_claims`, only the claims on winning squares are loaded.
+    """
     states = {
         pool.id: BoxState(pool, schedules[pool.id].get_game(pool.box_game_id))
         for pool in pools
@@ -78,6 +85,14 @@ async def load_box_states(
         .where(col(BoxSquare.pool_id).in_(states))
         .order_by(col(BoxSquare.row), col(BoxSquare.col))
     )
+    if not should_load_all_claims:
+        square_key = tuple_(col(BoxSquare.pool_id), col(BoxSquare.row), col(BoxSquare.col))
+        winning_keys = [
+            (pool_id, square.row, square.col)
+            for pool_id, state in states.items()
+            for square in state.winning_squares
+        ]
+        statement = statement.where(square_key.in_(winning_keys))
     for square, entry in await session.exec(statement):
         states[square.pool_id].claims[square.row, square.col] = Claim(square, entry)
     return states

@@ -14,6 +14,9 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 CONNECTION_POOL_SIZE = 10
 CONNECT_TIMEOUT_SECONDS = 5
+# Every query is a short index lookup. The defaults, which suit reports on spinning disks, make
+# PostgreSQL compile such queries, or scan all picks for one large pool.
+PLANNER_SETTINGS = {"jit": "off", "random_page_cost": "1.1"}
 # Connection exception, transaction rollback (deadlock), insufficient resources, shutdown.
 TRANSIENT_SQLSTATE_CLASSES = ("08", "40", "53", "57")
 FOREIGN_KEY_VIOLATION_SQLSTATE = "23503"
@@ -27,7 +30,7 @@ def create_engine(database_url: str) -> AsyncEngine:
         asyncpg.connect,
         database_url,
         timeout=CONNECT_TIMEOUT_SECONDS,
-        server_settings={"jit": "off"},
+        server_settings=PLANNER_SETTINGS,
     )
     return create_async_engine(
         "postgresql+asyncpg://",

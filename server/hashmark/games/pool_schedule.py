@@ -22,7 +22,7 @@ class PoolStatus(StrEnum):
     COMPLETED = "completed"
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, eq=False)
 class PoolWeek:
     """Pools that see a week alike share one instance, so its properties are cached."""
 
@@ -91,8 +91,12 @@ class PoolSchedule:
         """Yield each game once, in the week where it is now scheduled."""
         return (game for week in self.weeks for game in week.games if not game.source.is_moved)
 
+    @cached_property
+    def weeks_by_number(self) -> dict[int, PoolWeek]:
+        return {week.number: week for week in self.weeks}
+
     def find_week(self, number: int) -> PoolWeek | None:
-        return next((week for week in self.weeks if week.number == number), None)
+        return self.weeks_by_number.get(number)
 
     def get_week(self, number: int) -> PoolWeek:
         week = self.find_week(number)

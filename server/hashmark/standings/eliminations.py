@@ -22,11 +22,11 @@ from hashmark.games.pool_schedule import PoolSchedule, PoolWeek
 from hashmark.pools.models import Entry, Pool
 from hashmark.standings.grading import grade_selection
 
+# As a join, this scans every pool's picks: the planner expects hundreds for each entry.
 SELECT_PICK_GROUPS = text("""
-    SELECT entries.pool_id, week, game_id, team, array_agg(entry_id) AS entry_ids
-    FROM entries JOIN picks ON picks.entry_id = entries.id
-    WHERE entries.pool_id = ANY(:pool_ids)
-    GROUP BY entries.pool_id, week, game_id, team
+    SELECT pool_id, week, game_id, team, array_agg(entry_id) AS entry_ids FROM picks
+    WHERE entry_id = ANY(ARRAY(SELECT id FROM entries WHERE pool_id = ANY(:pool_ids)))
+    GROUP BY pool_id, week, game_id, team
 """)
 
 PickStates = Mapping[UUID, dict[int, PickState]]
@@ -51,13 +51,17 @@ async def load_pick_states(
     if not pools:
         return states
     groups = await execute_sql(session, SELECT_PICK_GROUPS, pool_ids=list(pools_by_id))
+    # Pools without overrides share their `PoolWeek`, and so the state of each pick in it.
+    known_states: dict[tuple[PoolWeek, UUID, str], PickState] = {}
     for pool_id, week_number, game_id, team, entry_ids in groups:
         week = schedules[pool_id].find_week(week_number)
         if week is None or game_id not in week.games_by_id:
             continue
-        state = get_pick_state(pools_by_id[pool_id], week, Selection(game_id, team))
+        key = (week, game_id, team)
+        if key not in known_states:
+            known_states[key] = get_pick_state(pools_by_id[pool_id], week, Selection(game_id, team))
         for entry_id in entry_ids:
-            states[entry_id][week_number] = state
+            states[entry_id][week_number] = known_states[key]
     return states
 
 

@@ -69,7 +69,8 @@ class ScoringPlan:
 
     def is_week_complete(self, week: PoolWeek) -> bool:
         can_score = self.pool.rules.can_score
-        return week.has_final_game and all(can_score(game.result) for game in week.playable_games)
+        is_over = week.has_final_game and week.is_finished
+        return is_over and all(can_score(game.result) for game in week.playable_games)
 
     def find_total_points(self, week: PoolWeek) -> int | None:
         game = get_prediction_game(self.pool, week)

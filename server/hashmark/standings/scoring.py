@@ -87,7 +87,9 @@ async def score_pools(
 ) -> None:
     """Score `pools` after a change to `game_ids`, and publish them. None recalculates all."""
     schedules = await load_pool_schedules(session, pools=pools, now=now)
-    boxes = await load_box_states(session, pools=pools, schedules=schedules)
+    boxes = await load_box_states(
+        session, pools=pools, schedules=schedules, should_load_all_claims=False
+    )
     plans = [ScoringPlan(pool, schedules[pool.id], boxes.get(pool.id)) for pool in pools]
     should_rank_all = have_entries_changed or game_ids is None
 
