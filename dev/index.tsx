@@ -1,4 +1,3 @@
-
 import { App } from '@/App';
 import { NativeDateTimeInput } from '@/components/NativeDateTimeInput';
 import { documentFilePicker } from '@/services/documentFilePicker';

@@ -1,7 +1,6 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const path = require('node:path');
 
-
 const config = getDefaultConfig(__dirname);
 
 config.watchFolders = ['src', 'assets', 'node_modules'].map((directory) =>

@@ -1,4 +1,3 @@
-
 import { fonts, radii, sizes, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { DateTimeInputProps } from '@/services/services';

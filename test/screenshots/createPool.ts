@@ -14,7 +14,10 @@ async function openDetails(page: Page, format = 'Pick') {
 
 async function openRules(page: Page, format?: string) {
   await openDetails(page, format);
-  await page.getByRole('radio', { name: format === 'Box' ? /@/ : /NFL/ }).first().waitFor();
+  await page
+    .getByRole('radio', { name: format === 'Box' ? /@/ : /NFL/ })
+    .first()
+    .waitFor();
   await clickButton(page, 'Next');
   await page.getByText('Step 3 of 3').waitFor();
 }

@@ -1,16 +1,21 @@
 """The rows of each export, heading first. Each is one query, read through a cursor."""
 
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Sequence
 from typing import Any
 
 from sqlalchemy import Row, TextClause, text
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from hashmark.core.errors import ContentTooLargeError
 from hashmark.exports.csv_files import Rows
+from hashmark.games.pool_schedule import PoolWeek
 from hashmark.games.service import load_pool_schedule
 from hashmark.pools.access import PoolAccess
+from hashmark.pools.models import Pool
 
 BATCH_SIZE = 1000
+MAX_SEASON_PICKS = 300_000
+"""A season of 1,000 entries: about 25 MB, which the app holds in memory to share."""
 
 SELECT_STANDINGS = text("""
     SELECT rank, name, display_name, points, wins, losses, ties, tiebreak, adjustment_points,
@@ -54,11 +59,24 @@ async def stream_standings(session: AsyncSession, *, access: PoolAccess) -> Rows
         yield row
 
 
+def require_exportable_season(pool: Pool, weeks: Sequence[PoolWeek]) -> None:
+    pick_limits = (pool.rules.get_pick_limit(pool, len(week.games)) for week in weeks)
+    pick_count = pool.entry_count * sum(pick_limits)
+    if pick_count > MAX_SEASON_PICKS:
+        raise ContentTooLargeError(
+            "export_too_large",
+            "This pool's season is too big for one file. Export one week at a time.",
+            f"The season holds up to {pick_count} picks; the limit is {MAX_SEASON_PICKS}",
+        )
+
+
 async def stream_picks(session: AsyncSession, *, access: PoolAccess, week: int | None) -> Rows:
     """Yield the picks of `week`, or of every week when it is None."""
     pool = access.pool
     schedule = await load_pool_schedule(session, pool=pool, now=access.now)
     weeks = schedule.weeks if week is None else [schedule.get_week(week)]
+    if week is None:
+        require_exportable_season(pool, weeks)
     games_by_week = {item.number: item.games_by_id for item in weeks}
     uses_spread = pool.rules.uses_spread(pool)
 

@@ -127,3 +127,10 @@ def test_negative_points_stay_a_number(pool, commissioner):
     path = f"/entries/{pool.commissioner_entry.id}/adjustments"
     commissioner.post(path, json={"points": -2.5, "reason": "Late"}, expect=201)
     assert read_rows(pool, "standings")[0]["Points"] == "-2.5"
+
+
+@pytest.mark.parametrize(("query", "expected_status"), [({}, 413), ({"week": 1}, 200)])
+def test_season_past_the_limit_is_exported_by_week(pool, monkeypatch, query, expected_status):
+    monkeypatch.setattr("hashmark.exports.rows.MAX_SEASON_PICKS", 11)
+    response = pool.commissioner.get(f"{pool.path}/exports/picks", params=query)
+    assert response.status_code == expected_status
