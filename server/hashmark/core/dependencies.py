@@ -1,5 +1,6 @@
+import asyncio
 from collections.abc import AsyncIterator, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from datetime import datetime
 from typing import Annotated, Protocol, TypeVar
 
@@ -12,6 +13,9 @@ from hashmark.core.database import open_transaction
 from hashmark.core.schemas import MAX_PAGE_SIZE, MAX_WEEK, Page
 from hashmark.core.services import Services
 from hashmark.core.settings import Settings
+
+MAX_CONCURRENT_POLLS = 3
+"""Well under the connection pool's size, so that a pick never queues behind the polls."""
 
 ItemT = TypeVar("ItemT")
 
@@ -32,6 +36,9 @@ class Runtime:
     settings: Settings
     services: Services
     engine: AsyncEngine
+    poll_semaphore: asyncio.Semaphore = field(
+        default_factory=lambda: asyncio.Semaphore(MAX_CONCURRENT_POLLS)
+    )
 
     def get_time(self) -> datetime:
         return self.services.clock.get_time()

@@ -12,7 +12,7 @@ from hashmark.core.schemas import Page
 from hashmark.pools.dependencies import EntryRead, MemberRead, PoolId, get_member_read_access
 from hashmark.standings.history import list_adjustments, list_week_winners, load_entry_breakdown
 from hashmark.standings.models import Adjustment
-from hashmark.standings.polling import build_etag, find_pool_version
+from hashmark.standings.polling import build_etag, find_pool_version, limit_concurrent_polls
 from hashmark.standings.recap import load_week_recap
 from hashmark.standings.schemas import (
     AdjustmentPublic,
@@ -38,15 +38,22 @@ async def get_standings(
 ) -> StandingsPage | Response:
     """The season table, or one week's. Answers 304 while the ETag is current."""
     get_etag = partial(build_etag, session_id=session_id, week=week, pagination=pagination)
-    if if_none_match is not None:
-        version = await find_pool_version(runtime.engine, session_id=session_id, pool_id=pool_id)
-        if version is not None and get_etag(version=version) == if_none_match:
-            return Response(status_code=HTTPStatus.NOT_MODIFIED, headers={"ETag": if_none_match})
-    async with open_transaction(runtime.engine) as session:
-        user = await get_session_user(session, session_id=session_id)
-        access = await get_member_read_access(pool_id, session, user, runtime)
-        response.headers["ETag"] = get_etag(version=access.pool.version)
-        return await load_standings_page(session, access=access, week=week, pagination=pagination)
+    async with limit_concurrent_polls(runtime):
+        if if_none_match is not None:
+            version = await find_pool_version(
+                runtime.engine, session_id=session_id, pool_id=pool_id
+            )
+            if version is not None and get_etag(version=version) == if_none_match:
+                return Response(
+                    status_code=HTTPStatus.NOT_MODIFIED, headers={"ETag": if_none_match}
+                )
+        async with open_transaction(runtime.engine) as session:
+            user = await get_session_user(session, session_id=session_id)
+            access = await get_member_read_access(pool_id, session, user, runtime)
+            response.headers["ETag"] = get_etag(version=access.pool.version)
+            return await load_standings_page(
+                session, access=access, week=week, pagination=pagination
+            )
 
 
 @router.get("/pools/{poolId}/weekly-winners")

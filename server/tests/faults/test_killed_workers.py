@@ -11,7 +11,7 @@ from tests.faults.deployment import run_deployment
 from tests.support.notifications import register_device
 from tests.support.pools import create_pool
 from tests.support.push_providers import Http2Handler, Reply, run_mock_provider
-from tests.support.races import block_writes, count_blocked_connections
+from tests.support.races import count_blocked_connections, lock_table
 
 pytestmark = pytest.mark.load
 
@@ -29,7 +29,7 @@ def test_final_is_scored_once_after_a_kill_during_scoring(tmp_path):
         entry.pick_teams("KC")
 
         # The season table is written last, so the picks are already graded at the kill.
-        with block_writes(deployment.server, "standings"):
+        with lock_table(deployment.server, "standings"):
             deployment.post_final(league, "KC")
             wait_until(lambda: count_blocked_connections(deployment.server), "scoring has begun")
             kill_workers(deployment)

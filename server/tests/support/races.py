@@ -15,11 +15,11 @@ COUNT_BLOCKED_CONNECTIONS = """
 
 
 @contextmanager
-def block_writes(server, table):
-    """Make every write to `table` wait until the block ends. Reads are not affected."""
+def lock_table(server, table, mode="SHARE"):
+    """Hold the lock until the block ends. The default mode blocks writes, but not reads."""
     portal = server.client.portal
     with portal.wrap_async_context_manager(open_transaction(server.runtime.engine)) as session:
-        portal.call(execute_sql, session, text(f"LOCK TABLE {table} IN SHARE MODE"))
+        portal.call(execute_sql, session, text(f"LOCK TABLE {table} IN {mode} MODE"))
         yield
 
 
@@ -38,7 +38,7 @@ def run_overlapping(server, table, *functions):
     def are_all_blocked_or_done():
         return sum(not future.done() for future in futures) <= count_blocked_connections(server)
 
-    with ThreadPoolExecutor(len(functions)) as executor, block_writes(server, table):
+    with ThreadPoolExecutor(len(functions)) as executor, lock_table(server, table):
         for function in functions:
             futures.append(executor.submit(function))
             wait_until(are_all_blocked_or_done, f"{len(futures)} requests are blocked or done")
