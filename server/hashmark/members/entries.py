@@ -13,7 +13,7 @@ from hashmark.pools.access import EntryAccess, PoolAccess, build_entry_not_found
 from hashmark.pools.models import Entry, Membership, MembershipStatus
 from hashmark.realtime.publisher import publish_pool_changes
 from hashmark.standings.eliminations import mark_entry_active, mark_entry_eliminated
-from hashmark.standings.scoring import refresh_pools
+from hashmark.standings.scoring import refresh_pools, score_pools
 
 
 async def rename_entry(session: AsyncSession, *, access: EntryAccess, name: str) -> None:
@@ -82,7 +82,7 @@ async def set_entry_elimination(
         mark_entry_eliminated(entry, schedule)
     else:
         await mark_entry_active(session, pool=pool, entry=entry, schedule=schedule)
-    await refresh_pools(session, pools=[pool], now=access.now)
+    await score_pools(session, pools=[pool], game_ids=(), now=access.now)
     record_audit_event(
         session,
         access,

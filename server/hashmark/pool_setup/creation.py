@@ -19,7 +19,7 @@ from hashmark.pools.invite_codes import generate_invite_code
 from hashmark.pools.models import Membership, Pool
 from hashmark.pools.roster import insert_entry, require_pool_allowance
 from hashmark.pools.schemas import PoolSettings
-from hashmark.standings.scoring import score_pools
+from hashmark.standings.scoring import refresh_pools
 from hashmark.users.models import User
 
 
@@ -112,5 +112,5 @@ async def create_pool(
     record_audit_event(session, access, AuditAction.POOL_CREATED)
     if request.renewed_pool_id is not None:
         await announce_renewal(session, access=access, old_pool_id=request.renewed_pool_id)
-    await score_pools(session, pools=[pool], game_ids=(), now=now, have_entries_changed=True)
+    await refresh_pools(session, pools=[pool], now=now)
     return pool

@@ -39,7 +39,7 @@ async def add_adjustment(
         entry_id=access.entry.id,
         new_value=format_adjustment(adjustment),
     )
-    await refresh_pools(session, pools=[access.pool], now=access.now)
+    await refresh_pools(session, pools=[access.pool], now=access.now, first_week=adjustment.week)
     return adjustment
 
 
@@ -61,4 +61,4 @@ async def remove_adjustment(
         entry_id=access.entry.id,
         old_value=format_adjustment(adjustment),
     )
-    await refresh_pools(session, pools=[access.pool], now=access.now)
+    await refresh_pools(session, pools=[access.pool], now=access.now, first_week=adjustment.week)

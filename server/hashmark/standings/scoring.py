@@ -83,15 +83,19 @@ async def score_pools(
     pools: Sequence[Pool],
     game_ids: Collection[UUID] | None,
     now: datetime,
-    have_entries_changed: bool = False,
+    first_ranked_week: int | None = None,
 ) -> None:
-    """Score `pools` after a change to `game_ids`, and publish them. None recalculates all."""
+    """Score `pools` after a change to `game_ids`, and publish them. None recalculates all.
+
+    With `first_ranked_week`, the tables are ranked again from that week on, whatever changed.
+    """
     schedules = await load_pool_schedules(session, pools=pools, now=now)
     boxes = await load_box_states(
         session, pools=pools, schedules=schedules, should_load_all_claims=False
     )
     plans = [ScoringPlan(pool, schedules[pool.id], boxes.get(pool.id)) for pool in pools]
-    should_rank_all = have_entries_changed or game_ids is None
+    if game_ids is None:
+        first_ranked_week = 0
 
     for pool in pools:
         if pool.auto_pick_week_limit:
@@ -101,19 +105,22 @@ async def score_pools(
         plan.add_changed_games(game_ids)
         if plan.pool.id in elimination_weeks:
             plan.add_elimination_change(elimination_weeks[plan.pool.id])
-        if should_rank_all:
-            plan.rank_from(0)
+        if first_ranked_week is not None:
+            plan.rank_from(first_ranked_week)
         plan.pool.next_lock_at = plan.schedule.next_lock_time
 
     await update_tables(session, plans)
+    is_refresh = first_ranked_week is not None
     await update_counts(
-        session, [pool for pool in pools if should_rank_all or pool.id in elimination_weeks]
+        session, [pool for pool in pools if is_refresh or pool.id in elimination_weeks]
     )
     drafts = [draft for plan in plans for draft in draft_announcements(plan)]
     await enqueue_notifications(session, drafts=drafts, now=now)
     await publish_pool_changes(session, pools=pools)
 
 
-async def refresh_pools(session: AsyncSession, *, pools: Sequence[Pool], now: datetime) -> None:
-    """Rank and publish `pools` after a change to their members, entries, marks or adjustments."""
-    await score_pools(session, pools=pools, game_ids=(), now=now, have_entries_changed=True)
+async def refresh_pools(
+    session: AsyncSession, *, pools: Sequence[Pool], now: datetime, first_week: int = 0
+) -> None:
+    """Rank and publish `pools` after a change to their members, entries or adjustments."""
+    await score_pools(session, pools=pools, game_ids=(), now=now, first_ranked_week=first_week)
