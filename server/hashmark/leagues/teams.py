@@ -6,7 +6,7 @@ from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from hashmark.leagues.models import Schedule, Team
-from hashmark.leagues.nfl_teams import NFL_LEAGUE_ID
+from hashmark.leagues.nfl_teams import NFL_LEAGUE_ID, NFL_TEAMS
 from hashmark.leagues.team_names import (
     build_abbreviation,
     build_colors,
@@ -16,8 +16,11 @@ from hashmark.leagues.team_names import (
     normalize_team_name,
 )
 
+NFL_ABBREVIATIONS = {team.abbreviation for team in NFL_TEAMS}
 MIN_NFL_NAME_SHARE = 0.9
 """Schools share nicknames with NFL teams, so a mere majority of NFL names proves nothing."""
+MIN_NFL_NICKNAME_COUNT = 8
+"""Fewer nicknames than this, such as "Eagles" and "Lions", can all belong to schools."""
 
 
 class TeamDirectory:
@@ -41,9 +44,14 @@ class TeamDirectory:
         """Whether a short name among `names`, such as "Eagles" or "MIA", means the NFL team."""
         if self.schedule.league_id == NFL_LEAGUE_ID:
             return True
-        matches = [find_nfl_team_by_full_name(name) for name in self.teams_by_name]
-        matches += [find_nfl_team(name) for name in names if self.find_team(name) is None]
-        return sum(match is not None for match in matches) >= MIN_NFL_NAME_SHARE * len(matches)
+        new_names = [name for name in names if self.find_team(name) is None]
+        nfl_names = [name for name in self.teams_by_name if find_nfl_team_by_full_name(name)]
+        nfl_names += [name for name in new_names if find_nfl_team(name)]
+        if len(nfl_names) < MIN_NFL_NAME_SHARE * (len(self.teams_by_name) + len(new_names)):
+            return False
+        return len(nfl_names) >= MIN_NFL_NICKNAME_COUNT or any(
+            find_nfl_team_by_full_name(name) or name in NFL_ABBREVIATIONS for name in nfl_names
+        )
 
     def add_team(self, name: str, *, is_nfl_schedule: bool) -> Team:
         nfl_team = find_nfl_team(name) if is_nfl_schedule else find_nfl_team_by_full_name(name)

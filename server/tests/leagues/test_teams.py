@@ -54,8 +54,28 @@ def test_location_of_two_nfl_teams_matches_neither():
     assert find_nfl_team("New York") is None
 
 
-def test_nfl_nicknames_alone_resolve_on_private_schedule(server):
-    teams = resolve_batches(server, ["Eagles", "Chiefs"])
+def test_two_nfl_nicknames_stay_as_typed_on_private_schedule(server):
+    teams = resolve_batches(server, ["Eagles", "Lions"])
+
+    assert [team.name for team in teams.values()] == ["Eagles", "Lions"]
+
+
+@pytest.mark.parametrize(
+    "other_names",
+    [
+        ["Kansas City Chiefs"],
+        ["KC"],
+        ["Chiefs", "Bills", "Lions", "Packers", "49ers", "Seahawks", "Cowboys"],
+    ],
+)
+def test_nickname_among_unambiguous_nfl_names_is_nfl_team(server, other_names):
+    teams = resolve_batches(server, ["Eagles", *other_names])
+
+    assert teams["Eagles"].name == "Philadelphia Eagles"
+
+
+def test_nickname_added_to_schedule_of_nfl_teams_is_nfl_team(server):
+    teams = resolve_batches(server, ["Kansas City Chiefs", "Buffalo Bills"], ["Eagles", "Lions"])
 
     assert teams["Eagles"].name == "Philadelphia Eagles"
 
