@@ -1,4 +1,4 @@
-"""Gives each entry of a pool its habits, and inserts the picks that follow from them."""
+"""Configures a pick generator for each entry of a pool, and inserts its picks and history."""
 
 from datetime import timedelta
 from random import Random
@@ -11,7 +11,8 @@ from dev.seed.members import DISPLAY_NAMES, MAIN_LOGIN
 from dev.seed.picks import PickGenerator
 from dev.seed.plans import PoolPlan
 from dev.seed.season import Season
-from hashmark.picks.models import Pick, PickSet, PickSource
+from hashmark.picks.models import Pick, PickSet, PickSetChange, PickSource
+from hashmark.picks.storage import serialize_selection
 from hashmark.pools.models import Entry, Pool
 
 SURVIVAL_CHANCE = 0.17
@@ -42,6 +43,7 @@ async def insert_picks(
 ) -> None:
     pick_set_rows: list[dict[str, object]] = []
     pick_rows: list[dict[str, object]] = []
+    change_rows: list[dict[str, object]] = []
     for entry in entries:
         generator = create_generator(plan, season, pool, entry)
         for week, picks in generator.generate_pick_sets().items():
@@ -51,6 +53,17 @@ async def insert_picks(
             prediction = generator.random.randint(34, 56) if pool.has_weekly_tiebreak else None
             pick_set_rows.append(
                 {**key, "revision": 1, "total_points_prediction": prediction, "saved_at": saved_at}
+            )
+            change_rows.append(
+                {
+                    **key,
+                    "source": PickSource.MEMBER,
+                    "added_picks": [serialize_selection(pick) for pick in picks],
+                    "removed_picks": [],
+                    "old_prediction": None,
+                    "new_prediction": prediction,
+                    "saved_at": saved_at,
+                }
             )
             pick_rows += [
                 {
@@ -66,3 +79,4 @@ async def insert_picks(
     if pick_rows:
         await session.exec(insert(PickSet), params=pick_set_rows)
         await session.exec(insert(Pick), params=pick_rows)
+        await session.exec(insert(PickSetChange), params=change_rows)

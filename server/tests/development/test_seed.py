@@ -41,6 +41,14 @@ def test_pools_are_scored(dana, pools):
     assert [row["points"] > 40 for row in standings["items"]] == [True] * 42
 
 
+def test_pick_history_lists_each_seeded_week(dana, pools):
+    entry_id = pools["Third Floor Picks"]["myEntries"][0]["id"]
+
+    changes = dana.read(f"/entries/{entry_id}/pick-history")["items"]
+
+    assert [change["week"] for change in changes] == [9, 8, 7, 6, 5, 4, 3, 2, 1]
+
+
 def test_current_week_has_final_live_and_upcoming_games(dana, pools):
     games = dana.read(f"/pools/{pools['Third Floor Picks']['id']}/games", week=CURRENT_WEEK)[
         "items"
