@@ -9,7 +9,7 @@ LOCK_RULE_LABELS = {
     LockRule.WEEK_START: "At the week's first kickoff",
 }
 VISIBILITY_LABELS = {
-    Visibility.AFTER_LOCK: "After they lock",
+    Visibility.AFTER_LOCK: "Once they lock",
     Visibility.ALWAYS: "Always",
     Visibility.NEVER: "Never",
 }

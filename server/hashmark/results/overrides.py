@@ -62,22 +62,23 @@ def format_score(score: int | None) -> str:
     return "?" if score is None else str(score)
 
 
-def format_result(game: PoolGame, result: GameResult) -> str:
-    """Return everything that scoring reads, so that the log can settle a dispute."""
+def format_result(game: PoolGame, result: GameResult, *, other_result: GameResult) -> str:
+    """Return the status and score, with the quarters and scorers that `other_result` changes."""
     parts = [result.status.capitalize()]
     if result.home_score is not None or result.away_score is not None:
         parts.append(
             f"{game.away_team} {format_score(result.away_score)}, "
             f"{game.home_team} {format_score(result.home_score)}"
         )
-    if result.quarter_scores:
+    if result.quarter_scores and result.quarter_scores != other_result.quarter_scores:
         scores = (
             f"{format_score(score['away'])}–{format_score(score['home'])}"
             for score in result.quarter_scores
         )
         parts.append(f"Quarters {', '.join(scores)}")
-    if result.touchdown_scorers is not None:
-        names = ", ".join(scorer["player_name"] for scorer in result.touchdown_scorers)
+    scorers = result.touchdown_scorers
+    if scorers is not None and scorers != other_result.touchdown_scorers:
+        names = ", ".join(scorer["player_name"] for scorer in scorers)
         parts.append(f"Touchdowns: {names or 'none'}")
     return " · ".join(parts)
 
@@ -98,8 +99,8 @@ async def replace_override(
         access,
         AuditAction.RESULT_SET if result else AuditAction.RESULT_CLEARED,
         subject=f"{game.label}, week {game.week}",
-        old_value=format_result(game, game.result),
-        new_value=format_result(game, new_result),
+        old_value=format_result(game, game.result, other_result=new_result),
+        new_value=format_result(game, new_result, other_result=game.result),
     )
     return True
 

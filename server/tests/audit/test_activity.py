@@ -41,6 +41,24 @@ def test_member_reads_who_changed_what_and_when(league, pool, member):
     }
 
 
+def test_result_change_omits_unchanged_quarters(pool):
+    quarters = [{"home": 7, "away": 0}]
+    pool.put_result("KC", homeScore=17, awayScore=14, quarterScores=quarters)
+    pool.put_result("KC", homeScore=20, awayScore=14, quarterScores=quarters)
+
+    assert read_last_change(pool)[1:] == ("Final · BAL 14, KC 17", "Final · BAL 14, KC 20")
+
+
+def test_result_change_lists_changed_quarters(pool):
+    pool.put_result("KC", homeScore=17, awayScore=14, quarterScores=[{"home": 7, "away": 0}])
+    pool.put_result("KC", homeScore=17, awayScore=14, quarterScores=[{"home": 3, "away": 0}])
+
+    assert read_last_change(pool)[1:] == (
+        "Final · BAL 14, KC 17 · Quarters 0–7",
+        "Final · BAL 14, KC 17 · Quarters 0–3",
+    )
+
+
 def test_names_are_resolved_when_read(pool, commissioner, member):
     entry = pool.join(member)
     mark_entry(entry, "eliminated")

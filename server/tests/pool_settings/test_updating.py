@@ -27,7 +27,7 @@ def test_omitted_settings_keep_their_values(pool):
     [
         ({"name": "Third Floor"}, ("Pool name", "Office Pool", "Third Floor")),
         ({"format": "high5"}, ("Format", "Pick'em", "High 5")),
-        ({"visibility": "never"}, ("Pick visibility", "After they lock", "Never")),
+        ({"visibility": "never"}, ("Pick visibility", "Once they lock", "Never")),
         ({"startWeek": 2}, ("First week", "Week 1", "Week 2")),
         ({"finalReminderHours": 2}, ("Final reminder", "1 hour before", "2 hours before")),
         ({"note": "Be nice"}, ("Commissioner's note", "None", "Be nice")),
