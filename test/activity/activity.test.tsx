@@ -3,8 +3,8 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import type { Schema } from '@/services/api/types';
 
 import { buildPage } from '../fakeServer/routes/pools';
+import { pressButton } from '../support/controls';
 import { openPoolRoute } from '../support/openPoolRoute';
-import { pressButton } from '../support/pressButton';
 import { advanceTime } from '../support/renderApp';
 
 const EVENT: Schema<'ActivityPublic'> = {

@@ -1,8 +1,9 @@
 import { screen } from 'expo-router/testing-library';
 
 import { buildPage } from '../fakeServer/routes/pools';
+import { enterText, pressButton } from '../support/controls';
 import { advanceTime } from '../support/renderApp';
-import { createResultServer, fillField, pressControl, renderAdminRoute } from '../support/results';
+import { createResultServer, renderAdminRoute } from '../support/results';
 
 async function openAdjustmentForm() {
   const server = createResultServer();
@@ -11,17 +12,17 @@ async function openAdjustmentForm() {
     buildPage([{ id: 'wen', name: 'Wen', entries }]),
   );
   await renderAdminRoute('standings', server);
-  await pressControl('Add adjustment');
+  await pressButton('Add adjustment');
   await advanceTime(100);
-  await pressControl(/Wen/);
+  await pressButton(/Wen/);
   return server;
 }
 
 async function addAdjustment() {
   const server = await openAdjustmentForm();
-  await fillField('Points', '-1.5');
-  await fillField('Reason', 'Late picks');
-  await pressControl('Save adjustment');
+  await enterText('Points', '-1.5');
+  await enterText('Reason', 'Late picks');
+  await pressButton('Save adjustment');
   return server;
 }
 
@@ -33,30 +34,30 @@ it('lists an adjustment after adding it', async () => {
 
 it('refuses an adjustment of 0 points or without a reason', async () => {
   await openAdjustmentForm();
-  await fillField('Points', '0');
-  await pressControl('Save adjustment');
+  await enterText('Points', '0');
+  await pressButton('Save adjustment');
   expect(screen.getByText('Enter the points to add or take away.')).toBeOnTheScreen();
   expect(screen.getByText('Enter a reason.')).toBeOnTheScreen();
 });
 
 it('removes an adjustment after a confirmation', async () => {
   await addAdjustment();
-  await pressControl('Remove −1.5 for Wen');
-  await pressControl('Remove');
+  await pressButton('Remove −1.5 for Wen');
+  await pressButton('Remove');
   expect(screen.getByText('No adjustments')).toBeOnTheScreen();
 });
 
 it('recalculates the standings', async () => {
   const { server } = await renderAdminRoute('standings');
   server.on('post', '/pools/{poolId}/standings/recalculate', () => undefined);
-  await pressControl(/Recalculate/);
+  await pressButton(/Recalculate/);
   expect(screen.getByText('Standings recalculated')).toBeOnTheScreen();
 });
 
 it.each(['', '\uFEFF'])('shares a week’s picks with one byte order mark (%#)', async (prefix) => {
   const { server, services } = await renderAdminRoute('standings');
   server.on('get', '/pools/{poolId}/exports/picks', ({ query }) => `${prefix}Week,${query.week}`);
-  await pressControl(/Week 1 picks/);
+  await pressButton(/Week 1 picks/);
   expect(services.sharing.files).toEqual([
     {
       name: 'Third Floor Picks - Week 1 picks.csv',

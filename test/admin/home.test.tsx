@@ -3,8 +3,8 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import type { FakeServer } from '../fakeServer';
 import { createErrorResponse } from '../fakeServer/core';
 import { buildWeekSummary } from '../fixtures/admin';
+import { pressButton } from '../support/controls';
 import { openPoolRoute } from '../support/openPoolRoute';
-import { pressButton } from '../support/pressButton';
 import { advanceTime } from '../support/renderApp';
 
 function arrangeMissingEntries(server: FakeServer) {

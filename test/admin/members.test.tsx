@@ -4,8 +4,8 @@ import { describeEntries } from '@/utils/admin/memberText';
 
 import { createErrorResponse } from '../fakeServer/core';
 import { buildMember, buildMemberEntry } from '../fixtures/admin';
+import { pressButton } from '../support/controls';
 import { openPoolRoute } from '../support/openPoolRoute';
-import { pressButton } from '../support/pressButton';
 import { advanceTime } from '../support/renderApp';
 
 function openMembers() {

@@ -4,7 +4,8 @@ import type { AdminGame, Pool } from '@/services/api/models';
 
 import { buildAdminGame } from '../fixtures/adminGames';
 import { buildTeam, getTimeInHours } from '../fixtures/games';
-import { createResultServer, fillField, pressControl, renderAdminRoute } from '../support/results';
+import { enterText, pressButton, pressControl } from '../support/controls';
+import { createResultServer, renderAdminRoute } from '../support/results';
 
 const GAME_ID = 'game-1-KC-BUF';
 const FINAL = { status: 'final', awayScore: 14, homeScore: 17 } as const;
@@ -17,15 +18,15 @@ async function renderEditor(fields: Partial<AdminGame> = {}, poolFields: Partial
   ];
   const server = createResultServer(games, poolFields);
   await renderAdminRoute('results', server);
-  await pressControl('Chiefs');
+  await pressButton('Chiefs');
   const listSentResults = (resource = 'results') =>
     server.getRequests('put', `/pools/pool-1/${resource}/${GAME_ID}`).map(({ body }) => body);
   return { server, listSentResults };
 }
 
 async function enterFinal() {
-  await fillField('Chiefs score', '14');
-  await fillField('Bills score', '17');
+  await enterText('Chiefs score', '14');
+  await enterText('Bills score', '17');
 }
 
 it('opens the game that a link names', async () => {
@@ -37,7 +38,7 @@ it('opens the game that a link names', async () => {
 it('marks a saved result as an override, beside the feed’s', async () => {
   await renderEditor();
   await enterFinal();
-  await pressControl('Save');
+  await pressButton('Save');
   expect(screen.getByRole('button', { name: 'Chiefs' })).toHaveTextContent(
     /14.*17FinalOverride.*Feed: Scheduled · Updated 2 h ago/,
   );
@@ -46,14 +47,14 @@ it('marks a saved result as an override, beside the feed’s', async () => {
 it('saves and opens the next game with empty scores', async () => {
   const { listSentResults } = await renderEditor();
   await enterFinal();
-  await pressControl('Save and next game');
+  await pressButton('Save and next game');
   expect(listSentResults()).toEqual([FINAL]);
   expect(screen.getByLabelText('Eagles score')).toHaveDisplayValue('');
 });
 
 it('skips an untouched game without overriding it', async () => {
   const { listSentResults } = await renderEditor(FINAL);
-  await pressControl('Next game');
+  await pressButton('Next game');
   expect(listSentResults()).toEqual([]);
   expect(screen.getByLabelText('Eagles score')).toBeOnTheScreen();
 });
@@ -62,24 +63,24 @@ it('leaves untouched quarter scores to the feed', async () => {
   const fields = { status: 'live' as const, quarterScores: [{ away: 7, home: 0 }] };
   const { listSentResults } = await renderEditor(fields, { format: 'box' });
   await enterFinal();
-  await pressControl('Final', 'radio');
-  await pressControl('Save');
+  await pressControl('radio', 'Final');
+  await pressButton('Save');
   expect(listSentResults()).toEqual([FINAL]);
 });
 
 it('refuses a falling quarter score', async () => {
   const { listSentResults } = await renderEditor({}, { format: 'box' });
-  await fillField('Bills after the 1st quarter', '7');
-  await fillField('Bills after the 2nd quarter', '3');
-  await pressControl('Save');
+  await enterText('Bills after the 1st quarter', '7');
+  await enterText('Bills after the 2nd quarter', '3');
+  await pressButton('Save');
   expect(screen.getByText(/can’t fall from 7 to 3/)).toBeOnTheScreen();
   expect(listSentResults()).toEqual([]);
 });
 
 it('refuses a final with one score', async () => {
   await renderEditor();
-  await fillField('Chiefs score', '14');
-  await pressControl('Save');
+  await enterText('Chiefs score', '14');
+  await pressButton('Save');
   expect(screen.getByText('A final needs both scores.')).toBeOnTheScreen();
 });
 
@@ -87,16 +88,16 @@ it('asks before saving a result for a game that has not kicked off', async () =>
   const { listSentResults } = await renderEditor({ kickoff: getTimeInHours(3), isLocked: false });
   await enterFinal();
   expect(screen.getByText(/locks its picks now and reveals them/)).toBeOnTheScreen();
-  await pressControl('Save');
+  await pressButton('Save');
   expect(listSentResults()).toEqual([]);
-  await pressControl('Save anyway');
+  await pressButton('Save anyway');
   expect(listSentResults()).toEqual([FINAL]);
 });
 
 it('records a game without touchdowns', async () => {
   const { listSentResults } = await renderEditor(FINAL, { format: 'tdcalls' });
-  await pressControl('No touchdowns');
-  await pressControl('Save');
+  await pressButton('No touchdowns');
+  await pressButton('Save');
   expect(listSentResults()).toEqual([{ ...FINAL, touchdownScorers: [] }]);
 });
 
@@ -108,17 +109,17 @@ it('replaces an unmatched scorer with a roster player', async () => {
   );
   const players = [{ name: 'Sam Ivers', position: 'TE' }];
   server.picks.rosters.push({ team: buildTeam('KC'), players });
-  await pressControl('Choose the player for S. Ivers');
-  await pressControl(/Sam Ivers/);
-  await pressControl('Save');
+  await pressButton('Choose the player for S. Ivers');
+  await pressButton(/Sam Ivers/);
+  await pressButton('Save');
   expect(listSentResults()[0].touchdownScorers).toEqual([{ team: 'KC', playerName: 'Sam Ivers' }]);
 });
 
 it('flags a typed scorer who is not on the roster', async () => {
   await renderEditor(FINAL, { format: 'tdcalls' });
-  await pressControl('Add scorer');
-  await fillField('Search or type a name', 'Lee Park');
-  await pressControl('Add “Lee Park” for Bills');
+  await pressButton('Add scorer');
+  await enterText('Search or type a name', 'Lee Park');
+  await pressButton('Add “Lee Park” for Bills');
   expect(screen.getByText('Not on the roster')).toBeOnTheScreen();
 });
 
@@ -126,16 +127,16 @@ it('applies a result to the commissioner’s other pools', async () => {
   const otherPools = [{ id: 'pool-2', name: 'Family', format: 'survivor' as const }];
   const { listSentResults } = await renderEditor({ otherPools });
   await enterFinal();
-  await pressControl('Apply to 1 other pool', 'switch');
-  await pressControl('Save');
+  await pressControl('switch', 'Apply to 1 other pool');
+  await pressButton('Save');
   expect(listSentResults('shared-results')).toEqual([FINAL]);
   expect(screen.getByText('KC @ BUF saved in 2 pools')).toBeOnTheScreen();
 });
 
 it('clears an override', async () => {
   await renderEditor({ ...FINAL, isResultOverridden: true });
-  await pressControl('Clear override');
-  await pressControl('Clear');
+  await pressButton('Clear override');
+  await pressButton('Clear');
   expect(screen.getByRole('button', { name: 'Chiefs' })).not.toHaveTextContent(/Override/);
 });
 
@@ -143,7 +144,7 @@ it('keeps the scores when the save fails', async () => {
   const { server } = await renderEditor();
   await enterFinal();
   server.isReachable = false;
-  await pressControl('Save');
+  await pressButton('Save');
   expect(screen.getByText(/Can’t reach Hashmark/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Bills score')).toHaveDisplayValue('17');
 });
@@ -151,6 +152,6 @@ it('keeps the scores when the save fails', async () => {
 it('asks before discarding typed scores', async () => {
   await renderEditor();
   await enterFinal();
-  await pressControl('Back');
+  await pressButton('Back');
   expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
 });

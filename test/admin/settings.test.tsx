@@ -7,8 +7,8 @@ import type { FakeServer } from '../fakeServer';
 import { createErrorResponse } from '../fakeServer/core';
 import { buildPage } from '../fakeServer/routes/pools';
 import { buildPool } from '../fixtures/pools';
+import { pressButton } from '../support/controls';
 import { openPoolRoute } from '../support/openPoolRoute';
-import { pressButton } from '../support/pressButton';
 import { advanceTime } from '../support/renderApp';
 
 function openSettings(fields: Partial<Pool> = {}) {

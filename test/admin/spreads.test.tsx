@@ -1,7 +1,8 @@
 import { screen } from 'expo-router/testing-library';
 
 import { buildAdminGame } from '../fixtures/adminGames';
-import { createResultServer, fillField, pressControl, renderAdminRoute } from '../support/results';
+import { enterText, pressButton, pressControl } from '../support/controls';
+import { createResultServer, renderAdminRoute } from '../support/results';
 
 const KC_SPREAD = 'spread for Chiefs @ Bills';
 
@@ -19,10 +20,10 @@ async function renderSpreads(firstGame = buildAdminGame()) {
 
 it('sends all edits in one request, on Save', async () => {
   const { listSentLines } = await renderSpreads();
-  await pressControl(`Increase ${KC_SPREAD}`);
-  await pressControl(`Increase ${KC_SPREAD}`);
-  await pressControl(/Cowboys/, 'radio');
-  await pressControl('Save 2 changes');
+  await pressButton(`Increase ${KC_SPREAD}`);
+  await pressButton(`Increase ${KC_SPREAD}`);
+  await pressControl('radio', /Cowboys/);
+  await pressButton('Save 2 changes');
   expect(listSentLines()).toEqual([{ 'game-1-KC-BUF': -4.5, 'game-1-PHI-DAL': -3 }]);
   expect(screen.getByText('Bills by 4.5')).toBeOnTheScreen();
   expect(screen.queryByText('Not saved')).toBeNull();
@@ -30,16 +31,16 @@ it('sends all edits in one request, on Save', async () => {
 
 it('keeps an edit while another week is shown', async () => {
   const { listSentLines } = await renderSpreads();
-  await fillField(KC_SPREAD, '7');
-  await pressControl('Week 2', 'tab');
-  await pressControl('Save 1 change');
+  await enterText(KC_SPREAD, '7');
+  await pressControl('tab', 'Week 2');
+  await pressButton('Save 1 change');
   expect(listSentLines()).toEqual([{ 'game-1-KC-BUF': -7 }]);
 });
 
 it('blocks Save while a typed spread is past 30', async () => {
   await renderSpreads();
-  await fillField(KC_SPREAD, '3');
-  await fillField(KC_SPREAD, '35');
+  await enterText(KC_SPREAD, '3');
+  await enterText(KC_SPREAD, '35');
   expect(screen.getByText('Enter a whole or half number from 0 to 30.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Save 1 change' })).toBeDisabled();
 });
@@ -50,8 +51,8 @@ it('resets a line to the feed’s', async () => {
     homeLine: 7,
     isLineOverridden: true,
   });
-  await pressControl(/Reset Chiefs @ Bills to the feed/);
-  await pressControl('Save 1 change');
+  await pressButton(/Reset Chiefs @ Bills to the feed/);
+  await pressButton('Save 1 change');
   expect(listSentLines()).toEqual([{ 'game-1-KC-BUF': null }]);
 });
 
@@ -63,10 +64,10 @@ it('shows a locked game without controls', async () => {
 
 it('keeps the other edits when one game has locked', async () => {
   const { server } = await renderSpreads();
-  await fillField(KC_SPREAD, '7');
-  await pressControl(/Cowboys/, 'radio');
+  await enterText(KC_SPREAD, '7');
+  await pressControl('radio', /Cowboys/);
   server.results.games[0]!.isLocked = true;
-  await pressControl('Save 2 changes');
+  await pressButton('Save 2 changes');
   expect(screen.getByText('The spread locked')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Save 1 change' })).toBeEnabled();
 });

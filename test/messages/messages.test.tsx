@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { createFakeServer } from '../fakeServer';
 import { createErrorResponse } from '../fakeServer/core';
-import { pressButton } from '../support/pressButton';
+import { pressButton } from '../support/controls';
 import { advanceTime, renderApp } from '../support/renderApp';
 
 async function openMessages({ isCommissioner }: { isCommissioner: boolean }) {

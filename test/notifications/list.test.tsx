@@ -3,7 +3,7 @@ import { screen } from 'expo-router/testing-library';
 import { flattenPages } from '@/services/query/pagination';
 
 import { createFakeServer } from '../fakeServer';
-import { pressButton } from '../support/pressButton';
+import { pressButton } from '../support/controls';
 import { advanceTime, renderApp, setOnline } from '../support/renderApp';
 
 async function openList(...notifications: object[]) {

@@ -4,7 +4,7 @@ import { getTeamButton, listSavedTeams, pressTeams, renderPicks } from './suppor
 import { buildRanking, buildTeamPick, buildWeek, getWeights } from './weekFixtures';
 import { buildTeam } from '../fixtures/games';
 import { buildEntry } from '../fixtures/pools';
-import { pressButton } from '../support/pressButton';
+import { pressButton } from '../support/controls';
 import { advanceTime } from '../support/renderApp';
 
 describe('High 5', () => {

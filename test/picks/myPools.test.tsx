@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
 import { HOUR_MS, listSavedTeams, pressTeams, renderPicks } from './support';
-import { pressButton } from '../support/pressButton';
+import { pressButton } from '../support/controls';
 import { advanceTime, setOnline } from '../support/renderApp';
 
 /** Opens the pool for the first time with no network, picks the Chiefs, and returns to My Pools. */

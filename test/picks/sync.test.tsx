@@ -20,7 +20,7 @@ import {
 } from './support';
 import { buildTeamPick } from './weekFixtures';
 import { createErrorResponse, FakeResponse } from '../fakeServer/core';
-import { pressButton } from '../support/pressButton';
+import { pressButton } from '../support/controls';
 import { advanceTime, setForeground, setOnline } from '../support/renderApp';
 
 const OFFLINE_STATUS = 'Pending – sends when you’re back online';

@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
 import { createFakeServer } from '../fakeServer';
-import { pressButton } from '../support/pressButton';
+import { pressButton } from '../support/controls';
 import { advanceTime, renderApp } from '../support/renderApp';
 
 const POOL = { id: 'pool-1', name: 'Office Pool', format: 'pickem' } as const;

@@ -2,7 +2,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { usePreferencesStore } from '@/store/preferences';
 
-import { pressButton } from '../support/pressButton';
+import { pressButton } from '../support/controls';
 import { advanceTime, renderApp } from '../support/renderApp';
 
 async function saveName(name: string) {

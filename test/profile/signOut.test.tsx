@@ -3,7 +3,7 @@ import { act, screen } from 'expo-router/testing-library';
 import { recordEdit, usePendingPicksStore } from '@/store/pendingPicks';
 
 import { buildGame } from '../fixtures/games';
-import { pressButton } from '../support/pressButton';
+import { pressButton } from '../support/controls';
 import { renderApp, setOnline } from '../support/renderApp';
 
 async function signOutWithPendingPick() {

@@ -1,22 +1,23 @@
 import { fireEvent, screen, within } from 'expo-router/testing-library';
 
-import { press, renderAdminRoute, typeText } from './support';
+import { renderAdminRoute } from './support';
 import { createErrorResponse } from '../fakeServer/core';
+import { enterText, pressButton, pressControl } from '../support/controls';
 
 const GAME_CARD = '@ Tigers';
 
 async function fillNewGame(awayTeam: string, homeTeam: string) {
-  await press('Add game');
-  await typeText('Away team', awayTeam);
-  await typeText('Home team', homeTeam);
+  await pressButton('Add game');
+  await enterText('Away team', awayTeam);
+  await enterText('Home team', homeTeam);
 }
 
 it('shows an added game in its week', async () => {
   await renderAdminRoute('schedule', (server) => server.schedule.addGame());
 
   await fillNewGame('Hornets', 'Owls');
-  await typeText('Week', '2');
-  await press('Save game');
+  await enterText('Week', '2');
+  await pressButton('Save game');
 
   expect(await screen.findByRole('button', { name: '@ Owls' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: GAME_CARD })).toBeNull();
@@ -26,8 +27,8 @@ it('sends the chosen kickoff', async () => {
   const { server, pool } = await renderAdminRoute('schedule');
 
   await fillNewGame('Hornets', 'Owls');
-  await typeText('Kickoff', '2040-09-08T17:00:00.000Z');
-  await press('Save game');
+  await enterText('Kickoff', '2040-09-08T17:00:00.000Z');
+  await pressButton('Save game');
 
   const [request] = server.getRequests('post', `/pools/${pool.id}/games`);
   expect(request?.body.kickoff).toBe('2040-09-08T17:00:00.000Z');
@@ -37,7 +38,7 @@ it('refuses a team that plays itself', async () => {
   await renderAdminRoute('schedule');
 
   await fillNewGame('Owls', 'owls');
-  await press('Save game');
+  await pressButton('Save game');
 
   expect(screen.getByText('A team can’t play itself.')).toBeOnTheScreen();
 });
@@ -59,7 +60,7 @@ it('keeps the form when the server refuses the game', async () => {
   );
 
   await fillNewGame('Hornets', 'Owls');
-  await press('Save game');
+  await pressButton('Save game');
 
   expect(screen.getByText('A week can have up to 150 games')).toBeOnTheScreen();
   expect(screen.getByLabelText('Away team')).toHaveDisplayValue('Hornets');
@@ -68,9 +69,9 @@ it('keeps the form when the server refuses the game', async () => {
 it('cancels a game', async () => {
   await renderAdminRoute('schedule', (server) => server.schedule.addGame());
 
-  await press(GAME_CARD);
-  await press('Cancelled', 'radio');
-  await press('Save game');
+  await pressButton(GAME_CARD);
+  await pressControl('radio', 'Cancelled');
+  await pressButton('Save game');
 
   expect(screen.getByRole('button', { name: 'Cancelled' })).toBeOnTheScreen();
 });
@@ -78,9 +79,9 @@ it('cancels a game', async () => {
 it('keeps the status of a final game that is edited', async () => {
   await renderAdminRoute('schedule', (server) => server.schedule.addGame({ status: 'final' }));
 
-  await press(GAME_CARD);
-  await typeText('Home team', 'Owls');
-  await press('Save game');
+  await pressButton(GAME_CARD);
+  await enterText('Home team', 'Owls');
+  await pressButton('Save game');
 
   expect(screen.getByText('@ Owls')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Final' })).toBeOnTheScreen();
@@ -89,9 +90,9 @@ it('keeps the status of a final game that is edited', async () => {
 it('deletes a game after confirmation', async () => {
   await renderAdminRoute('schedule', (server) => server.schedule.addGame());
 
-  await press(GAME_CARD);
-  await press('Delete game');
-  await press('Delete');
+  await pressButton(GAME_CARD);
+  await pressButton('Delete game');
+  await pressButton('Delete');
 
   expect(screen.getByText('No games yet')).toBeOnTheScreen();
 });
@@ -101,7 +102,7 @@ it('explains why a game with picks cannot be deleted', async () => {
     server.schedule.addGame({ deletionRefusal: 'This game has picks.' }),
   );
 
-  await press(GAME_CARD);
+  await pressButton(GAME_CARD);
 
   expect(screen.getByText(/This game has picks. It can be cancelled/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Delete game' })).toBeNull();

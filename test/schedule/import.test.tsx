@@ -1,7 +1,8 @@
 import { screen } from 'expo-router/testing-library';
 
-import { press, renderAdminRoute } from './support';
+import { renderAdminRoute } from './support';
 import { createErrorResponse } from '../fakeServer/core';
+import { pressButton, pressControl } from '../support/controls';
 import { setOnline } from '../support/renderApp';
 
 const REPORT = {
@@ -29,7 +30,7 @@ async function renderImport(respond: (fields) => unknown = () => REPORT) {
 it('previews a file without applying it', async () => {
   const { uploads } = await renderImport();
 
-  await press('Choose file');
+  await pressButton('Choose file');
 
   expect(screen.getByText('Wildcats @ Tigers')).toBeOnTheScreen();
   expect(screen.getByText('Columns not used: Venue')).toBeOnTheScreen();
@@ -42,12 +43,12 @@ it('applies the file with every answer given', async () => {
     return timezone ? REPORT : createErrorResponse(422, 'timezone_required', 'Which zone?');
   });
 
-  await press('Choose file');
-  await press(/Month first/, 'radio');
-  await press('Continue');
-  await press(/Central Time/, 'radio');
-  await press('Continue');
-  await press('Import 1 game');
+  await pressButton('Choose file');
+  await pressControl('radio', /Month first/);
+  await pressButton('Continue');
+  await pressControl('radio', /Central Time/);
+  await pressButton('Continue');
+  await pressButton('Import 1 game');
 
   expect(uploads.at(-1)).toEqual({
     isDayFirst: 'false',
@@ -63,7 +64,7 @@ it('lists each bad row with its column and cause', async () => {
   ];
   await renderImport(() => createErrorResponse(422, 'invalid_rows', 'Fix 2 rows', { rowErrors }));
 
-  await press('Choose file');
+  await pressButton('Choose file');
 
   expect(screen.getByText('Row 2 · Week')).toBeOnTheScreen();
   expect(screen.getByText('Is the same game as row 4')).toBeOnTheScreen();
@@ -72,7 +73,7 @@ it('lists each bad row with its column and cause', async () => {
 it('offers no import when the file changes nothing', async () => {
   await renderImport(() => ({ ...REPORT, createdCount: 0, unchangedCount: 1, changes: [] }));
 
-  await press('Choose file');
+  await pressButton('Choose file');
 
   expect(screen.getByText('Nothing to import')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Import/ })).toBeNull();
@@ -80,10 +81,10 @@ it('offers no import when the file changes nothing', async () => {
 
 it('keeps the preview when applying fails', async () => {
   await renderImport();
-  await press('Choose file');
+  await pressButton('Choose file');
 
   await setOnline(false);
-  await press('Import 1 game');
+  await pressButton('Import 1 game');
 
   expect(screen.getByText('You’re offline. Reconnect and try again.')).toBeOnTheScreen();
   expect(screen.getByText('Wildcats @ Tigers')).toBeOnTheScreen();
@@ -92,10 +93,10 @@ it('keeps the preview when applying fails', async () => {
 it('resends the same file after a connection failure', async () => {
   const { server } = await renderImport();
   server.isReachable = false;
-  await press('Choose file');
+  await pressButton('Choose file');
 
   server.isReachable = true;
-  await press('Try again');
+  await pressButton('Try again');
 
   expect(screen.getByText('Wildcats @ Tigers')).toBeOnTheScreen();
 });
@@ -103,8 +104,8 @@ it('resends the same file after a connection failure', async () => {
 it('shares the template of the chosen kind', async () => {
   const { services } = await renderImport();
 
-  await press('Players', 'radio');
-  await press('Get a template');
+  await pressControl('radio', 'Players');
+  await pressButton('Get a template');
 
   expect(services.sharing.files[0]?.contents).toMatch(/^Team,Player,Position\r\n/);
 });

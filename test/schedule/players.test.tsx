@@ -1,8 +1,9 @@
 import { screen } from 'expo-router/testing-library';
 
 import type { FakeServer } from '../fakeServer';
-import { press, renderAdminRoute, typeText } from './support';
+import { renderAdminRoute } from './support';
 import { createErrorResponse } from '../fakeServer/core';
+import { enterText, pressButton } from '../support/controls';
 
 function addPlayers(server: FakeServer) {
   server.schedule.addPlayer('Marcus Bell');
@@ -10,10 +11,10 @@ function addPlayers(server: FakeServer) {
 }
 
 async function addPlayerByForm() {
-  await press('Add player');
-  await typeText('Name', 'Marcus Bell');
-  await typeText('Team', 'Owls');
-  await press('Save player');
+  await pressButton('Add player');
+  await enterText('Name', 'Marcus Bell');
+  await enterText('Team', 'Owls');
+  await pressButton('Save player');
 }
 
 it('lists an added player', async () => {
@@ -28,7 +29,7 @@ it('starts the next player on the same team', async () => {
   await renderAdminRoute('players');
   await addPlayerByForm();
 
-  await press('Add player');
+  await pressButton('Add player');
 
   expect(screen.getByLabelText('Team')).toHaveDisplayValue('Owls');
 });
@@ -36,7 +37,7 @@ it('starts the next player on the same team', async () => {
 it('narrows the list to the search', async () => {
   await renderAdminRoute('players', addPlayers);
 
-  await typeText('Search name, team or position', 'Eli');
+  await enterText('Search name, team or position', 'Eli');
 
   expect(await screen.findByText('1 player')).toBeOnTheScreen();
   expect(screen.queryByText('Marcus Bell')).toBeNull();
@@ -45,9 +46,9 @@ it('narrows the list to the search', async () => {
 it('shows an edited position', async () => {
   await renderAdminRoute('players', addPlayers);
 
-  await press(/Eli Navarro/);
-  await typeText('Position (optional)', 'TE');
-  await press('Save player');
+  await pressButton(/Eli Navarro/);
+  await enterText('Position (optional)', 'TE');
+  await pressButton('Save player');
 
   expect(screen.getByText('TE · Tigers')).toBeOnTheScreen();
 });
@@ -55,9 +56,9 @@ it('shows an edited position', async () => {
 it('deletes a player after confirmation', async () => {
   await renderAdminRoute('players', addPlayers);
 
-  await press(/Eli Navarro/);
-  await press('Delete player');
-  await press('Delete');
+  await pressButton(/Eli Navarro/);
+  await pressButton('Delete player');
+  await pressButton('Delete');
 
   expect(screen.getByText('1 player')).toBeOnTheScreen();
 });
@@ -68,9 +69,9 @@ it('shows why a picked player cannot be deleted', async () => {
     createErrorResponse(409, 'player_has_picks', 'Someone has picked Eli Navarro'),
   );
 
-  await press(/Eli Navarro/);
-  await press('Delete player');
-  await press('Delete');
+  await pressButton(/Eli Navarro/);
+  await pressButton('Delete player');
+  await pressButton('Delete');
 
   expect(screen.getByText('Someone has picked Eli Navarro')).toBeOnTheScreen();
 });

@@ -1,10 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { captureScreens } from './support/capture';
-
-function clickButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).click();
-}
+import { clickButton } from './support/steps';
 
 async function openDetails(page: Page, format = 'Pick') {
   await page.getByRole('radio', { name: new RegExp(`^\\W*${format}`) }).click();

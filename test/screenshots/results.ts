@@ -1,6 +1,5 @@
-import type { Page } from '@playwright/test';
-
 import { captureScreens, type Screen } from './support/capture';
+import { clickButton } from './support/steps';
 import { enterScores } from '../e2e/support/results';
 
 const GAMES_PATH = '/pools/:poolId/admin/games';
@@ -11,10 +10,6 @@ const spreads = { pool, route: '/pools/:poolId/admin/spreads' };
 const results = { pool, route: '/pools/:poolId/admin/results' };
 const standings = { pool, route: '/pools/:poolId/admin/standings' };
 const touchdownResults = { ...results, user: 'marco', pool: 'End Zone Club' };
-
-function clickButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).first().click();
-}
 
 /** Replaces the response with a week whose games have all moved away. */
 const emptyWeek: Screen['prepare'] = (page) =>

@@ -1,6 +1,5 @@
-import type { Page } from '@playwright/test';
-
 import { captureScreens, type Screen } from './support/capture';
+import { pressButtons } from './support/steps';
 import { chooseFile } from '../e2e/support/chooseFile';
 
 const pool = { user: 'ray', pool: 'Valley Conference Calls' };
@@ -8,12 +7,6 @@ const games = { ...pool, route: '/pools/:poolId/admin/schedule' };
 const players = { ...pool, route: '/pools/:poolId/admin/players' };
 const importRoute = { ...pool, route: '/pools/:poolId/admin/import' };
 const HEADER = 'Week,Date,Time,Visitor,Home,Stadium';
-
-function pressButtons(...names: (string | RegExp)[]) {
-  return async (page: Page) => {
-    for (const name of names) await page.getByRole('button', { name }).first().click();
-  };
-}
 
 function uploadLines(...lines: string[]): Screen['steps'] {
   return (page, { errors }) => {

@@ -70,6 +70,17 @@ function fillRoute(route: string, pool?: Pool) {
     .replace(':inviteCode', pool.inviteCode);
 }
 
+/** Chromium scrolls a sheet's clipped frame to reach a control that is still sliding in. */
+function resetSheetFrames(page: Page) {
+  return page.getByRole('dialog').evaluateAll((dialogs) => {
+    for (const dialog of dialogs) {
+      for (let frame = dialog.parentElement; frame; frame = frame.parentElement) {
+        if (getComputedStyle(frame).overflowY === 'hidden') frame.scrollTop = 0;
+      }
+    }
+  });
+}
+
 /** Saves both schemes, and returns their accessibility violations. */
 async function saveImages(page: Page, requests: RequestTracker, name: string) {
   const violations: string[] = [];
@@ -77,6 +88,7 @@ async function saveImages(page: Page, requests: RequestTracker, name: string) {
   for (const colorScheme of ['light', 'dark'] as const) {
     await page.emulateMedia({ colorScheme });
     await requests.waitUntilIdle(page);
+    await resetSheetFrames(page);
     await page.screenshot({
       path: path.join(directory, `${name}-${colorScheme}.png`),
     });
