@@ -46,6 +46,8 @@ export function PagedList<Item extends { id: string }>({
     }
     return (
       <FlashList
+        // Lets a hardware keyboard scroll a list whose rows take no focus.
+        tabIndex={0}
         data={items}
         keyExtractor={(item) => item.id}
         renderItem={({ item, index }) => renderItem(item, items[index - 1])}

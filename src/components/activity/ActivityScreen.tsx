@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
+import { LogDayHeading } from '@/components/LogDayHeading';
 import { PagedList } from '@/components/PagedList';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -15,7 +16,6 @@ import { useServerNow } from '@/hooks/useServerNow';
 
 import { ActivityRow } from './ActivityRow';
 import { activityCategories, listFilterOptions, type ActivityCategory } from './categories';
-import { DayHeading } from './DayHeading';
 
 export function ActivityScreen({ poolId }: { poolId: string }) {
   const pool = usePool(poolId).data;
@@ -67,7 +67,11 @@ export function ActivityScreen({ poolId }: { poolId: string }) {
         }
         renderItem={(event, previousEvent) => (
           <>
-            <DayHeading time={event.createdAt} previousTime={previousEvent?.createdAt} now={now} />
+            <LogDayHeading
+              time={event.createdAt}
+              previousTime={previousEvent?.createdAt}
+              now={now}
+            />
             <ActivityRow event={event} />
           </>
         )}

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
+import { LogDayHeading } from '@/components/LogDayHeading';
 import { PagedList } from '@/components/PagedList';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -11,7 +12,6 @@ import { usePickHistory } from '@/hooks/activity/useActivity';
 import { useServerNow } from '@/hooks/useServerNow';
 import type { Pool } from '@/services/api/models';
 
-import { DayHeading } from './DayHeading';
 import { PickChangeCard } from './PickChangeCard';
 
 const SKELETON_CARD_HEIGHTS = [72, 120, 72, 168, 72];
@@ -53,7 +53,7 @@ export function PickHistoryList({ pool, entryId }: { pool: Pool; entryId: string
       }
       renderItem={(change, previousChange) => (
         <>
-          <DayHeading time={change.savedAt} previousTime={previousChange?.savedAt} now={now} />
+          <LogDayHeading time={change.savedAt} previousTime={previousChange?.savedAt} now={now} />
           <PickChangeCard
             change={change}
             weekLabel={weekLabels.get(change.week) ?? `Week ${change.week}`}

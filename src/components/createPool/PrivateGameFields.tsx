@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { FieldError } from '@/components/ui/FieldError';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { SectionHeading } from '@/components/ui/SectionHeading';
+import { NFL_TEAM_HINT } from '@/constants/teams';
 import { spacing } from '@/constants/theme';
 import { useServices } from '@/contexts/ServicesContext';
 import type { NewPool } from '@/schemas/newPool';
@@ -34,6 +35,9 @@ export function PrivateGameFields() {
           </View>
         ))}
       </View>
+      <AppText variant="caption" color="textSecondary">
+        {NFL_TEAM_HINT}
+      </AppText>
       <View style={styles.kickoff}>
         <AppText aria-hidden variant="bodyStrong">
           Kickoff

@@ -1,15 +1,11 @@
-import dayjs from 'dayjs';
 import { router } from 'expo-router';
-import { StyleSheet } from 'react-native';
 
+import { LogDayHeading } from '@/components/LogDayHeading';
 import { PagedList } from '@/components/PagedList';
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { spacing } from '@/constants/theme';
 import { useNotifications } from '@/hooks/notifications/useNotifications';
 import { useServerNow } from '@/hooks/useServerNow';
-import { formatDayHeading } from '@/utils/formatTime';
 
 import { NoticeListSkeleton } from './NoticeListSkeleton';
 import { NotificationRow } from './NotificationRow';
@@ -34,16 +30,14 @@ export function NotificationList() {
       }
       renderItem={(notification, previous) => (
         <>
-          {!(previous && dayjs(previous.createdAt).isSame(notification.createdAt, 'day')) && (
-            <AppText role="heading" variant="overline" color="textSecondary" style={styles.day}>
-              {formatDayHeading(notification.createdAt, now)}
-            </AppText>
-          )}
+          <LogDayHeading
+            time={notification.createdAt}
+            previousTime={previous?.createdAt}
+            now={now}
+          />
           <NotificationRow notification={notification} />
         </>
       )}
     />
   );
 }
-
-const styles = StyleSheet.create({ day: { paddingTop: spacing.xs, paddingBottom: spacing.sm } });

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
-import { Icon, type IconName } from '@/components/ui/Icon';
+import { FormatIcon } from '@/components/ui/FormatIcon';
+import type { IconName } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { formats } from '@/constants/formats';
 import { radii, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import { useMarkRead } from '@/hooks/notifications/useNotifications';
@@ -39,12 +39,10 @@ export function NotificationRow({ notification }: { notification: Notification }
 
   return (
     <Touchable onPress={openNotification} style={[styles.row, !isRead && styles.unread]}>
-      <View style={[styles.iconCircle, { backgroundColor: formats[poolFormat].color }]}>
-        <Icon name={icon} size={20} color="textOnColor" />
-      </View>
+      <FormatIcon format={poolFormat} icon={icon} />
       <View style={styles.texts}>
         <View style={styles.titleRow}>
-          <AppText variant="subheading" numberOfLines={1} style={styles.title}>
+          <AppText variant="subheading" style={styles.title}>
             {title}
           </AppText>
           {!isRead && <Badge label="New" />}
@@ -64,20 +62,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
   row: {
     flexDirection: 'row',
     gap: spacing.md,
-    marginBottom: spacing.sm,
+    marginTop: spacing.sm,
     padding: spacing.md,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radii.card,
   },
   unread: { borderColor: colors.surface, backgroundColor: colors.surface },
-  iconCircle: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: 38,
-    height: 38,
-    borderRadius: radii.full,
-  },
   texts: { flex: 1, gap: 2 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flex: 1 },

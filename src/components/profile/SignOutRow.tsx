@@ -21,6 +21,7 @@ export function SignOutRow() {
       <ListRow
         icon="log-out-outline"
         title="Sign out"
+        hasChevron={false}
         badge={hasPendingPicks ? `${pluralize(pendingPickCount, 'pick')} pending` : undefined}
         onPress={hasPendingPicks ? () => setIsConfirming(true) : signOut}
       />

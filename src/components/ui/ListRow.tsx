@@ -14,6 +14,8 @@ type ListRowProps = Omit<RowContentProps, 'color'> & {
   /** Replaces the chevron. */
   trailing?: ReactNode;
   isDestructive?: boolean;
+  /** False for a row that acts at once instead of opening something. */
+  hasChevron?: boolean;
   onPress?: () => void;
 };
 
@@ -24,10 +26,10 @@ export function ListRow({
   trailing,
   isDestructive = false,
   onPress,
+  hasChevron = onPress !== undefined && !isDestructive,
   ...contentProps
 }: ListRowProps) {
   const styles = useRowStyles();
-  const hasChevron = onPress !== undefined && !isDestructive;
   const content = (
     <>
       {leading}

@@ -4,9 +4,9 @@ import { useApi } from '@/contexts/ApiContext';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import type { PlayerFormValues } from '@/schemas/schedule';
 import type { Schema } from '@/services/api/types';
+import { getNextOffset, PAGE_SIZE } from '@/services/query/pagination';
 import { queryKeys } from '@/services/query/queryKeys';
 
-const PAGE_SIZE = 50;
 const MAX_SEARCH_LENGTH = 60;
 
 export type SchedulePlayer = Schema<'SchedulePlayerPublic'>;
@@ -16,20 +16,17 @@ export function useSchedulePlayers(poolId: string, searchText: string) {
   const search = searchText.trim().slice(0, MAX_SEARCH_LENGTH);
   return useInfiniteQuery({
     queryKey: queryKeys.pool(poolId, 'schedule', 'players', { search }),
-    queryFn: ({ pageParam: offset, signal }) =>
-      api.get('/pools/{poolId}/players', {
+    queryFn: async ({ pageParam, signal }) => {
+      const page = await api.get('/pools/{poolId}/players', {
         path: { poolId },
-        query: { search, offset, limit: PAGE_SIZE },
+        query: { search, limit: PAGE_SIZE, offset: pageParam },
         signal,
-      }),
+      });
+      // The previous search's pages stay on screen while this one loads, so each names its search.
+      return { ...page, search };
+    },
     initialPageParam: 0,
-    getNextPageParam: (page, _, offset) =>
-      offset + PAGE_SIZE < page.totalCount ? offset + PAGE_SIZE : undefined,
-    select: ({ pages }) => ({
-      search,
-      players: pages.flatMap((page) => page.items),
-      totalCount: pages[0]?.totalCount ?? 0,
-    }),
+    getNextPageParam: getNextOffset,
     placeholderData: keepPreviousData,
   });
 }

@@ -21,6 +21,11 @@ import { ProgressCard } from './ProgressCard';
 
 type AdminHomeProps = { pool: Pool; summaryQuery: UseQueryResult<AdminSummary> };
 
+function getWeekTitle(pool: Pool, summary: AdminSummary): string {
+  if (pool.format === 'box') return 'The game';
+  return summary.currentWeek && pool.status !== 'completed' ? 'This week' : 'Season';
+}
+
 export function AdminHome({ pool, summaryQuery }: AdminHomeProps) {
   return (
     <QueryView query={summaryQuery} skeleton={<AdminHomeSkeleton />}>
@@ -31,10 +36,7 @@ export function AdminHome({ pool, summaryQuery }: AdminHomeProps) {
             <MissingEntries week={summary.currentWeek} />
           )}
           <AttentionSection pool={pool} items={summary.attentionItems} />
-          <RowSection
-            title={pool.format === 'box' ? 'The game' : 'This week'}
-            rows={listWeekRows(pool, summary)}
-          />
+          <RowSection title={getWeekTitle(pool, summary)} rows={listWeekRows(pool, summary)} />
           <RowSection title="Schedule" rows={listScheduleRows(pool, summary)} />
           <PoolSection pool={pool} />
         </>

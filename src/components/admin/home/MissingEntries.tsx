@@ -39,7 +39,7 @@ export function MissingEntries({ week }: { week: WeekSummary }) {
     <>
       <Card onPress={() => setIsOpen(true)} style={styles.card}>
         <View style={styles.texts}>
-          <AppText variant="overline" color="textSecondary">
+          <AppText variant="caption" color="textSecondary">
             {[title, deadline].filter(Boolean).join(' · ')}
           </AppText>
           <AppText variant="bodyLarge">

@@ -39,6 +39,8 @@ export function ProgressCard({ pool, summary }: { pool: Pool; summary: AdminSumm
   const sendReminder = useSendReminder(pool.id);
   const { headline, bar } = describeProgress(pool, summary);
   const dueMemberCount = summary.currentWeek?.dueMemberCount ?? 0;
+  // After a long pool name, the week wraps as a whole.
+  const weekLabel = summary.currentWeek?.label.replaceAll(' ', '\u00a0');
 
   return (
     <Card style={styles.card}>
@@ -46,7 +48,7 @@ export function ProgressCard({ pool, summary }: { pool: Pool; summary: AdminSumm
       <View style={styles.row}>
         <View style={styles.texts}>
           <AppText variant="overline" color="textOnColor">
-            {[pool.name, summary.currentWeek?.label].filter(Boolean).join(' · ')}
+            {[pool.name, weekLabel].filter(Boolean).join(' · ')}
           </AppText>
           <AppText variant="score" color="textOnColor">
             {headline}

@@ -7,6 +7,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Stepper } from '@/components/ui/Stepper';
+import { NFL_TEAM_HINT } from '@/constants/teams';
 import {
   hasResult,
   useSaveGame,
@@ -62,6 +63,7 @@ export function GameSheet(props: GameSheetProps) {
     <Sheet
       isOpen
       title={game ? 'Edit game' : 'Add game'}
+      subtitle={teams.length === 0 ? NFL_TEAM_HINT : undefined}
       isBusy={saveGame.isPending}
       hasUnsavedChanges={formState.isDirty}
       onClose={onClose}

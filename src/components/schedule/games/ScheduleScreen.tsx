@@ -10,6 +10,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { WeekSelector } from '@/components/ui/WeekSelector';
 import { spacing } from '@/constants/theme';
+import { useAdminPool } from '@/contexts/AdminPoolContext';
 import { usePrivateSchedule, type ScheduleGame } from '@/hooks/schedule/useScheduleGames';
 import { useListBottomPadding } from '@/hooks/useListBottomPadding';
 import { invalidatePool } from '@/services/query/queryKeys';
@@ -18,11 +19,12 @@ import { GameSheet } from './GameSheet';
 import { ScheduleSkeleton } from './ScheduleSkeleton';
 import { WeekGames } from './WeekGames';
 
-export function ScheduleScreen({ poolId }: { poolId: string }) {
+export function ScheduleScreen() {
+  const pool = useAdminPool();
   const router = useRouter();
   const queryClient = useQueryClient();
   const paddingBottom = useListBottomPadding();
-  const scheduleQuery = usePrivateSchedule(poolId);
+  const scheduleQuery = usePrivateSchedule(pool.id);
   const [chosenWeek, setChosenWeek] = useState<number>();
   const [editedGame, setEditedGame] = useState<ScheduleGame | 'new'>();
   const [lastSavedGame, setLastSavedGame] = useState<ScheduleGame>();
@@ -31,7 +33,7 @@ export function ScheduleScreen({ poolId }: { poolId: string }) {
   const week = [chosenWeek, currentWeek, weeks[0]?.week].find((number) =>
     weeks.some((option) => option.week === number),
   );
-  const openImport = () => router.push(`/pools/${poolId}/admin/import`);
+  const openImport = () => router.push(`/pools/${pool.id}/admin/import`);
   const addButton = <Button label="Add game" icon="add" onPress={() => setEditedGame('new')} />;
 
   function showSavedGame(game: ScheduleGame) {
@@ -44,6 +46,7 @@ export function ScheduleScreen({ poolId }: { poolId: string }) {
     <AdminScreen
       isScrollable={false}
       title="Schedule"
+      subtitle={pool.name}
       actions={[{ icon: 'cloud-upload-outline', label: 'Import games', onPress: openImport }]}
       footer={canAddGames && weeks.length > 0 && addButton}
     >
@@ -54,11 +57,11 @@ export function ScheduleScreen({ poolId }: { poolId: string }) {
               <WeekSelector weeks={weeks} selectedWeek={week} onSelect={setChosenWeek} />
               <ScrollView
                 refreshControl={
-                  <PullToRefresh onRefresh={() => invalidatePool(queryClient, poolId)} />
+                  <PullToRefresh onRefresh={() => invalidatePool(queryClient, pool.id)} />
                 }
                 contentContainerStyle={[styles.games, { paddingBottom }]}
               >
-                <WeekGames poolId={poolId} week={week} onEdit={setEditedGame} />
+                <WeekGames poolId={pool.id} week={week} onEdit={setEditedGame} />
               </ScrollView>
             </>
           ) : (
@@ -75,7 +78,7 @@ export function ScheduleScreen({ poolId }: { poolId: string }) {
       </QueryView>
       {editedGame && (
         <GameSheet
-          poolId={poolId}
+          poolId={pool.id}
           game={editedGame === 'new' ? undefined : editedGame}
           teams={teams}
           defaultWeek={week ?? 1}

@@ -1,60 +1,47 @@
-import { FlatList, StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { PagedList } from '@/components/PagedList';
 import { TeamBadge } from '@/components/teams/TeamBadge';
 import { AppText } from '@/components/ui/AppText';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
-import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { spacing } from '@/constants/theme';
 import type { SchedulePlayer, useSchedulePlayers } from '@/hooks/schedule/useSchedulePlayers';
 import { pluralize } from '@/utils/formatText';
 
 type PlayerListProps = {
   query: ReturnType<typeof useSchedulePlayers>;
+  emptyState: ReactElement;
   onEdit: (player: SchedulePlayer) => void;
 };
 
-export function PlayerList({ query, onEdit }: PlayerListProps) {
-  const { players = [], totalCount = 0 } = query.data ?? {};
-
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-  }
+export function PlayerList({ query, emptyState, onEdit }: PlayerListProps) {
+  const totalCount = query.data?.pages[0]?.totalCount ?? 0;
 
   return (
-    <FlatList
-      data={players}
-      keyExtractor={(player) => player.id}
-      renderItem={({ item: player }) => (
-        <ListRow
-          leading={<TeamBadge team={player.team} />}
-          title={player.name}
-          subtitle={[player.position, player.team.name].filter(Boolean).join(' · ')}
-          onPress={() => onEdit(player)}
-        />
+    <PagedList
+      query={query}
+      skeleton={<ListSkeleton rowCount={8} label="Loading players" />}
+      emptyState={emptyState}
+      nextPageLabel="Show more"
+      renderItem={(player, previousPlayer) => (
+        <>
+          {!previousPlayer && (
+            <AppText variant="overline" color="textSecondary" style={styles.count}>
+              {pluralize(totalCount, 'player')}
+            </AppText>
+          )}
+          <ListRow
+            leading={<TeamBadge team={player.team} />}
+            title={player.name}
+            subtitle={[player.position, player.team.name].filter(Boolean).join(' · ')}
+            onPress={() => onEdit(player)}
+          />
+        </>
       )}
-      ListHeaderComponent={
-        totalCount > 0 ? (
-          <AppText variant="overline" color="textSecondary">
-            {pluralize(totalCount, 'player')}
-          </AppText>
-        ) : null
-      }
-      ListEmptyComponent={
-        <EmptyState
-          icon="search"
-          title="No player matches"
-          message="Check the spelling, or add the player."
-        />
-      }
-      ListFooterComponent={query.isFetchingNextPage ? <ListSkeleton rowCount={2} /> : null}
-      onEndReached={loadNextPage}
-      refreshControl={<PullToRefresh onRefresh={query.refetch} />}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
     />
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1, padding: spacing.gutter } });
+const styles = StyleSheet.create({ count: { paddingTop: spacing.md } });

@@ -3,28 +3,29 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AdminScreen } from '@/components/admin/AdminScreen';
-import { QueryView } from '@/components/QueryView';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { SearchField } from '@/components/ui/SearchField';
 import { spacing } from '@/constants/theme';
+import { useAdminPool } from '@/contexts/AdminPoolContext';
 import { usePrivateSchedule } from '@/hooks/schedule/useScheduleGames';
 import { useSchedulePlayers, type SchedulePlayer } from '@/hooks/schedule/useSchedulePlayers';
 
 import { PlayerList } from './PlayerList';
 import { PlayerSheet } from './PlayerSheet';
 
-export function PlayersScreen({ poolId }: { poolId: string }) {
+export function PlayersScreen() {
+  const pool = useAdminPool();
   const router = useRouter();
   const [search, setSearch] = useState('');
   const [editedPlayer, setEditedPlayer] = useState<SchedulePlayer | 'new'>();
   const [lastTeamName, setLastTeamName] = useState('');
-  const playersQuery = useSchedulePlayers(poolId, search);
-  const teams = usePrivateSchedule(poolId).data?.teams ?? [];
+  const playersQuery = useSchedulePlayers(pool.id, search);
+  const teams = usePrivateSchedule(pool.id).data?.teams ?? [];
 
-  const isRosterEmpty = playersQuery.data?.totalCount === 0 && !playersQuery.data.search;
-  const openImport = () => router.push(`/pools/${poolId}/admin/import?kind=players`);
+  const firstPage = playersQuery.data?.pages[0];
+  const isRosterEmpty = firstPage?.totalCount === 0 && !firstPage.search;
+  const openImport = () => router.push(`/pools/${pool.id}/admin/import?kind=players`);
   const addButton = <Button label="Add player" icon="add" onPress={() => setEditedPlayer('new')} />;
 
   function showSavedPlayer(player: SchedulePlayer) {
@@ -38,6 +39,7 @@ export function PlayersScreen({ poolId }: { poolId: string }) {
     <AdminScreen
       isScrollable={false}
       title="Players"
+      subtitle={pool.name}
       actions={[{ icon: 'cloud-upload-outline', label: 'Import players', onPress: openImport }]}
       footer={playersQuery.data && !isRosterEmpty && addButton}
     >
@@ -50,15 +52,10 @@ export function PlayersScreen({ poolId }: { poolId: string }) {
           />
         </View>
       )}
-      <QueryView
+      <PlayerList
         query={playersQuery}
-        skeleton={
-          <View style={styles.gutter}>
-            <ListSkeleton rowCount={8} label="Loading players" />
-          </View>
-        }
-      >
-        {() =>
+        onEdit={setEditedPlayer}
+        emptyState={
           isRosterEmpty ? (
             <EmptyState
               icon="shirt-outline"
@@ -69,13 +66,17 @@ export function PlayersScreen({ poolId }: { poolId: string }) {
               <Button label="Import a file" variant="outlined" onPress={openImport} />
             </EmptyState>
           ) : (
-            <PlayerList query={playersQuery} onEdit={setEditedPlayer} />
+            <EmptyState
+              icon="search"
+              title="No player matches"
+              message="Check the spelling, or add the player."
+            />
           )
         }
-      </QueryView>
+      />
       {editedPlayer && (
         <PlayerSheet
-          poolId={poolId}
+          poolId={pool.id}
           player={editedPlayer === 'new' ? undefined : editedPlayer}
           teams={teams}
           defaultTeamName={lastTeamName}

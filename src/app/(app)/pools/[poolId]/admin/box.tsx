@@ -7,7 +7,7 @@ export default function BoxAdminRoute() {
   const pool = useAdminPool();
   const refreshPool = useRefreshPool(pool.id);
   return (
-    <AdminScreen title="Box squares" onRefresh={refreshPool}>
+    <AdminScreen title="Box squares" subtitle={pool.name} onRefresh={refreshPool}>
       <BoxAdmin pool={pool} />
     </AdminScreen>
   );

@@ -1,8 +1,5 @@
-import { useLocalSearchParams } from 'expo-router';
-
 import { PlayersScreen } from '@/components/schedule/players/PlayersScreen';
 
 export default function PlayersRoute() {
-  const { poolId } = useLocalSearchParams<{ poolId: string }>();
-  return <PlayersScreen poolId={poolId} />;
+  return <PlayersScreen />;
 }
