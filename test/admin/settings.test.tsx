@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import { findChangedSettings, getPoolSettings } from '@/schemas/poolSettings';
 import type { Pool } from '@/services/api/models';
@@ -6,8 +6,9 @@ import type { Pool } from '@/services/api/models';
 import type { FakeServer } from '../fakeServer';
 import { createErrorResponse } from '../fakeServer/core';
 import { buildPage } from '../fakeServer/routes/pools';
-import { buildPool } from '../fixtures/pools';
-import { pressButton } from '../support/controls';
+import { buildGame } from '../fixtures/games';
+import { buildLeague, buildPool } from '../fixtures/pools';
+import { enterText, pressButton, pressControl } from '../support/controls';
 import { openPoolRoute } from '../support/openPoolRoute';
 import { advanceTime } from '../support/renderApp';
 
@@ -30,19 +31,9 @@ function listUpdates(server: FakeServer) {
   return server.getRequests('patch', '/pools/pool-1').map(({ body }) => body);
 }
 
-async function typeText(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await advanceTime(100);
-}
-
-async function chooseOption(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('radio', { name }));
-  await advanceTime(100);
-}
-
 it('sends only what changed, then has nothing to save', async () => {
   const { server } = await openSettings();
-  await typeText('Pool name', ' Fourth Floor ');
+  await enterText('Pool name', ' Fourth Floor ');
   await pressButton('Save changes');
   expect(listUpdates(server)).toEqual([{ name: 'Fourth Floor', isConfirmed: false }]);
   expect(screen.getByRole('button', { name: 'Save changes' })).toBeDisabled();
@@ -51,7 +42,7 @@ it('sends only what changed, then has nothing to save', async () => {
 it('states what a format change deletes, and saves once confirmed', async () => {
   const { server, pool } = await openSettings();
   await pressButton(/Pick the winner of every game/);
-  await chooseOption(/Survivor/);
+  await pressControl('radio', /Survivor/);
   await pressButton('Save changes');
   expect(screen.getByText('9 picks will be deleted. This can’t be undone.')).toBeOnTheScreen();
   expect(pool.format).toBe('pickem');
@@ -62,7 +53,7 @@ it('states what a format change deletes, and saves once confirmed', async () => 
 
 it('refuses an empty name without a request', async () => {
   const { server } = await openSettings();
-  await typeText('Pool name', ' ');
+  await enterText('Pool name', ' ');
   await pressButton('Save changes');
   expect(screen.getByText('Name your pool.')).toBeOnTheScreen();
   expect(listUpdates(server)).toEqual([]);
@@ -70,7 +61,7 @@ it('refuses an empty name without a request', async () => {
 
 it('keeps the typed note when saving fails', async () => {
   const { server } = await openSettings();
-  await typeText('Note to members', 'Be nice');
+  await enterText('Note to members', 'Be nice');
   server.isReachable = false;
   await pressButton('Save changes');
   expect(screen.getByText(/Can’t reach Hashmark/)).toBeOnTheScreen();
@@ -86,8 +77,8 @@ it('shows and explains the frozen rules', async () => {
 
 it('keeps the note but not the rule edits when the pool starts during an edit', async () => {
   const { server, services, pool } = await openSettings();
-  await typeText('Note to members', 'Be nice');
-  await chooseOption('At the week’s first kickoff');
+  await enterText('Note to members', 'Be nice');
+  await pressControl('radio', 'At the week’s first kickoff');
   pool.areSettingsFrozen = true;
   act(() => services.sockets[0]!.emitMessage({ poolId: 'pool-1', poolVersion: 2 }));
   await advanceTime(2000);
@@ -97,16 +88,26 @@ it('keeps the note but not the rule edits when the pool starts during an edit', 
 
 it('warns before revealing picks that have not locked', async () => {
   await openSettings();
-  await chooseOption('Always');
+  await pressControl('radio', 'Always');
   expect(screen.getByText(/members see every pick already made/)).toBeOnTheScreen();
 });
 
 it('asks before leaving with unsaved changes', async () => {
   await openSettings();
-  await typeText('Note to members', 'Be nice');
+  await enterText('Note to members', 'Be nice');
   await pressButton('Back');
   expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
   expect(screen).toHavePathname('/pools/pool-1/admin/settings');
+});
+
+it('keeps a Box pool’s game when it is not the first of its week', async () => {
+  const boxGame = buildGame({ awayTeam: 'SF', homeTeam: 'SEA' });
+  await openPoolRoute('admin/settings', {
+    pool: { format: 'box', boxGame, boxGameId: boxGame.id },
+    arrange: (server) => server.poolSetup.addLeague(buildLeague(), [buildGame(), boxGame]),
+  });
+  expect(await screen.findByRole('radio', { name: /Seahawks/ })).toBeChecked();
+  expect(screen.getByRole('button', { name: 'Save changes' })).toBeDisabled();
 });
 
 it('leaves out edits to the options of another format', () => {

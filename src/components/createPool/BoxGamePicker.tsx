@@ -19,6 +19,10 @@ import type { Schema } from '@/services/api/types';
 import { formatKickoff } from '@/utils/formatTime';
 import { listOpenWeeks } from '@/utils/leagueWeeks';
 
+function isUpcoming(game: Schema<'GamePublic'>, now: number): boolean {
+  return game.status === 'scheduled' && Date.parse(game.kickoff) > now;
+}
+
 function buildGameOption(game: Schema<'GamePublic'>, now: number) {
   return {
     value: game.id,
@@ -35,17 +39,24 @@ function buildGameOption(game: Schema<'GamePublic'>, now: number) {
 
 export function BoxGamePicker({ league }: { league: LeagueSeason }) {
   const now = useServerNow(60_000);
-  const { setValue } = useFormContext<NewPool>();
+  const { setValue, formState } = useFormContext<NewPool>();
+  const savedGameId = formState.defaultValues?.boxGameId;
   const weekField = useController<NewPool, 'boxWeek'>({ name: 'boxWeek' }).field;
   const { field, fieldState } = useController<NewPool, 'boxGameId'>({ name: 'boxGameId' });
   const week = weekField.value ?? league.defaultStartWeek;
   const gamesQuery = useLeagueGames(league, week);
   const options = (gamesQuery.data ?? [])
-    .filter((game) => game.status === 'scheduled' && Date.parse(game.kickoff) > now)
+    .filter((game) => game.id === savedGameId || isUpcoming(game, now))
     .map((game) => buildGameOption(game, now));
 
-  // The chosen game is always one on screen: the week's first until the user taps another.
-  const gameId = (options.find(({ value }) => value === field.value) ?? options[0])?.value ?? null;
+  // The chosen game is one on screen: the tapped one, else the saved one, else the week's first.
+  const gameIds = options.map(({ value }) => value);
+  const visibleGameId = [field.value, savedGameId, gameIds[0]].find(
+    (id) => id && gameIds.includes(id),
+  );
+  // Until the games of its week load, the form keeps the saved game.
+  const isLoadingSavedGame = !gamesQuery.data && week === formState.defaultValues?.boxWeek;
+  const gameId = (isLoadingSavedGame ? savedGameId : visibleGameId) ?? null;
   useEffect(() => {
     if (field.value !== gameId) setValue('boxGameId', gameId, { shouldValidate: gameId !== null });
   }, [field.value, gameId, setValue]);
