@@ -16,6 +16,8 @@ type PagedListProps<Item> = {
   renderItem: (item: Item, previousItem: Item | undefined) => ReactElement;
   skeleton: ReactElement;
   emptyState: ReactElement;
+  /** The search text of `query`, if it has one. */
+  search?: string;
   nextPageLabel?: string;
   hasTabBar?: boolean;
 };
@@ -26,6 +28,7 @@ export function PagedList<Item extends { id: string }>({
   renderItem,
   skeleton,
   emptyState,
+  search,
   nextPageLabel = 'Show older',
   hasTabBar,
 }: PagedListProps<Item>) {
@@ -46,6 +49,9 @@ export function PagedList<Item extends { id: string }>({
     }
     return (
       <FlashList
+        // Each search's results get a new list, scrolled to its top. FlashList 2.0 also throws if
+        // its data shrinks while a row's layout event is pending.
+        key={`${search} ${query.isPlaceholderData}`}
         // Lets a hardware keyboard scroll a list whose rows take no focus.
         tabIndex={0}
         data={items}

@@ -31,6 +31,7 @@ export function MemberList({ poolId, filter, onSelect, onClearFilter }: MemberLi
   return (
     <PagedList
       query={membersQuery}
+      search={filter.search}
       nextPageLabel="Show more"
       skeleton={<ListSkeleton rowCount={9} label="Loading members" />}
       emptyState={

@@ -17,11 +17,12 @@ type PlayerListProps = {
 };
 
 export function PlayerList({ query, emptyState, onEdit }: PlayerListProps) {
-  const totalCount = query.data?.pages[0]?.totalCount ?? 0;
+  const firstPage = query.data?.pages[0];
 
   return (
     <PagedList
       query={query}
+      search={firstPage?.search}
       skeleton={<ListSkeleton rowCount={8} label="Loading players" />}
       emptyState={emptyState}
       nextPageLabel="Show more"
@@ -29,7 +30,7 @@ export function PlayerList({ query, emptyState, onEdit }: PlayerListProps) {
         <>
           {!previousPlayer && (
             <AppText variant="overline" color="textSecondary" style={styles.count}>
-              {pluralize(totalCount, 'player')}
+              {pluralize(firstPage?.totalCount ?? 0, 'player')}
             </AppText>
           )}
           <ListRow
