@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 
 import { useApi } from '@/contexts/ApiContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { useMyPools } from '@/hooks/pools/useMyPools';
+import { useHasPool } from '@/hooks/pools/useMyPools';
 import { queryKeys } from '@/services/query/queryKeys';
 
 import { usePushPermission } from './usePushPermission';
@@ -37,7 +37,7 @@ export function usePushRegistration(): void {
 function useDeviceToken(): string | null {
   const { pushGateway } = useServices();
   const queryClient = useQueryClient();
-  const hasPool = Boolean(useMyPools().data?.length);
+  const hasPool = useHasPool();
   const isGranted = usePushPermission() === 'granted';
   const [changedToken, setChangedToken] = useState<string | null>(null);
 

@@ -6,7 +6,7 @@ import { queryKeys } from '@/services/query/queryKeys';
 
 import { getNextLockDelay } from './nextLockDelay';
 
-export function useMyPools() {
+export function useMyPools({ refetchOnMount = true } = {}) {
   const api = useApi();
   const queryClient = useQueryClient();
 
@@ -24,7 +24,12 @@ export function useMyPools() {
       items.forEach(updateCachedPool);
       return items;
     },
+    refetchOnMount,
     refetchInterval: ({ state }) => getNextLockDelay(state.data ?? []),
     meta: { isPersisted: true },
   });
+}
+
+export function useHasPool(): boolean {
+  return Boolean(useMyPools({ refetchOnMount: false }).data?.length);
 }
