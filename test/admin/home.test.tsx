@@ -100,7 +100,7 @@ it('closes joining', async () => {
   await pressButton(/Code K7PM4Q/);
   fireEvent.press(screen.getByRole('switch', { name: 'Open to new members' }));
   await advanceTime(100);
-  expect(screen.getByText('Closed')).toBeOnTheScreen();
+  expect(screen.getByText('Closed', { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
 it('deletes a pool with other members only after the word is typed', async () => {

@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/ThemeContext';
+import { registerOpenSheet } from '@/store/openSheets';
 
 type SheetModalProps = {
   label: string;
@@ -38,6 +39,8 @@ export function SheetModal({ label, canSwipeToClose, onRequestClose, children }:
   const modalRef = useRef<BottomSheetModal>(null);
   const onRequestCloseRef = useRef<(() => void) | null>(null);
   const requestClose = useCallback(() => onRequestCloseRef.current?.(), []);
+
+  useEffect(() => registerOpenSheet(), []);
 
   // Cleared on unmount: the dismissal that ends the exit animation must not close a newer sheet.
   useEffect(() => {

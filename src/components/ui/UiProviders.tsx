@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ThemeProvider } from '@/contexts/ThemeContext';
 
+import { BehindSheets } from './BehindSheets';
 import { ToastProvider } from './Toast';
 
 /**
@@ -19,7 +20,9 @@ export function UiProviders({ children }: PropsWithChildren) {
         <KeyboardProvider>
           <ThemeProvider>
             <ToastProvider>
-              <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+              <BottomSheetModalProvider>
+                <BehindSheets>{children}</BehindSheets>
+              </BottomSheetModalProvider>
             </ToastProvider>
           </ThemeProvider>
         </KeyboardProvider>

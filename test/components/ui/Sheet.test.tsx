@@ -50,6 +50,11 @@ it('opens again after it was closed', async () => {
   expect(await screen.findByText('Rename')).toBeOnTheScreen();
 });
 
+it('hides the screen behind it from screen readers', async () => {
+  await renderSheet();
+  expect(screen.queryByRole('button', { name: 'Open' })).toBeNull();
+});
+
 it('stays open while busy', async () => {
   const { pressBackButton } = await renderSheet({ isBusy: true });
   pressBackButton();
