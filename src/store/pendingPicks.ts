@@ -4,14 +4,14 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 import { combineEdits, getEditedGameIds, getPickSetKey } from '@/utils/picks/pendingEdits';
 import { getSlotKey } from '@/utils/picks/selections';
-import type { PendingEdit, PickSetId, RejectedPick } from '@/utils/picks/types';
+import type { PendingEdit, PickSetId, Rejection } from '@/utils/picks/types';
 
 import { getUserStorageKey, registerUserStore } from './userData';
 
 type PendingPicksState = {
   /** One per entry and week, ordered by their latest change. */
   edits: PendingEdit[];
-  rejections: RejectedPick[];
+  rejections: Rejection[];
 };
 
 function isSamePickSet(first: PickSetId, second: PickSetId): boolean {
@@ -56,11 +56,12 @@ export async function restorePendingPicks(): Promise<void> {
   usePendingPicksStore.setState({});
 }
 
-export function getRejectionKey({ target, selection }: RejectedPick): string {
-  return `${getPickSetKey(target)}/${getSlotKey(selection)}`;
+export function getRejectionKey(rejection: Rejection): string {
+  const slotKey = 'selection' in rejection ? getSlotKey(rejection.selection) : 'prediction';
+  return `${getPickSetKey(rejection.target)}/${slotKey}`;
 }
 
-function appendRejection(rejections: RejectedPick[], rejection: RejectedPick): RejectedPick[] {
+function appendRejection(rejections: Rejection[], rejection: Rejection): Rejection[] {
   const key = getRejectionKey(rejection);
   return [...rejections.filter((other) => getRejectionKey(other) !== key), rejection];
 }
@@ -73,7 +74,7 @@ export function recordEdit(edit: PendingEdit): void {
 export function settleEdit(
   id: PickSetId,
   edit: PendingEdit | undefined,
-  rejections: RejectedPick[] = [],
+  rejections: Rejection[] = [],
 ): void {
   usePendingPicksStore.setState((state) => ({
     edits: state.edits.flatMap((other) => (isSamePickSet(other.target, id) ? (edit ?? []) : other)),
@@ -81,13 +82,13 @@ export function settleEdit(
   }));
 }
 
-export function dismissRejections(dismissed: RejectedPick[]): void {
+export function dismissRejections(dismissed: Rejection[]): void {
   usePendingPicksStore.setState(({ rejections }) => ({
     rejections: rejections.filter((rejection) => !dismissed.includes(rejection)),
   }));
 }
 
-/** Counts the picks on the edited games. An edit that only removes picks counts as one. */
+/** Counts the picks on the edited games. An edit that adds no pick counts as one. */
 export function countPendingPicks(edits: PendingEdit[]): number {
   return edits.reduce((total, edit) => {
     const gameIds = getEditedGameIds(edit);

@@ -52,7 +52,12 @@ POOL_PLANS = [
         "N8BR4D",
         list_logins(20),
         commissioner="priya",
-        settings={"max_entries": 3, "has_weekly_tiebreak": True, "has_projections": True},
+        settings={
+            "max_entries": 3,
+            "has_weekly_tiebreak": True,
+            "has_projections": True,
+            "has_quick_picks": True,
+        },
         second_entries={MAIN_LOGIN: "Dana’s Long Shots"},
     ),
     PoolPlan(
@@ -86,7 +91,7 @@ POOL_PLANS = [
         FormatKey.BOX,
         "MNDY77",
         list_logins(14),
-        settings={"box_squares_per_member": 5},
+        settings={"box_squares_per_member": 5, "allows_proxy_picks": True},
         box_game_index=-1,
     ),
     PoolPlan("End Zone Club", FormatKey.TDCALLS, "ENDZ6N", list_logins(18), commissioner="marco"),
@@ -104,7 +109,7 @@ POOL_PLANS = [
         "BEST88",
         list_logins(22),
         commissioner="lou",
-        settings={"visibility": Visibility.NEVER},
+        settings={"visibility": Visibility.NEVER, "has_projections": True},
     ),
     PoolPlan(
         "Blowout Club",
@@ -112,7 +117,7 @@ POOL_PLANS = [
         "MRG9N2",
         list_logins(10),
         commissioner="hana",
-        settings={"visibility": Visibility.ALWAYS},
+        settings={"visibility": Visibility.ALWAYS, "has_projections": True},
     ),
     PoolPlan(
         "Opening Month Sprint",
@@ -133,7 +138,7 @@ POOL_PLANS = [
         FormatKey.PICKEM,
         "WWW333",
         [*LONG_NAME_MEMBERS, MAIN_LOGIN],
-        settings={"against_spread": True, "max_entries": 2},
+        settings={"against_spread": True, "max_entries": 2, "allows_proxy_picks": True},
         second_entries={MAIN_LOGIN: "Dana’s Extremely Bold Upsetter"},
     ),
     PoolPlan(

@@ -5,8 +5,14 @@ import { getServerNow } from '@/store/serverClock';
 import { formatKickoff } from '@/utils/formatTime';
 import { getVoidLabel } from '@/utils/picks/games';
 
+type GridStatusProps = {
+  box: Box;
+  entry: Pick<MyEntry, 'id' | 'name'> | undefined;
+  isProxy: boolean;
+};
+
 /** Says what the member can do with the grid now. After the draw, the grid speaks for itself. */
-export function GridStatus({ box, entry }: { box: Box; entry: MyEntry | undefined }) {
+export function GridStatus({ box, entry, isProxy }: GridStatusProps) {
   const voidLabel = getVoidLabel(box.game);
   if (voidLabel) {
     return <Banner tone="warning" message={`This game was ${voidLabel.toLowerCase()}.`} />;
@@ -32,15 +38,17 @@ export function GridStatus({ box, entry }: { box: Box; entry: MyEntry | undefine
   if (!entry) {
     return <Banner title="You don’t have an entry" message="Add one to claim squares." />;
   }
-  const claimCount = box.squares.filter(({ isMine }) => isMine).length;
+  const claimCount = box.squares.filter(({ isMine, entryId }) =>
+    isProxy ? entryId === entry.id : isMine,
+  ).length;
   const isAtLimit = claimCount >= box.claimLimit;
   const instruction = isAtLimit
-    ? 'Tap one of yours to release it.'
+    ? `Tap one of ${isProxy ? 'theirs' : 'yours'} to release it.`
     : 'Tap an open square to claim it.';
   return (
     <Banner
       icon={isAtLimit ? 'checkmark-circle' : 'hand-left-outline'}
-      title={`You have ${claimCount} of ${box.claimLimit} squares`}
+      title={`${isProxy ? `${entry.name} has` : 'You have'} ${claimCount} of ${box.claimLimit} squares`}
       message={`${instruction} Kickoff: ${kickoff}.`}
     />
   );

@@ -17,7 +17,14 @@ import { GridStatus } from './GridStatus';
 import { QuarterWinners } from './QuarterWinners';
 import { Scoreboard } from './Scoreboard';
 
-export function GridTab({ pool, entry }: { pool: Pool; entry: MyEntry | undefined }) {
+type GridTabProps = {
+  pool: Pool;
+  entry: Pick<MyEntry, 'id' | 'name'> | undefined;
+  /** Whether the commissioner is claiming for someone else's `entry`. */
+  isProxy?: boolean;
+};
+
+export function GridTab({ pool, entry, isProxy = false }: GridTabProps) {
   const boxQuery = useBox(pool.id);
   const { claimSquare, pendingClaims } = useClaimSquare(pool.id);
   const refreshPool = useRefreshPool(pool.id);
@@ -45,8 +52,8 @@ export function GridTab({ pool, entry }: { pool: Pool; entry: MyEntry | undefine
               onClaim={entry && ((position) => claimForEntry(position, entry.id))}
             />
             {box.rowDigits && <QuarterWinners box={box} />}
-            <GridStatus box={box} entry={entry} />
-            {pool.isCommissioner && <GridActions poolId={pool.id} box={box} />}
+            <GridStatus box={box} entry={entry} isProxy={isProxy} />
+            {pool.isCommissioner && !isProxy && <GridActions poolId={pool.id} box={box} />}
           </>
         )}
       </QueryView>

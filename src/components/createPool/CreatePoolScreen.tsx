@@ -17,21 +17,24 @@ import { useNewPoolForm } from '@/hooks/pools/useNewPoolForm';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { buildPoolRequest } from '@/schemas/newPool';
 import { getErrorMessage } from '@/services/api/errors';
+import type { Pool } from '@/services/api/models';
 import { useSessionStore } from '@/store/sessionStore';
 
 import { DetailsStep } from './DetailsStep';
 import { FormatStep } from './FormatStep';
+import { RenewalBanner } from './RenewalBanner';
 import { RulesStep } from './RulesStep';
 import { StepProgress } from './StepProgress';
 
 const STEPS = ['Format', 'Details', 'Rules'] as const;
 const DETAILS_FIELDS = ['name', 'boxGameId', 'awayTeam', 'homeTeam', 'kickoff'] as const;
 
-export function CreatePoolScreen() {
+/** With `renewedPool`, the form starts from that pool's settings and its members are invited. */
+export function CreatePoolScreen({ renewedPool }: { renewedPool?: Pool }) {
   const router = useRouter();
   const toast = useToast();
   const displayName = useSessionStore((session) => session.user?.displayName ?? '');
-  const { form, leaguesQuery, league, hasInput } = useNewPoolForm();
+  const { form, leaguesQuery, league, hasInput } = useNewPoolForm(renewedPool);
   const createPool = useCreatePool();
   const [stepIndex, setStepIndex] = useState(0);
   const step = STEPS[stepIndex];
@@ -47,7 +50,11 @@ export function CreatePoolScreen() {
   }
 
   const submitPool = form.handleSubmit(
-    (pool) => createPool.mutate(buildPoolRequest(pool, { league, displayName })),
+    (pool) =>
+      createPool.mutate({
+        ...buildPoolRequest(pool, { league, displayName }),
+        renewedPoolId: renewedPool?.id,
+      }),
     (errors) => {
       // A kickoff can pass while the user is on the last step.
       if (DETAILS_FIELDS.some((name) => errors[name])) openPreviousStep();
@@ -57,7 +64,7 @@ export function CreatePoolScreen() {
 
   const header = (
     <>
-      <ScreenHeader title="Create pool" onClose={router.back} />
+      <ScreenHeader title={renewedPool ? 'Renew pool' : 'Create pool'} onClose={router.back} />
       <StepProgress steps={STEPS} stepIndex={stepIndex} />
     </>
   );
@@ -92,6 +99,7 @@ export function CreatePoolScreen() {
       <Stack.Screen options={{ gestureEnabled: stepIndex === 0 }} />
       {/* The key starts each step scrolled to its top. */}
       <Screen key={step} header={header} footer={footer}>
+        {renewedPool && step !== 'Details' && <RenewalBanner pool={renewedPool} />}
         {step === 'Format' && <FormatStep />}
         {step === 'Details' && (
           <QueryView query={leaguesQuery} skeleton={<ListSkeleton rowCount={4} />}>

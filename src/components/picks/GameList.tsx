@@ -11,6 +11,7 @@ import { isGameOpen } from '@/utils/picks/games';
 import { DayHeading } from './DayHeading';
 import { GameRow, type GameRowProps } from './GameRow';
 import { listStyles } from './listStyles';
+import { TiebreakCard } from './tiebreak/TiebreakCard';
 
 type GameListProps = Omit<GameRowProps, 'game'> & { header?: ReactElement };
 
@@ -49,6 +50,7 @@ export function GameList({ header, ...rowProps }: GameListProps) {
       getItemType={({ type }) => type}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={header && listStyles.header}
+      ListFooterComponent={TiebreakCard}
       refreshControl={<PullToRefresh onRefresh={refreshPool} />}
       contentContainerStyle={listStyles.content}
     />

@@ -2,11 +2,13 @@ import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PickEditorContext } from '@/contexts/PickEditorContext';
+import { useAutoPickRefetch } from '@/hooks/picks/useAutoPickRefetch';
 import { useCreatePickEditor } from '@/hooks/picks/useCreatePickEditor';
 import { useLockedGames } from '@/hooks/picks/useLockedGames';
 import type { Pool, PoolGame } from '@/services/api/models';
 
 import { pickFormats } from './pickFormats';
+import { PickShortcuts } from './PickShortcuts';
 import { PickStatusBar } from './PickStatusBar';
 import type { PickingEntry } from './types';
 
@@ -32,6 +34,7 @@ export const PickSetEditor = memo(function PickSetEditor(props: PickSetEditorPro
     usesSpread: pool.usesSpread,
     isEliminated: entry.eliminated,
   });
+  useAutoPickRefetch(target, editor.games, pool.autoPickWeekLimit > 0);
   const pickFormat = pickFormats[format];
   if (!pickFormat) return null;
 
@@ -43,7 +46,10 @@ export const PickSetEditor = memo(function PickSetEditor(props: PickSetEditorPro
           canAddPlayers={pool.isCommissioner && pool.leagueId === null}
         />
       </View>
-      <PickStatusBar getProgress={pickFormat.getProgress} />
+      <PickStatusBar
+        getProgress={pickFormat.getProgress}
+        shortcuts={<PickShortcuts pool={pool} />}
+      />
     </PickEditorContext>
   );
 });

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -11,15 +12,16 @@ import type { Progress, ProgressInput } from '@/utils/picks/progress';
 import { PickAlerts } from './PickAlerts';
 import { SaveStatus } from './SaveStatus';
 
-type PickStatusBarProps = { getProgress: (input: ProgressInput) => Progress };
+type PickStatusBarProps = { getProgress: (input: ProgressInput) => Progress; shortcuts: ReactNode };
 
-export function PickStatusBar({ getProgress }: PickStatusBarProps) {
+export function PickStatusBar({ getProgress, shortcuts }: PickStatusBarProps) {
   const { target, games, pickLimit, isEliminated } = usePickEditor();
   const { label, value, max } = getProgress({ picks: usePicks(), games, pickLimit });
 
   return (
     <ScreenFooter>
       <PickAlerts poolId={target.poolId} />
+      {shortcuts}
       <View style={styles.row}>
         <AppText variant="label">
           {isEliminated && value === 0 ? 'This entry is out' : label}

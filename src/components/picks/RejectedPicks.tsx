@@ -8,11 +8,15 @@ import { createThemedStyles } from '@/contexts/ThemeContext';
 import { dismissRejections, getRejectionKey } from '@/store/pendingPicks';
 import { describeSelection, formatMatchup } from '@/utils/picks/games';
 import { describeRejectionCount } from '@/utils/picks/syncStatus';
-import type { RejectedPick } from '@/utils/picks/types';
+import type { Rejection } from '@/utils/picks/types';
 
-type RejectedPicksProps = { rejections: RejectedPick[]; hasPoolNames: boolean };
+type RejectedPicksProps = { rejections: Rejection[]; hasPoolNames: boolean };
 
-function describeRejectedPick({ game, selection, isRemoval }: RejectedPick): string {
+function describeRejectedPick(rejection: Rejection): string {
+  if ('totalPoints' in rejection) {
+    return `${formatMatchup(rejection.game)}: tiebreak of ${rejection.totalPoints}`;
+  }
+  const { game, selection, isRemoval } = rejection;
   const action = isRemoval ? 'removing ' : '';
   return `${formatMatchup(game)}: ${action}${describeSelection(selection, game)}`;
 }

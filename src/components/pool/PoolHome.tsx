@@ -5,6 +5,7 @@ import { usePoolSelection } from '@/hooks/pools/usePoolSelection';
 import type { Pool } from '@/services/api/models';
 
 import { PoolTabContent } from './PoolTabContent';
+import { RenewalCard } from './RenewalCard';
 
 export function PoolHome({ pool }: { pool: Pool }) {
   const { tabs, tab, week, entry, selectTab, selectWeek, selectEntry } = usePoolSelection(pool);
@@ -13,6 +14,7 @@ export function PoolHome({ pool }: { pool: Pool }) {
   return (
     <>
       <UnderlineTabs tabs={tabs} value={tab} onChange={selectTab} />
+      {pool.isCommissioner && pool.status === 'completed' && <RenewalCard poolId={pool.id} />}
       {isWeeklyTab && week !== null && (
         <WeekSelector weeks={pool.weeks} selectedWeek={week} onSelect={selectWeek} />
       )}

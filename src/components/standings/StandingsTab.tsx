@@ -1,14 +1,21 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ProjectionControls } from '@/components/projections/ProjectionControls';
+import { ProjectionTable } from '@/components/projections/ProjectionTable';
 import { QueryView } from '@/components/QueryView';
 import { PillSwitch } from '@/components/ui/PillSwitch';
 import { WeekSelector } from '@/components/ui/WeekSelector';
 import { spacing } from '@/constants/theme';
 import { useRefreshPool } from '@/hooks/pools/useRefreshPool';
-import { useScoredWeeks, useStandings } from '@/hooks/standings/useStandings';
+import {
+  useScoredWeeks,
+  useStandings,
+  useStandingsPageOptions,
+} from '@/hooks/standings/useStandings';
 import type { Pool } from '@/services/api/models';
-import { getWeekLabel } from '@/utils/weeks';
+import { canProjectStandings } from '@/utils/projections';
+import { getWeekLabel, hasLiveGames } from '@/utils/weeks';
 
 import { StandingsSkeleton } from './StandingsSkeleton';
 import { StandingsSummary } from './StandingsSummary';
@@ -18,13 +25,18 @@ import { UnscoredStandings } from './UnscoredStandings';
 
 export function StandingsTab({ pool }: { pool: Pool }) {
   const [selectedWeek, setSelectedWeek] = useState<number>();
+  const [isProjectionOn, setIsProjectionOn] = useState(false);
   const scoredWeeks = useScoredWeeks(pool.id);
   // A cleared result can leave the selected week without a table.
   const week = scoredWeeks.find((scoredWeek) => scoredWeek === selectedWeek);
   const switchWeek = week ?? scoredWeeks.at(-1);
   const standings = useStandings(pool.id, week);
+  const getPageOptions = useStandingsPageOptions(pool.id, week);
   const { hasWeekTables } = getTableRules(pool.format);
   const refreshPool = useRefreshPool(pool.id);
+  const hasProjections = canProjectStandings(pool) && pool.status !== 'completed';
+  const isLive = hasLiveGames(pool, week);
+  const isProjecting = hasProjections && isLive && isProjectionOn;
 
   return (
     <View style={styles.tab}>
@@ -48,32 +60,45 @@ export function StandingsTab({ pool }: { pool: Pool }) {
           onSelect={setSelectedWeek}
         />
       )}
-      <QueryView
-        query={standings}
-        skeleton={<StandingsSkeleton hasSwitch={hasWeekTables && switchWeek === undefined} />}
-      >
-        {(page) =>
-          page.scoredWeeks.length === 0 && page.items.every(({ points }) => points === 0) ? (
-            <UnscoredStandings pool={pool} onRefresh={refreshPool} />
-          ) : (
-            <StandingsTable
-              key={week}
-              pool={pool}
-              week={week}
-              firstPage={page}
-              onRefresh={refreshPool}
-              header={
-                <StandingsSummary
-                  pool={pool}
-                  page={page}
-                  week={week}
-                  onSelectWeek={setSelectedWeek}
-                />
-              }
-            />
-          )
-        }
-      </QueryView>
+      {hasProjections && (
+        <ProjectionControls
+          poolId={pool.id}
+          isLive={isLive}
+          isProjecting={isProjecting}
+          onChange={setIsProjectionOn}
+        />
+      )}
+      {isProjecting ? (
+        <ProjectionTable key={week} pool={pool} assumption={{ week }} />
+      ) : (
+        <QueryView
+          query={standings}
+          skeleton={<StandingsSkeleton hasSwitch={hasWeekTables && switchWeek === undefined} />}
+        >
+          {(page) =>
+            page.scoredWeeks.length === 0 && page.items.every(({ points }) => points === 0) ? (
+              <UnscoredStandings pool={pool} onRefresh={refreshPool} />
+            ) : (
+              <StandingsTable
+                key={week}
+                pool={pool}
+                week={week}
+                firstPage={page}
+                getPageOptions={getPageOptions}
+                onRefresh={refreshPool}
+                header={
+                  <StandingsSummary
+                    pool={pool}
+                    page={page}
+                    week={week}
+                    onSelectWeek={setSelectedWeek}
+                  />
+                }
+              />
+            )
+          }
+        </QueryView>
+      )}
     </View>
   );
 }

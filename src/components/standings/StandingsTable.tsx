@@ -7,9 +7,13 @@ import { Card } from '@/components/ui/Card';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/ThemeContext';
-import { useStandingRows, type Standing, type StandingsPage } from '@/hooks/standings/useStandings';
+import {
+  STANDINGS_PAGE_SIZE,
+  type Standing,
+  type StandingsPage,
+} from '@/hooks/standings/useStandings';
 import { useListBottomPadding } from '@/hooks/useListBottomPadding';
-import { getRowKey } from '@/hooks/usePagedRows';
+import { getRowKey, usePagedRows, type PageQueryOptions } from '@/hooks/usePagedRows';
 import type { Pool } from '@/services/api/models';
 import { formatOrdinal } from '@/utils/formatNumber';
 
@@ -21,16 +25,18 @@ import { useRowHeight, useTableStyles } from './tableStyles';
 
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 80 };
 
-type StandingsTableProps = {
+type StandingsTableProps<Page> = {
   pool: Pool;
   week: number | undefined;
-  firstPage: StandingsPage;
+  firstPage: Page;
+  getPageOptions: (offset: number) => PageQueryOptions<Page>;
   header: ReactNode;
   onRefresh: () => Promise<unknown>;
 };
 
 /** A FlatList of equal rows, because FlashList only estimates the offset of a distant row. */
-export function StandingsTable({ pool, week, firstPage, header, onRefresh }: StandingsTableProps) {
+export function StandingsTable<Page extends StandingsPage>(props: StandingsTableProps<Page>) {
+  const { pool, week, firstPage, getPageOptions, header, onRefresh } = props;
   const styles = useStyles();
   const table = useTableStyles();
   const { bottom } = useSafeAreaInsets();
@@ -40,10 +46,8 @@ export function StandingsTable({ pool, week, firstPage, header, onRefresh }: Sta
   const listRef = useRef<FlatList<Standing | null>>(null);
   const { id: poolId, format } = pool;
   const { totalCount, myItems } = firstPage;
-  const { rows, visibleRange, hasPageError, onViewableItemsChanged } = useStandingRows(
-    poolId,
-    week,
-    firstPage,
+  const { rows, visibleRange, hasPageError, onViewableItemsChanged } = usePagedRows<Standing, Page>(
+    { firstPage, pageSize: STANDINGS_PAGE_SIZE, getPageOptions },
   );
   const pinnedStanding = visibleRange && findPinnedStanding(myItems, visibleRange);
 

@@ -5,6 +5,7 @@ import { LiveLabel } from '@/components/ui/LiveLabel';
 import { spacing } from '@/constants/theme';
 import type { Pool } from '@/services/api/models';
 import { pluralize } from '@/utils/formatText';
+import { hasLiveGames } from '@/utils/weeks';
 
 import { getTableRules } from './tableRules';
 import { useTableStyles } from './tableStyles';
@@ -12,7 +13,7 @@ import { useTableStyles } from './tableStyles';
 export function TableHeading({ pool, week }: { pool: Pool; week?: number }) {
   const table = useTableStyles();
   const { detail, pointsTitle } = getTableRules(pool.format);
-  const isLive = pool.liveGameCount > 0 && (week === undefined || week === pool.currentWeek);
+  const isLive = hasLiveGames(pool, week);
 
   return (
     <View style={[table.top, table.columns, styles.heading]}>

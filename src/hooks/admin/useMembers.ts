@@ -1,15 +1,27 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
+import { useState } from 'react';
 
 import { useToast } from '@/components/ui/Toast';
 import { useApi } from '@/contexts/ApiContext';
 import { useApiMutation } from '@/hooks/useApiMutation';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { getNextOffset, PAGE_SIZE } from '@/services/query/pagination';
 import { queryKeys } from '@/services/query/queryKeys';
 import { describeOutcome, findUndoAction, type MemberAction } from '@/utils/admin/memberActions';
 
 export type MemberFilter = { search: string; isRemoved: boolean };
+
+const SEARCH_DELAY_MS = 200;
+const MAX_SEARCH_LENGTH = 60;
+
+/** `searchText` is what the field shows; `search` is its debounced value for `useMembers`. */
+export function useMemberSearch() {
+  const [searchText, setSearchText] = useState('');
+  const search = useDebouncedValue(searchText.trim().slice(0, MAX_SEARCH_LENGTH), SEARCH_DELAY_MS);
+  return { searchText, setSearchText, search };
+}
 
 export function useMembers(poolId: string, filter: MemberFilter) {
   const api = useApi();

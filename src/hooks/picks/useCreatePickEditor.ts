@@ -6,6 +6,7 @@ import { useToast } from '@/components/ui/Toast';
 import type { PickEditor, PickUpdate } from '@/contexts/PickEditorContext';
 import { getCachedPickSet } from '@/services/picks/pickSetQuery';
 import { findEdit, recordEdit, usePendingPicksStore } from '@/store/pendingPicks';
+import { buildEditedGame } from '@/utils/picks/games';
 import { listDisplayedPicks } from '@/utils/picks/pendingEdits';
 import { findRefusal } from '@/utils/picks/refusals';
 import { buildSelection, getChangedGameIds } from '@/utils/picks/selections';
@@ -40,9 +41,7 @@ export function useCreatePickEditor(options: PickEditorOptions): PickEditor {
       if (!validateChange(update, gameId)) return false;
       const { before, after } = buildChange(update);
       const changedGameIds = getChangedGameIds(before, after);
-      const editedGames = games
-        .filter((game) => changedGameIds.has(game.id))
-        .map(({ id, away, home, lockTime }) => ({ id, away, home, lockTime }));
+      const editedGames = games.filter((game) => changedGameIds.has(game.id)).map(buildEditedGame);
       if (editedGames.length > 0) {
         recordEdit({ target, selections: after, games: editedGames });
         void impactAsync(ImpactFeedbackStyle.Light);

@@ -6,7 +6,7 @@ import { useApi } from '@/contexts/ApiContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { startPickSync } from '@/services/picks/pickSync';
 import { describeRejectionCount } from '@/utils/picks/syncStatus';
-import type { RejectedPick } from '@/utils/picks/types';
+import type { Rejection } from '@/utils/picks/types';
 
 /** Sends pending picks for as long as the user is signed in, whichever screen is open. */
 export function usePickSync(): void {
@@ -15,7 +15,7 @@ export function usePickSync(): void {
   const { reportError } = useServices().crashReporter;
   const toast = useToast();
 
-  const showRejections = useEffectEvent((rejections: RejectedPick[]) => {
+  const showRejections = useEffectEvent((rejections: Rejection[]) => {
     toast.showError(describeRejectionCount(rejections.length));
   });
 

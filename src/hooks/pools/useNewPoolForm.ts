@@ -5,17 +5,21 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import { useLeagues } from '@/hooks/leagues/useLeagues';
 import { buildDefaultPool, getLeagueKey, newPoolSchema } from '@/schemas/newPool';
+import { buildRenewedPool } from '@/schemas/renewedPool';
+import type { Pool } from '@/services/api/models';
 import { getServerNow } from '@/store/serverClock';
 
 /** The form is usable at once; its default league is filled in when the leagues arrive. */
-export function useNewPoolForm() {
+export function useNewPoolForm(renewedPool?: Pool) {
   const leaguesQuery = useLeagues();
   const [defaultKickoff] = useState(() =>
     dayjs(getServerNow()).add(1, 'week').hour(19).startOf('hour').toDate(),
   );
   const form = useForm({
     resolver: zodResolver(newPoolSchema),
-    values: buildDefaultPool(leaguesQuery.data?.[0], defaultKickoff),
+    values: renewedPool
+      ? buildRenewedPool(renewedPool, leaguesQuery.data ?? [], defaultKickoff)
+      : buildDefaultPool(leaguesQuery.data?.[0], defaultKickoff),
     resetOptions: { keepDirtyValues: true },
     mode: 'onChange',
   });

@@ -3,20 +3,20 @@ import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 
 import { useApi } from '@/contexts/ApiContext';
-import { usePagedRows, type PageQueryOptions } from '@/hooks/usePagedRows';
+import type { PageQueryOptions } from '@/hooks/usePagedRows';
 import type { Schema } from '@/services/api/types';
 import { queryKeys } from '@/services/query/queryKeys';
 
 export type Standing = Schema<'StandingPublic'>;
 export type StandingsPage = Schema<'StandingsPage'>;
 
-const PAGE_SIZE = 100;
+export const STANDINGS_PAGE_SIZE = 100;
 const POLL_INTERVAL_MS = 5000;
 /** A query fetched more recently than this was refetched by the same live update. */
 const RECENT_FETCH_AGE_MS = 2000;
 
 /** `week` is undefined for the season table. Polling stops while another screen covers this one. */
-function usePageOptions(poolId: string, week: number | undefined) {
+export function useStandingsPageOptions(poolId: string, week: number | undefined) {
   const api = useApi();
   const isFocused = useIsFocused();
   return (offset: number): PageQueryOptions<StandingsPage> => ({
@@ -24,7 +24,7 @@ function usePageOptions(poolId: string, week: number | undefined) {
     queryFn: ({ signal }) =>
       api.get('/pools/{poolId}/standings', {
         path: { poolId },
-        query: { week, offset, limit: PAGE_SIZE },
+        query: { week, offset, limit: STANDINGS_PAGE_SIZE },
         signal,
       }),
     refetchInterval: isFocused && POLL_INTERVAL_MS,
@@ -35,7 +35,7 @@ function usePageOptions(poolId: string, week: number | undefined) {
 /** The first page of a table, which also holds the member's own rows. */
 export function useStandings(poolId: string, week: number | undefined) {
   const queryClient = useQueryClient();
-  const query = useQuery(usePageOptions(poolId, week)(0));
+  const query = useQuery(useStandingsPageOptions(poolId, week)(0));
   const { data, isFetchedAfterMount } = query;
 
   // Without a WebSocket, the poll is the only sign that the chart and the winners have changed.
@@ -55,15 +55,9 @@ export function useStandings(poolId: string, week: number | undefined) {
 }
 
 export function useScoredWeeks(poolId: string): number[] {
-  const { data } = useQuery({ ...usePageOptions(poolId, undefined)(0), refetchInterval: false });
+  const { data } = useQuery({
+    ...useStandingsPageOptions(poolId, undefined)(0),
+    refetchInterval: false,
+  });
   return data?.scoredWeeks ?? [];
-}
-
-export function useStandingRows(
-  poolId: string,
-  week: number | undefined,
-  firstPage: StandingsPage,
-) {
-  const getPageOptions = usePageOptions(poolId, week);
-  return usePagedRows<Standing, StandingsPage>({ firstPage, pageSize: PAGE_SIZE, getPageOptions });
 }

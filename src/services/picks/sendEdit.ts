@@ -4,8 +4,13 @@ import { z } from 'zod';
 import { findEdit, settleEdit, usePendingPicksStore } from '@/store/pendingPicks';
 import { listRejections, resolveConflict } from '@/utils/picks/conflicts';
 import { applyEdit, trimEdit } from '@/utils/picks/pendingEdits';
+import {
+  listPredictionRejections,
+  resolvePrediction,
+  trimPrediction,
+} from '@/utils/picks/predictions';
 import { buildSelection } from '@/utils/picks/selections';
-import type { PendingEdit, PickSet, PickSetId, RejectedPick } from '@/utils/picks/types';
+import type { PendingEdit, PickSet, PickSetId, Rejection } from '@/utils/picks/types';
 
 import {
   getCachedPickSet,
@@ -29,7 +34,7 @@ export type SyncContext = {
   queryClient: QueryClient;
   /** Aborted when the session ends, after which no response may reach the store. */
   signal: AbortSignal;
-  onRejection: (rejections: RejectedPick[]) => void;
+  onRejection: (rejections: Rejection[]) => void;
 };
 
 /** The stored edit includes the taps that were made during the request. */
@@ -71,16 +76,17 @@ async function saveEdit(context: SyncContext, edit: PendingEdit): Promise<void> 
   const { target } = edit;
   const saved = getCachedPickSet(queryClient, target) ?? (await fetchPickSet(context, target));
   const picks = applyEdit(saved.picks, edit).map(buildSelection);
+  const totalPointsPrediction = edit.prediction?.totalPoints;
   await cacheResponse(context, target, () =>
     api.put(PICK_SET_ROUTE, {
       path: { entryId: target.entryId, week: target.week },
-      body: { picks, revision: saved.revision },
+      body: { picks, revision: saved.revision, totalPointsPrediction },
     }),
   );
 
   const storedEdit = getStoredEdit(context, target);
   if (!storedEdit) return;
-  settleEdit(target, trimEdit(storedEdit, picks));
+  settleEdit(target, trimEdit(trimPrediction(storedEdit, totalPointsPrediction), picks));
   invalidateDependentQueries(queryClient, target);
 }
 
@@ -94,9 +100,11 @@ async function rebaseEdit(context: SyncContext, id: PickSetId, error: ApiError):
   ]);
   const storedEdit = getStoredEdit(context, id);
   if (!storedEdit) return;
-  const refusedGameIds = gameIdsSchema.parse(error.extra.gameIds);
-  const { edit, rejections } = resolveConflict(storedEdit, { saved, games, refusedGameIds });
-  settleEdit(id, edit, rejections);
+  const conflict = { saved, games, refusedGameIds: gameIdsSchema.parse(error.extra.gameIds) };
+  const predictionResolution = resolvePrediction(storedEdit, conflict);
+  const resolution = resolveConflict(predictionResolution.edit, conflict);
+  const rejections = [...resolution.rejections, ...predictionResolution.rejections];
+  settleEdit(id, resolution.edit, rejections);
   reportRejections(context, id, rejections);
 }
 
@@ -105,12 +113,15 @@ function rejectEdit(context: SyncContext, edit: PendingEdit, error: ApiError): v
   // A tap during the request may have corrected the cause, so the newer edit gets its own attempt.
   if (getStoredEdit(context, target)?.selections !== selections) return;
   const kept = getCachedPickSet(context.queryClient, target)?.picks.map(buildSelection) ?? [];
-  const rejections = listRejections(edit, { intended: selections, kept }, () => error.message);
+  const rejections = [
+    ...listRejections(edit, { intended: selections, kept }, () => error.message),
+    ...listPredictionRejections(edit, error.message),
+  ];
   settleEdit(target, undefined, rejections);
   reportRejections(context, target, rejections);
 }
 
-function reportRejections(context: SyncContext, id: PickSetId, rejections: RejectedPick[]): void {
+function reportRejections(context: SyncContext, id: PickSetId, rejections: Rejection[]): void {
   if (rejections.length === 0) return;
   context.onRejection(rejections);
   void invalidatePool(context.queryClient, id.poolId);

@@ -17,6 +17,10 @@ export function getTeam({ away, home }: Matchup, abbreviation: string): Team {
   return abbreviation === home.abbreviation ? home : away;
 }
 
+export function buildEditedGame({ id, away, home, lockTime }: PoolGame): EditedGame {
+  return { id, away, home, lockTime };
+}
+
 export function getTeamLine(game: PoolGame, abbreviation: string): number {
   return abbreviation === game.homeTeam ? game.homeLine : -game.homeLine;
 }

@@ -11,10 +11,11 @@ export function getEditedGameIds(edit: PendingEdit): Set<string> {
 
 /**
  * Returns the pick set that `edit` makes of `selections`. Pick'em games are independent, so its
- * edits merge by game. In the other formats the picks constrain each other, so the edit replaces.
+ * edits merge by game. In the other formats the picks constrain each other, so the edit replaces,
+ * unless it changes only the prediction.
  */
 export function applyEdit(selections: Selection[], edit: PendingEdit): Selection[] {
-  if (edit.target.format !== 'pickem') return edit.selections;
+  if (edit.target.format !== 'pickem' && edit.games.length > 0) return edit.selections;
   const gameIds = getEditedGameIds(edit);
   const [, untouchedSelections] = partitionByGame(selections, gameIds);
   const [editedSelections] = partitionByGame(edit.selections, gameIds);
@@ -36,7 +37,7 @@ export function combineEdits(earlier: PendingEdit | undefined, later: PendingEdi
 export function trimEdit(edit: PendingEdit, selections: Selection[]): PendingEdit | undefined {
   const changedGameIds = getChangedGameIds(edit.selections, selections);
   const games = edit.games.filter((game) => changedGameIds.has(game.id));
-  return games.length > 0 ? { ...edit, games, hasFailed: false } : undefined;
+  return games.length > 0 || edit.prediction ? { ...edit, games, hasFailed: false } : undefined;
 }
 
 export function listDisplayedPicks(savedPicks: SavedPick[], edit?: PendingEdit): DisplayedPick[] {

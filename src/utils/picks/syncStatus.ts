@@ -12,7 +12,9 @@ export function describeRejectionCount(count: number): string {
 
 /** Returns a warning when a game of `edits` locks within the hour, or has locked. */
 export function describeLockRisk(edits: PendingEdit[], now: number): string | undefined {
-  const lockTime = getEarliestLockTime(edits.flatMap((edit) => edit.games));
+  const lockTime = getEarliestLockTime(
+    edits.flatMap(({ games, prediction }) => (prediction ? [...games, prediction.game] : games)),
+  );
   if (lockTime === undefined || lockTime - now > LOCK_WARNING_MS) return undefined;
   if (lockTime <= now) return 'A game locked before your pick for it could be sent.';
   return `A pending pick locks in ${formatCountdown(lockTime, now)}. It only counts if it’s sent before then.`;

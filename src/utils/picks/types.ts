@@ -19,13 +19,18 @@ export type PickTarget = PickSetId & { format: PoolFormat; poolName: string };
 
 export type EditedGame = Pick<PoolGame, 'id' | 'away' | 'home' | 'lockTime'>;
 
+/** A weekly tiebreak: the total points predicted for `game`. */
+export type PendingPrediction = { game: EditedGame; totalPoints: number };
+
 /** The edits to one pick set that the server has not confirmed. */
 export type PendingEdit = {
   target: PickTarget;
-  /** The whole pick set as the user last saw it. */
+  /** The whole pick set as the user last saw it. Ignored while `games` is empty. */
   selections: Selection[];
   /** The games whose selections the user changed. */
   games: EditedGame[];
+  /** Undefined leaves the saved prediction unchanged. */
+  prediction?: PendingPrediction;
   /** Whether the last attempt to send this edit failed and is waiting for a retry. */
   hasFailed?: boolean;
 };
@@ -38,3 +43,7 @@ export type RejectedPick = {
   isRemoval: boolean;
   reason: string;
 };
+
+export type RejectedPrediction = PendingPrediction & { target: PickTarget; reason: string };
+
+export type Rejection = RejectedPick | RejectedPrediction;

@@ -1,6 +1,6 @@
 import type { Member } from '@/utils/admin/memberText';
 
-import { buildAdminSummary, buildMember } from '../../fixtures/admin';
+import { buildAdminSummary, buildMember, buildMemberEntry } from '../../fixtures/admin';
 import type { FakeServerCore } from '../core';
 import { slicePage } from '../paging';
 
@@ -56,6 +56,19 @@ export function installAdminRoutes(server: FakeServerCore) {
   server.on('post', '/entries/{entryId}/mark-active', ({ path }) =>
     updateEntry(path.entryId, { eliminatedWeek: null, isMarkedEliminated: false }),
   );
+  server.on('post', '/pools/{poolId}/managed-entries', ({ body: { name } }) => {
+    const entry = buildMemberEntry(name, { isManaged: true });
+    addMember(name, { id: entry.id, hasAccount: false, entries: [entry] });
+    return entry;
+  });
+  server.on('put', '/entries/{entryId}/owner', ({ path, body }) => {
+    const [holder] = members.splice(
+      members.findIndex(({ id }) => id === path.entryId),
+      1,
+    );
+    const owner = members.find(({ id }) => id === body.userId)!;
+    owner.entries.push({ ...holder!.entries[0]!, isManaged: false });
+  });
 
   return { summary, addMember };
 }

@@ -28,9 +28,9 @@ export function installPickRoutes(
   const rosters: Roster[] = [];
 
   function findPool(entryId: string): Pool {
-    const pool = pools
-      .listPools()
-      .find(({ myEntries }) => myEntries.some(({ id }) => id === entryId));
+    const pool =
+      pools.listPools().find(({ myEntries }) => myEntries.some(({ id }) => id === entryId)) ??
+      pools.listPools().find(({ isCommissioner }) => isCommissioner);
     if (!pool) throw createErrorResponse(404, 'entry_not_found', 'Entry not found');
     return pool;
   }
@@ -38,17 +38,18 @@ export function installPickRoutes(
   /** Change the returned pick set to change the next response. */
   function getPickSet(entryId = 'entry-1', week = 1): PickSet {
     const pool = findPool(entryId);
+    const games = pools.listGames(pool.id, week);
     const pickSet = pickSets.get(`${entryId}/${week}`) ?? {
       entryId,
       week,
       picks: [],
       revision: 0,
       savedAt: null,
-      pickLimit: getPickLimit(pool, pools.listGames(pool.id, week).length),
+      pickLimit: getPickLimit(pool, games.length),
       duePickCount: 0,
       usedTeams: [],
       totalPointsPrediction: null,
-      predictionGameId: null,
+      predictionGameId: pool.hasWeeklyTiebreak ? games.at(-1)!.id : null,
     };
     pickSets.set(`${entryId}/${week}`, pickSet);
     return pickSet;
@@ -66,20 +67,23 @@ export function installPickRoutes(
     const picks = body.picks.map(buildPick);
     const added = subtractPicks(picks, saved.picks);
     const removed = subtractPicks(saved.picks, picks);
-    if (added.length + removed.length === 0) return saved;
+    const { totalPointsPrediction = saved.totalPointsPrediction } = body;
+    const changedGameIds: unknown[] = [...added, ...removed].map((pick) => pick.gameId);
+    if (totalPointsPrediction !== saved.totalPointsPrediction)
+      changedGameIds.push(saved.predictionGameId);
+    if (changedGameIds.length === 0) return saved;
     if (body.revision !== undefined && body.revision !== saved.revision) {
       const message = 'These picks were changed on another device';
       return createErrorResponse(409, 'revision_conflict', message);
     }
     const gameIds = pools
       .listGames(findPool(saved.entryId).id, saved.week)
-      .filter(
-        ({ id, isLocked }) => isLocked && [...added, ...removed].some((pick) => pick.gameId === id),
-      )
+      .filter(({ id, isLocked }) => isLocked && changedGameIds.includes(id))
       .map(({ id }) => id);
     if (gameIds.length > 0) {
       return createErrorResponse(409, 'picks_locked', 'Picks are locked', { gameIds });
     }
+    saved.totalPointsPrediction = totalPointsPrediction;
     return setPicks([...subtractPicks(saved.picks, removed), ...added], saved.entryId, saved.week);
   }
 

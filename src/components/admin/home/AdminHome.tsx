@@ -33,7 +33,7 @@ export function AdminHome({ pool, summaryQuery }: AdminHomeProps) {
         <>
           <ProgressCard pool={pool} summary={summary} />
           {summary.currentWeek && pool.status !== 'completed' && (
-            <MissingEntries week={summary.currentWeek} />
+            <MissingEntries pool={pool} week={summary.currentWeek} />
           )}
           <AttentionSection pool={pool} items={summary.attentionItems} />
           <RowSection title={getWeekTitle(pool, summary)} rows={listWeekRows(pool, summary)} />

@@ -10,10 +10,13 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { spacing } from '@/constants/theme';
 import { useServerNow } from '@/hooks/useServerNow';
+import type { Pool } from '@/services/api/models';
 import type { Schema } from '@/services/api/types';
 import type { WeekSummary } from '@/utils/admin/adminRows';
 import { pluralize } from '@/utils/formatText';
 import { formatCountdown } from '@/utils/formatTime';
+
+import { openEntryPicks } from '../proxy/proxyNavigation';
 
 const MAX_NAMED_ENTRIES = 3;
 
@@ -23,7 +26,7 @@ function describeEntryProgress({ pickCount, duePickCount }: Schema<'MissingEntry
   return `${madeText} · ${duePickCount} due`;
 }
 
-export function MissingEntries({ week }: { week: WeekSummary }) {
+export function MissingEntries({ pool, week }: { pool: Pool; week: WeekSummary }) {
   const now = useServerNow(60_000);
   const [isOpen, setIsOpen] = useState(false);
   const missingCount = week.entryCount - week.completeEntryCount;
@@ -34,6 +37,11 @@ export function MissingEntries({ week }: { week: WeekSummary }) {
   const unlistedCount = missingCount - week.missingEntries.length;
   const title = week.nextLockAt ? 'Still to pick' : 'Missed the week';
   const deadline = week.nextLockAt && `next lock in ${formatCountdown(week.nextLockAt, now)}`;
+
+  function openPicks(entryId: string) {
+    setIsOpen(false);
+    openEntryPicks(pool, entryId);
+  }
 
   return (
     <>
@@ -61,6 +69,18 @@ export function MissingEntries({ week }: { week: WeekSummary }) {
               leading={<Avatar name={entry.name} />}
               title={entry.name}
               subtitle={describeEntryProgress(entry)}
+              trailing={
+                pool.allowsProxyPicks &&
+                entry.duePickCount > 0 && (
+                  <Button
+                    label="Enter picks"
+                    accessibilityLabel={`Enter picks for ${entry.name}`}
+                    variant="outlined"
+                    isCompact
+                    onPress={() => openPicks(entry.id)}
+                  />
+                )
+              }
             />
           ))}
         </View>

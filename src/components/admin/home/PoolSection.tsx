@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { openRenewal } from '@/components/createPool/openRenewal';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import type { Pool } from '@/services/api/models';
@@ -48,6 +49,12 @@ export function PoolSection({ pool }: { pool: Pool }) {
         title="Activity log"
         subtitle="Every change, visible to members"
         onPress={() => router.navigate(`/pools/${pool.id}/activity`)}
+      />
+      <ListRow
+        icon="refresh-outline"
+        title="Renew pool"
+        subtitle="Next season or another format, with this group"
+        onPress={() => openRenewal(pool.id)}
       />
       <ListRow
         icon="trash-outline"

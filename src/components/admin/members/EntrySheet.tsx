@@ -7,15 +7,19 @@ import type { Pool } from '@/services/api/models';
 import type { MemberAction, MemberActionKind } from '@/utils/admin/memberActions';
 import { describeEntryState, type MemberEntry } from '@/utils/admin/memberText';
 
+import { getProxyActionLabel, openEntryPicks } from '../proxy/proxyNavigation';
+
 type EntrySheetProps = {
   pool: Pool;
   entry: MemberEntry;
+  onAssign: () => void;
   onRename: () => void;
   onSelectAction: (action: MemberAction) => void;
   onClose: () => void;
 };
 
-export function EntrySheet({ pool, entry, onRename, onSelectAction, onClose }: EntrySheetProps) {
+export function EntrySheet(props: EntrySheetProps) {
+  const { pool, entry, onAssign, onRename, onSelectAction, onClose } = props;
   const sheetProps = {
     isOpen: true,
     title: entry.name,
@@ -25,6 +29,11 @@ export function EntrySheet({ pool, entry, onRename, onSelectAction, onClose }: E
 
   function selectAction(kind: MemberActionKind) {
     onSelectAction({ kind, id: entry.id, name: entry.name });
+  }
+
+  function openPicks() {
+    onClose();
+    openEntryPicks(pool, entry.id);
   }
 
   function openHistory() {
@@ -49,6 +58,12 @@ export function EntrySheet({ pool, entry, onRename, onSelectAction, onClose }: E
   return (
     <Sheet {...sheetProps}>
       <View>
+        {pool.allowsProxyPicks && entry.eliminatedWeek === null && (
+          <ListRow icon="create-outline" title={getProxyActionLabel(pool)} onPress={openPicks} />
+        )}
+        {entry.isManaged && (
+          <ListRow icon="swap-horizontal-outline" title="Hand to a member" onPress={onAssign} />
+        )}
         <ListRow icon="pencil-outline" title="Rename" onPress={onRename} />
         {pool.format !== 'box' && (
           <ListRow icon="receipt-outline" title="Pick history" onPress={openHistory} />

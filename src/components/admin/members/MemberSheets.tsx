@@ -9,6 +9,7 @@ import type { Member } from '@/utils/admin/memberText';
 import { EntrySheet } from './EntrySheet';
 import { MemberActionSheet } from './MemberActionSheet';
 import { MemberSheet } from './MemberSheet';
+import { AssignEntrySheet } from '../proxy/AssignEntrySheet';
 
 type MemberSheetsProps = {
   pool: Pool;
@@ -24,6 +25,7 @@ export function MemberSheets({ pool, member, onDone, onClose }: MemberSheetsProp
   const [entry, setEntry] = useState(member.hasAccount ? undefined : member.entries[0]);
   const [action, setAction] = useState<MemberAction>();
   const [isRenaming, setIsRenaming] = useState(false);
+  const [isAssigning, setIsAssigning] = useState(false);
 
   if (action) {
     return <MemberActionSheet pool={pool} action={action} onDone={onDone} onClose={onClose} />;
@@ -38,6 +40,7 @@ export function MemberSheets({ pool, member, onDone, onClose }: MemberSheetsProp
       />
     );
   }
+  if (isAssigning) return <AssignEntrySheet pool={pool} entry={entry} onClose={onClose} />;
   if (isRenaming) {
     return (
       <EntryNameSheet
@@ -54,6 +57,7 @@ export function MemberSheets({ pool, member, onDone, onClose }: MemberSheetsProp
     <EntrySheet
       pool={pool}
       entry={entry}
+      onAssign={() => setIsAssigning(true)}
       onRename={() => setIsRenaming(true)}
       onSelectAction={setAction}
       onClose={onClose}

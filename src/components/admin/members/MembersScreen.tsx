@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { PillSwitch } from '@/components/ui/PillSwitch';
 import { SearchField } from '@/components/ui/SearchField';
 import { spacing } from '@/constants/theme';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useMemberSearch } from '@/hooks/admin/useMembers';
 import type { Pool } from '@/services/api/models';
 import { describeMembership } from '@/utils/admin/adminRows';
 import { describeOutcome, findUndoAction, type MemberAction } from '@/utils/admin/memberActions';
@@ -14,20 +14,18 @@ import { MemberList } from './MemberList';
 import { MemberSheets } from './MemberSheets';
 import { UndoBar } from './UndoBar';
 import { AdminScreen } from '../AdminScreen';
+import { AddManagedEntryButton } from '../proxy/AddManagedEntryButton';
 
-const SEARCH_DELAY_MS = 200;
-const MAX_SEARCH_LENGTH = 60;
 const LIST_OPTIONS = [
   { value: 'current', label: 'In the pool' },
   { value: 'removed', label: 'Removed' },
 ] as const;
 
 export function MembersScreen({ pool }: { pool: Pool }) {
-  const [searchText, setSearchText] = useState('');
+  const { searchText, setSearchText, search } = useMemberSearch();
   const [list, setList] = useState<'current' | 'removed'>('current');
   const [member, setMember] = useState<Member>();
   const [lastAction, setLastAction] = useState<MemberAction>();
-  const search = useDebouncedValue(searchText.trim().slice(0, MAX_SEARCH_LENGTH), SEARCH_DELAY_MS);
   const undoAction = lastAction && findUndoAction(lastAction);
 
   function clearFilter() {
@@ -69,6 +67,7 @@ export function MembersScreen({ pool }: { pool: Pool }) {
           value={list}
           onChange={setList}
         />
+        {pool.allowsProxyPicks && pool.areEntriesOpen && <AddManagedEntryButton poolId={pool.id} />}
       </View>
       <MemberList
         key={list}

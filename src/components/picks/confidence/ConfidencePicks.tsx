@@ -19,6 +19,7 @@ import { ConfidenceRow } from './ConfidenceRow';
 import { TypedWeightsSheet } from './TypedWeightsSheet';
 import { WeightSheet } from './WeightSheet';
 import { listStyles } from '../listStyles';
+import { TiebreakCard } from '../tiebreak/TiebreakCard';
 
 const HANDLE_COLUMN_WIDTH = sizes.touchTarget + spacing.gutter;
 const DRAGGED_ROW_STYLE = { opacity: 1 };
@@ -91,9 +92,17 @@ export function ConfidencePicks() {
         onReorder={({ from, to }) => saveRows(dropRow(rows, from, to))}
         refreshControl={<PullToRefresh enabled={!isDragging} onRefresh={refreshPool} />}
         ListFooterComponent={
-          canTypeWeights ? (
-            <Button label="Type weights" icon="keypad" variant="text" onPress={openTypedWeights} />
-          ) : undefined
+          <>
+            <TiebreakCard />
+            {canTypeWeights && (
+              <Button
+                label="Type weights"
+                icon="keypad"
+                variant="text"
+                onPress={openTypedWeights}
+              />
+            )}
+          </>
         }
         contentContainerStyle={styles.list}
       />

@@ -1,0 +1,5 @@
+import { router } from 'expo-router';
+
+export function openRenewal(renewedPoolId: string): void {
+  router.push({ pathname: '/create', params: { renewedPoolId } });
+}
