@@ -4,8 +4,7 @@ import { createErrorResponse } from '../fakeServer/core';
 import { buildMemberEntry, buildWeekSummary } from '../fixtures/admin';
 import { buildBox, buildSquare, buildStanding } from '../fixtures/standings';
 import { pressTeams, renderPicks } from '../picks/support';
-import { enterText } from '../support/controls';
-import { pressButton } from '../support/pressButton';
+import { enterText, pressButton } from '../support/controls';
 import { advanceTime } from '../support/renderApp';
 
 const ENTRY_ID = 'entry-Grandpa';

@@ -5,7 +5,7 @@ import { listCopyTargets } from '@/utils/picks/quickPicks';
 import { holdSaves, listSavedTeams, pressTeams, renderPicks } from './support';
 import { buildRanking, buildTeamPick, buildWeek, getWeights } from './weekFixtures';
 import { buildEntry, buildPool } from '../fixtures/pools';
-import { pressButton } from '../support/pressButton';
+import { pressButton } from '../support/controls';
 
 const COPY_ROUTE = '/entries/{entryId}/weeks/{week}/picks/copy';
 const pool = {

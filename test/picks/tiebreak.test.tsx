@@ -2,8 +2,7 @@ import { screen } from 'expo-router/testing-library';
 
 import { HOUR_MS, listSavedTeams, PICK_SET_URL, pressTeams, renderPicks } from './support';
 import { buildTeamPick, buildWeek } from './weekFixtures';
-import { enterText } from '../support/controls';
-import { pressButton } from '../support/pressButton';
+import { enterText, pressButton } from '../support/controls';
 import { advanceTime, setOnline } from '../support/renderApp';
 
 const pool = { hasWeeklyTiebreak: true };

@@ -3,7 +3,7 @@ import { screen } from 'expo-router/testing-library';
 import { buildStanding } from '../fixtures/standings';
 import { pressTeams, renderPicks } from '../picks/support';
 import { buildWeek, getGameId } from '../picks/weekFixtures';
-import { pressButton } from '../support/pressButton';
+import { pressButton } from '../support/controls';
 import { advanceTime } from '../support/renderApp';
 
 const STANDINGS_ROUTE = '/pools/pool-1?tab=standings';
