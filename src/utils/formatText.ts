@@ -13,3 +13,13 @@ export function getInitials(name: string): string {
     words.length > 1 ? [words[0]?.[0], words.at(-1)?.[0]] : words.flat().slice(0, 2);
   return characters.join('').toUpperCase();
 }
+
+/** "J. Whitlock" for "Jalen Whitlock". */
+export function abbreviateName(name: string): string {
+  return name.replace(/^(\S)\S*\s+/u, '$1. ');
+}
+
+/** "Dana (you)" for the user's own entry, else the name alone. */
+export function formatEntryName({ entryName, isMine }: { entryName: string; isMine: boolean }) {
+  return isMine ? `${entryName} (you)` : entryName;
+}

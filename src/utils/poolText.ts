@@ -4,15 +4,12 @@ import type { MyEntry, Pool } from '@/services/api/models';
 import { formatOrdinal, formatPoints } from './formatNumber';
 import { pluralize } from './formatText';
 import { formatCountdown, formatKickoff } from './formatTime';
+import { getWeekLabel } from './weeks';
 
 export type PoolHeadline = { value: string; caption: string };
 
 export function findBestEntry(pool: Pool): MyEntry | undefined {
   return [...pool.myEntries].sort((first, second) => first.rank - second.rank)[0];
-}
-
-function findWeekLabel(pool: Pool, week: number | null): string | undefined {
-  return pool.weeks.find((item) => item.week === week)?.label;
 }
 
 function describeSurvivors(pool: Pool): string {
@@ -41,10 +38,9 @@ export function getHeaderSubtitle(pool: Pool): string {
 /** "Pick'em · Week 9 · 2 entries", "Box · KC @ BUF" */
 export function getCardSubtitle(pool: Pool): string {
   const { boxGame, myEntries } = pool;
+  const week = pool.dueWeek ?? pool.currentWeek;
   const period =
-    pool.status === 'completed'
-      ? pool.leagueName
-      : findWeekLabel(pool, pool.dueWeek ?? pool.currentWeek);
+    pool.status === 'completed' ? pool.leagueName : week !== null && getWeekLabel(pool, week);
   return [
     formats[pool.format].label,
     boxGame ? `${boxGame.awayTeam} @ ${boxGame.homeTeam}` : period,
@@ -104,8 +100,8 @@ export function getCardDetail(pool: Pool, now: number): string {
   if (pool.format === 'box') return describeBoxProgress(pool, now);
   if (countdown && pool.status === 'setup') return `Starts in ${countdown}`;
   if (entry.eliminated) {
-    const weekLabel = findWeekLabel(pool, entry.eliminatedWeek);
-    return weekLabel ? `Eliminated in ${weekLabel}` : 'Eliminated';
+    const week = entry.eliminatedWeek;
+    return week === null ? 'Eliminated' : `Eliminated in ${getWeekLabel(pool, week)}`;
   }
   return pool.format === 'survivor' ? pluralize(entry.points, 'win') : describePoints(entry);
 }

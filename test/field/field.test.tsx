@@ -39,11 +39,11 @@ it('lists the member’s own row first, and once', async () => {
 });
 
 it.each([
-  [{ outcome: 'win' }, 'Chiefs, Right'],
-  [{ outcome: 'loss' }, 'Chiefs, Wrong'],
-  [{ outcome: 'tie' }, 'Chiefs, Tie'],
-  [{ source: 'automatic' }, 'Chiefs, Automatic'],
-  [{ source: 'commissioner' }, 'Chiefs, By the commissioner'],
+  [{ outcome: 'win' }, 'Chiefs, Won'],
+  [{ outcome: 'loss' }, 'Chiefs, Lost'],
+  [{ outcome: 'tie' }, 'Chiefs, Tied'],
+  [{ source: 'automatic' }, 'Chiefs, Picked automatically'],
+  [{ source: 'commissioner' }, 'Chiefs, Entered by the commissioner'],
 ] as const)('reads a pick with %j as "%s"', async (fields, expectedText) => {
   await openField(createServer([buildFieldEntry(1, { picks: [buildFieldPick(fields)] })]));
   expect(screen.getByLabelText(`Entry 1, 0 this week. ${expectedText}`)).toBeOnTheScreen();

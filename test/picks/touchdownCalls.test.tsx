@@ -47,6 +47,30 @@ it('searches and calls a player offline', async () => {
   ]);
 });
 
+it('does not refetch the rosters on a live update', async () => {
+  const { server, services } = await renderPicks({
+    pool: { format: 'tdcalls' },
+    arrangeServer: addRosters,
+  });
+  const requestCount = server.getRequests('get', '/pools/pool-1/rosters').length;
+
+  act(() => services.sockets[0]!.emitMessage({ poolId: 'pool-1', poolVersion: 2 }));
+  await advanceTime(1000);
+
+  expect(requestCount).toBeGreaterThan(0);
+  expect(server.getRequests('get', '/pools/pool-1/rosters')).toHaveLength(requestCount);
+});
+
+it('lets a member check again for rosters that were missing', async () => {
+  const { server } = await renderPicks({ pool: { format: 'tdcalls' } });
+  addRosters(server);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Check again' }));
+  await advanceTime(100);
+
+  expect(screen.getByLabelText('Search players or teams')).toBeOnTheScreen();
+});
+
 it("offers a private schedule's commissioner to add players when there are none", async () => {
   await renderPicks({ pool: { format: 'tdcalls', isCommissioner: true, leagueId: null } });
 

@@ -38,7 +38,7 @@ it('expands a week to its picks, with the line and the outcome', async () => {
   await openBreakdown(server);
   await expandWeek();
   expect(screen.getByText('Chiefs +3.5')).toBeOnTheScreen();
-  expect(screen.getByText('Right')).toBeOnTheScreen();
+  expect(screen.getByText('Won')).toBeOnTheScreen();
 });
 
 it('explains why a private pool shows no picks', async () => {

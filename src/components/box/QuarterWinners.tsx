@@ -6,8 +6,9 @@ import { Card } from '@/components/ui/Card';
 import { spacing } from '@/constants/theme';
 import type { Box } from '@/hooks/box/useBox';
 import { formatOrdinal } from '@/utils/formatNumber';
+import { formatEntryName } from '@/utils/formatText';
 
-import { findSquare, formatClaimer } from './boxText';
+import { findSquare } from './boxText';
 import { useSquareStyles } from './squareStyles';
 
 const QUARTERS = [1, 2, 3, 4];
@@ -54,7 +55,7 @@ function QuarterCard({ box, quarter }: { box: Box; quarter: number }) {
           {[formatOrdinal(quarter), detail].filter(Boolean).join(' · ')}
         </AppText>
         <AppText variant="captionStrong" color={square ? 'text' : 'textSecondary'} align="center">
-          {square ? formatClaimer(square) : emptyLabel}
+          {square ? formatEntryName(square) : emptyLabel}
         </AppText>
       </View>
     </Card>

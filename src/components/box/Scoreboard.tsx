@@ -1,16 +1,22 @@
 import { StyleSheet, View } from 'react-native';
 
-import { describeGameState, hasScore } from '@/components/field/pickAppearance';
 import { TeamBadge } from '@/components/teams/TeamBadge';
 import { AppText } from '@/components/ui/AppText';
 import { SLANT_WIDTH, SlantedFill } from '@/components/ui/SlantedFill';
 import { radii, spacing } from '@/constants/theme';
 import { useTeamColors } from '@/hooks/useTeamColors';
 import type { PoolGame } from '@/services/api/models';
+import { getServerNow } from '@/store/serverClock';
+import { formatScoreLine, hasScore } from '@/utils/picks/games';
 
 export function Scoreboard({ game }: { game: PoolGame }) {
   return (
-    <View accessible role="img" aria-label={describeGameState(game)} style={styles.board}>
+    <View
+      accessible
+      role="img"
+      aria-label={formatScoreLine(game, getServerNow())}
+      style={styles.board}
+    >
       <TeamScore game={game} side="away" />
       <TeamScore game={game} side="home" />
     </View>

@@ -8,8 +8,9 @@ import { StatusLabel } from '@/components/ui/StatusLabel';
 import { useReleaseSquare, type Box, type SquarePosition } from '@/hooks/box/useBox';
 import { getErrorMessage } from '@/services/api/errors';
 import type { Pool } from '@/services/api/models';
+import { formatEntryName } from '@/utils/formatText';
 
-import { describePosition, findSquare, formatClaimer, listSquareResults } from './boxText';
+import { describePosition, findSquare, listSquareResults } from './boxText';
 
 type SquareSheetProps = { pool: Pool; box: Box; position: SquarePosition; onClose: () => void };
 
@@ -27,7 +28,7 @@ export function SquareSheet({ pool, box, position, onClose }: SquareSheetProps) 
       isOpen
       onClose={onClose}
       isBusy={release.isPending}
-      title={square ? formatClaimer(square) : 'Unclaimed'}
+      title={square ? formatEntryName(square) : 'Unclaimed'}
       subtitle={describePosition(box, position)}
     >
       {listSquareResults(box, position).map((result) => (

@@ -1,7 +1,6 @@
 import type { Box, SquarePosition } from '@/hooks/box/useBox';
-import type { Schema } from '@/services/api/types';
 import { formatOrdinal } from '@/utils/formatNumber';
-import { getInitials } from '@/utils/formatText';
+import { formatEntryName, getInitials } from '@/utils/formatText';
 
 export const GRID_INDEXES = Array.from({ length: 10 }, (_, index) => index);
 
@@ -11,10 +10,6 @@ export function isSameSquare(first: SquarePosition, second: SquarePosition | nul
 
 export function findSquare({ squares }: Box, position: SquarePosition) {
   return squares.find((square) => isSameSquare(square, position));
-}
-
-export function formatClaimer({ entryName, isMine }: Schema<'SquarePublic'>): string {
-  return isMine ? `${entryName} (you)` : entryName;
 }
 
 /** "Chiefs 7, Bills 3" once the digits are drawn; before that, "Row 1, column 4". */
@@ -41,7 +36,7 @@ export function listSquareResults(box: Box, position: SquarePosition): string[] 
 /** A square, for screen readers. */
 export function describeSquare(box: Box, position: SquarePosition): string {
   const square = findSquare(box, position);
-  const claimer = square ? formatClaimer(square) : box.isLocked ? 'unclaimed' : 'open';
+  const claimer = square ? formatEntryName(square) : box.isLocked ? 'unclaimed' : 'open';
   const summary = `${describePosition(box, position)}: ${claimer}`;
   // Voice control finds a button by its visible text.
   const initials = square ? [`Marked ${getInitials(square.entryName)}`] : [];

@@ -1,7 +1,7 @@
 import { opacities, palette, radii } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 
-export const SQUARE_GAP = 2;
+const SQUARE_GAP = 2;
 
 export const useSquareStyles = createThemedStyles(({ colors }) => ({
   grid: { gap: SQUARE_GAP },

@@ -6,17 +6,22 @@ import { Banner } from '@/components/ui/Banner';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import type { PoolGame } from '@/services/api/models';
+import { getServerNow } from '@/store/serverClock';
 import { pluralize } from '@/utils/formatText';
-import { formatMatchup } from '@/utils/picks/games';
+import { formatMatchup, formatScoreLine } from '@/utils/picks/games';
 
 import { DistributionBar, type Distribution } from './DistributionBar';
-import { describeGameState } from './pickAppearance';
 
 type DistributionSheetProps = { game: PoolGame; distribution?: Distribution; onClose: () => void };
 
 export function DistributionSheet({ game, distribution, onClose }: DistributionSheetProps) {
   return (
-    <Sheet isOpen onClose={onClose} title={formatMatchup(game)} subtitle={describeGameState(game)}>
+    <Sheet
+      isOpen
+      onClose={onClose}
+      title={formatMatchup(game)}
+      subtitle={formatScoreLine(game, getServerNow())}
+    >
       {distribution ? (
         <PickShares game={game} distribution={distribution} />
       ) : (

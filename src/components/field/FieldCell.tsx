@@ -2,12 +2,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
+import { OUTCOME_MARKS, SOURCE_MARKS } from '@/constants/pickMarks';
 import { radii, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { Schema } from '@/services/api/types';
+import { abbreviateName } from '@/utils/formatText';
 
 import { MAX_FONT_SCALE } from './fieldLayout';
-import { OUTCOMES, SOURCES } from './pickAppearance';
 
 type FieldPick = Schema<'PickPublic'>;
 
@@ -21,8 +22,7 @@ type PickChipProps = Partial<Pick<FieldPick, 'outcome' | 'source'>> & {
 export function buildPickChip(pick: FieldPick): PickChipProps {
   const { team, playerName, confidence, margin, outcome, source } = pick;
   const detail = margin === null ? confidence?.toString() : `by ${margin}`;
-  // "Patrick Mahomes" becomes "P. Mahomes".
-  const label = playerName?.replace(/^(\S)\S*\s+/u, '$1. ') ?? team;
+  const label = playerName === null ? team : abbreviateName(playerName);
   return { label, detail, outcome, source };
 }
 
@@ -40,8 +40,8 @@ export function FieldCell({ width, isHidden, chips }: FieldCellProps) {
 
 function PickChip({ label, detail, outcome, source }: PickChipProps) {
   const { colors } = useTheme();
-  const outcomeMark = outcome && OUTCOMES[outcome];
-  const sourceMark = source && SOURCES[source];
+  const outcomeMark = outcome && OUTCOME_MARKS[outcome];
+  const sourceMark = source && SOURCE_MARKS[source];
   const textProps = { color: outcomeMark?.color, maxFontSizeMultiplier: MAX_FONT_SCALE };
 
   return (
@@ -54,7 +54,7 @@ function PickChip({ label, detail, outcome, source }: PickChipProps) {
           {detail}
         </AppText>
       )}
-      {outcomeMark && <Icon name={outcomeMark.icon} size={13} color={outcomeMark.color} />}
+      {outcomeMark && <Icon name={outcomeMark.chipIcon} size={13} color={outcomeMark.color} />}
       {sourceMark && (
         <View style={[styles.source, { backgroundColor: colors.text }]}>
           <Icon name={sourceMark.icon} size={9} color="textInverse" />

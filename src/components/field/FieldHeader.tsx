@@ -11,12 +11,11 @@ import { createThemedStyles, useTheme } from '@/contexts/ThemeContext';
 import type { PoolGame } from '@/services/api/models';
 import { getServerNow } from '@/store/serverClock';
 import { pluralize } from '@/utils/formatText';
-import { getVoidLabel } from '@/utils/picks/games';
+import { formatScoreLine, getVoidLabel, hasScore } from '@/utils/picks/games';
 
 import { DistributionBar, type Distribution } from './DistributionBar';
 import { DistributionSheet } from './DistributionSheet';
 import { MAX_FONT_SCALE, type FieldLayout } from './fieldLayout';
-import { describeGameState, hasScore } from './pickAppearance';
 import { PinnedCell } from './PinnedCell';
 
 const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE };
@@ -55,7 +54,7 @@ export function FieldHeader(props: FieldHeaderProps) {
         <Touchable
           key={game.id}
           aria-label={`${game.awayTeam} @ ${game.homeTeam}, ${formatShortState(game)}. See who picked each side`}
-          accessibilityHint={describeGameState(game)}
+          accessibilityHint={formatScoreLine(game, getServerNow())}
           onPress={() => setSelectedGameId(game.id)}
           style={columnStyle}
         >

@@ -10,6 +10,7 @@ import { spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import type { FieldEntry } from '@/hooks/field/useField';
 import { formatPoints } from '@/utils/formatNumber';
+import { formatEntryName } from '@/utils/formatText';
 
 import { buildPickChip, FieldCell } from './FieldCell';
 import { MAX_FONT_SCALE, ROW_HEIGHT, type FieldLayout } from './fieldLayout';
@@ -26,7 +27,7 @@ type FieldRowProps = {
 export const FieldRow = memo(function FieldRow({ poolId, entry, layout, scrollX }: FieldRowProps) {
   const styles = useStyles();
   const { ownMarker } = useTableStyles();
-  const { entryName, isMine, totalPointsPrediction } = entry;
+  const { isMine, totalPointsPrediction } = entry;
   const cellsByGameId = new Map(entry.cells.map((cell) => [cell.gameId, cell]));
   const note = getEntryNote(entry, layout);
 
@@ -45,7 +46,7 @@ export const FieldRow = memo(function FieldRow({ poolId, entry, layout, scrollX 
               color={entry.eliminated ? 'textSecondary' : 'text'}
               maxFontSizeMultiplier={MAX_FONT_SCALE}
             >
-              {isMine ? `${entryName} (you)` : entryName}
+              {formatEntryName(entry)}
             </AppText>
             {note !== '' && (
               <AppText

@@ -1,10 +1,10 @@
+import { OUTCOME_MARKS, SOURCE_MARKS } from '@/constants/pickMarks';
 import type { FieldEntry } from '@/hooks/field/useField';
 import { formatPoints } from '@/utils/formatNumber';
-import { pluralize } from '@/utils/formatText';
+import { formatEntryName, pluralize } from '@/utils/formatText';
 import { describeSelection } from '@/utils/picks/games';
 
 import type { FieldLayout } from './fieldLayout';
-import { OUTCOMES, SOURCES } from './pickAppearance';
 
 function describeElimination({ eliminated, eliminatedWeek }: FieldEntry): string | undefined {
   return eliminated ? `Out in week ${eliminatedWeek}` : undefined;
@@ -24,12 +24,15 @@ export function describeFieldEntry(entry: FieldEntry, games: FieldLayout['games'
     .flatMap((cell) => cell.picks)
     .map((pick) => {
       const game = games.find(({ id }) => id === pick.gameId);
-      const marks = [pick.outcome && OUTCOMES[pick.outcome].label, SOURCES[pick.source]?.label];
+      const marks = [
+        pick.outcome && OUTCOME_MARKS[pick.outcome].label,
+        SOURCE_MARKS[pick.source]?.label,
+      ];
       return [game && describeSelection(pick, game), ...marks].filter(Boolean).join(', ');
     });
   const hiddenCount = entry.cells.filter(({ isHidden }) => isHidden).length;
   return [
-    `${entry.entryName}${entry.isMine ? ' (you)' : ''}, ${formatPoints(entry.weekPoints)} this week`,
+    `${formatEntryName(entry)}, ${formatPoints(entry.weekPoints)} this week`,
     describeElimination(entry),
     ...pickTexts,
     hiddenCount > 0 && `${pluralize(hiddenCount, 'game')} hidden`,

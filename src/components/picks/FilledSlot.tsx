@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { YardLines } from '@/components/ui/YardLines';
+import { OUTCOME_MARKS } from '@/constants/pickMarks';
 import { radii, spacing } from '@/constants/theme';
 import { usePickEditor } from '@/contexts/PickEditorContext';
 import { useTeamColors } from '@/hooks/useTeamColors';
@@ -12,8 +13,6 @@ import type { PoolGame } from '@/services/api/models';
 import { getTeam } from '@/utils/picks/games';
 import { subtractSlots } from '@/utils/picks/selections';
 import type { DisplayedPick } from '@/utils/picks/types';
-
-import { OUTCOMES } from './PickResult';
 
 type FilledSlotProps = {
   pick: DisplayedPick;
@@ -28,7 +27,7 @@ export function FilledSlot({ pick, game, badgeSize, title, detail }: FilledSlotP
   const { changePicks } = usePickEditor();
   const team = getTeam(game, pick.team);
   const { fill, text } = useTeamColors(team);
-  const outcome = pick.outcome && OUTCOMES[pick.outcome];
+  const outcome = pick.outcome && OUTCOME_MARKS[pick.outcome];
   // Voice control matches a label against the visible text.
   const summary = [team.abbreviation, title, detail].filter(Boolean).join(' ');
   const textStyle = { color: text };

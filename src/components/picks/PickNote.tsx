@@ -1,22 +1,19 @@
 import { View } from 'react-native';
 
 import { StatusLabel } from '@/components/ui/StatusLabel';
+import { SOURCE_MARKS } from '@/constants/pickMarks';
 import { spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import type { SavedPick } from '@/utils/picks/types';
 
-const SOURCE_NOTES = {
-  automatic: { label: 'Picked automatically', icon: 'flash' },
-  commissioner: { label: 'Entered by the commissioner', icon: 'person' },
-} as const;
-
 /** A strip under a game row, for a pick that the member did not make. */
 export function PickNote({ source }: { source: SavedPick['source'] | undefined }) {
   const styles = useStyles();
-  if (!source || source === 'member') return null;
+  const mark = source && SOURCE_MARKS[source];
+  if (!mark) return null;
   return (
     <View style={styles.strip}>
-      <StatusLabel {...SOURCE_NOTES[source]} variant="footnote" iconSize={11} />
+      <StatusLabel {...mark} variant="footnote" iconSize={11} />
     </View>
   );
 }

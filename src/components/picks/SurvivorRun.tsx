@@ -6,10 +6,10 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { StatusLabel } from '@/components/ui/StatusLabel';
+import { OUTCOME_MARKS } from '@/constants/pickMarks';
 import { spacing } from '@/constants/theme';
 import type { UsedTeam } from '@/utils/picks/types';
 
-import { OUTCOMES } from './PickResult';
 import type { PickingEntry } from './types';
 
 type RunStatus = Pick<ComponentProps<typeof StatusLabel>, 'label' | 'icon' | 'color'> & {
@@ -51,7 +51,7 @@ export function SurvivorRun({ entry, usedTeams }: { entry: PickingEntry; usedTea
               key={week}
               accessible
               role="img"
-              aria-label={`Week ${week}: ${team.name}, ${outcome ? OUTCOMES[outcome].label : 'picked'}`}
+              aria-label={`Week ${week}: ${team.name}, ${outcome ? OUTCOME_MARKS[outcome].label : 'picked'}`}
               style={styles.team}
             >
               <TeamBadge team={team} size={34} />

@@ -1,19 +1,20 @@
 import { StyleSheet, View } from 'react-native';
 
-import { describeGameState, OUTCOMES, SOURCES } from '@/components/field/pickAppearance';
 import { QueryView } from '@/components/QueryView';
 import { TeamBadge } from '@/components/teams/TeamBadge';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { StatusLabel } from '@/components/ui/StatusLabel';
+import { OUTCOME_MARKS, SOURCE_MARKS } from '@/constants/pickMarks';
 import { spacing } from '@/constants/theme';
 import { useFieldEntry, type FieldEntry } from '@/hooks/field/useField';
 import { usePoolGames } from '@/hooks/pools/usePoolGames';
 import type { Pool, PoolGame } from '@/services/api/models';
 import type { Schema } from '@/services/api/types';
+import { getServerNow } from '@/store/serverClock';
 import { formatSignedPoints, formatSpread } from '@/utils/formatNumber';
-import { describeSelection, getTeam, getTeamLine } from '@/utils/picks/games';
+import { describeSelection, formatScoreLine, getTeam, getTeamLine } from '@/utils/picks/games';
 
 type BreakdownPicksProps = { pool: Pool; entryId: string; week: number };
 
@@ -59,9 +60,9 @@ function PickList({ pool, entry, games }: { pool: Pool; entry: FieldEntry; games
 type PickLineProps = { pick: Schema<'PickPublic'>; game: PoolGame; hasLine: boolean };
 
 function PickLine({ pick, game, hasLine }: PickLineProps) {
-  const outcome = pick.outcome && OUTCOMES[pick.outcome];
+  const outcome = pick.outcome && OUTCOME_MARKS[pick.outcome];
   const line = hasLine ? ` ${formatSpread(getTeamLine(game, pick.team))}` : '';
-  const details = [describeGameState(game), SOURCES[pick.source]?.label];
+  const details = [formatScoreLine(game, getServerNow()), SOURCE_MARKS[pick.source]?.label];
   return (
     <View accessible style={styles.line}>
       <TeamBadge team={getTeam(game, pick.team)} size={32} />

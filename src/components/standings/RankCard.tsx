@@ -9,7 +9,7 @@ import { formatOrdinal } from '@/utils/formatNumber';
 
 import { RankChange } from './RankChange';
 import { RankChart } from './RankChart';
-import { getRankChange } from './standingText';
+import { describeRankChange, getRankChange } from './standingText';
 
 type RankCardProps = {
   title: string;
@@ -23,11 +23,7 @@ export function RankCard({ title, standing, caption, weeks, onPress }: RankCardP
   const rank = formatOrdinal(standing.rank);
   const change = getRankChange(standing);
   return (
-    <Card
-      onPress={onPress}
-      accessibilityLabel={`${title}: ${rank}. ${caption}`}
-      style={styles.card}
-    >
+    <Card onPress={onPress} style={styles.card}>
       <View style={styles.texts}>
         <AppText variant="overline" color="textSecondary">
           {title}
@@ -35,7 +31,7 @@ export function RankCard({ title, standing, caption, weeks, onPress }: RankCardP
         <View style={styles.rank}>
           <AppText variant="scoreLarge">{rank}</AppText>
           {change !== 0 && (
-            <View style={styles.change}>
+            <View role="img" aria-label={describeRankChange(change)} style={styles.change}>
               <RankChange change={change} isLarge />
             </View>
           )}

@@ -5,6 +5,7 @@ import Svg, { Circle, Polyline } from 'react-native-svg';
 import { AppText } from '@/components/ui/AppText';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { Schema } from '@/services/api/types';
+import { formatOrdinal } from '@/utils/formatNumber';
 
 const HEIGHT = 60;
 const DOT_RADIUS = 4;
@@ -28,7 +29,12 @@ export function RankChart({ weeks }: { weeks: Schema<'WeekTotalPublic'>[] }) {
   const changeColor = change > 0 ? colors.success : colors.error;
 
   return (
-    <View style={styles.chart} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+    <View
+      role="img"
+      aria-label={`Rank by week: ${ranks.map(formatOrdinal).join(', ')}`}
+      style={styles.chart}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+    >
       <Svg width="100%" height={HEIGHT}>
         {width > 0 && (
           <>

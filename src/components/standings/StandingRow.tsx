@@ -32,28 +32,31 @@ export function StandingRow({ standing, format, onPress, accessibilityLabel }: S
   const isRankedByPoints = detail !== 'status';
 
   return (
-    <Touchable
-      aria-label={accessibilityLabel ?? describeStanding(standing, format)}
-      onPress={onPress}
-      style={[table.columns, table.row, { height }, isMine && table.ownRow]}
-    >
-      {isMine && <View style={table.ownMarker} />}
-      <RankBadge rank={standing.rank} medalColor={getMedalColor(standing, isRankedByPoints)} />
-      {isRankedByPoints && standing.previousRank !== null && (
-        <View style={styles.change}>
-          <RankChange change={getRankChange(standing)} />
-        </View>
-      )}
-      <EntryName standing={standing} format={format} />
-      {detail === 'record' && (
-        <AppText variant="caption" color="textSecondary" style={table.detail}>
-          {formatRecord(standing.wins, standing.losses, standing.ties)}
+    <Touchable onPress={onPress}>
+      {/* The cells are bare numbers, so they are read as one sentence, which also names the button. */}
+      <View
+        role="img"
+        aria-label={accessibilityLabel ?? describeStanding(standing, format)}
+        style={[table.columns, table.row, { height }, isMine && table.ownRow]}
+      >
+        {isMine && <View style={table.ownMarker} />}
+        <RankBadge rank={standing.rank} medalColor={getMedalColor(standing, isRankedByPoints)} />
+        {isRankedByPoints && standing.previousRank !== null && (
+          <View style={styles.change}>
+            <RankChange change={getRankChange(standing)} />
+          </View>
+        )}
+        <EntryName standing={standing} format={format} />
+        {detail === 'record' && (
+          <AppText variant="caption" color="textSecondary" style={table.detail}>
+            {formatRecord(standing.wins, standing.losses, standing.ties)}
+          </AppText>
+        )}
+        {detail === 'status' && <StatusBadge standing={standing} />}
+        <AppText variant="scoreMedium" color={color} style={table.points}>
+          {formatPoints(points)}
         </AppText>
-      )}
-      {detail === 'status' && <StatusBadge standing={standing} />}
-      <AppText variant="scoreMedium" color={color} style={table.points}>
-        {formatPoints(points)}
-      </AppText>
+      </View>
     </Touchable>
   );
 }

@@ -8,7 +8,7 @@ import {
   formatRecord,
   formatSignedPoints,
 } from '@/utils/formatNumber';
-import { pluralize } from '@/utils/formatText';
+import { formatEntryName, pluralize } from '@/utils/formatText';
 import { getWeekLabel } from '@/utils/weeks';
 
 import { getTableRules } from './tableRules';
@@ -22,6 +22,11 @@ export function formatTotal(points: number, format: PoolFormat): string {
 /** Positive when the entry rose. */
 export function getRankChange({ rank, previousRank }: Standing): number {
   return previousRank === null ? 0 : previousRank - rank;
+}
+
+/** "up 3" or "down 1" */
+export function describeRankChange(change: number): string {
+  return `${change > 0 ? 'up' : 'down'} ${Math.abs(change)}`;
 }
 
 export function describeStatus({ isSoleSurvivor, eliminatedWeek }: Standing): string {
@@ -47,11 +52,11 @@ export function describeStanding(standing: Standing, format: PoolFormat): string
   const change = getRankChange(standing);
   return [
     formatOrdinal(standing.rank),
-    standing.isMine ? `${standing.entryName} (you)` : standing.entryName,
+    formatEntryName(standing),
     formatTotal(standing.points, format),
     detail === 'record' && `record ${formatRecord(standing.wins, standing.losses, standing.ties)}`,
     detail === 'status' && !standing.eliminated && describeStatus(standing),
-    change !== 0 && `${change > 0 ? 'up' : 'down'} ${Math.abs(change)}`,
+    change !== 0 && describeRankChange(change),
     ...listStandingNotes(standing, format),
   ]
     .filter(Boolean)

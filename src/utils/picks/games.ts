@@ -57,9 +57,13 @@ export function describeSelection(selection: Selection, game: EditedGame): strin
   return selection.playerName ?? nickname;
 }
 
+export function hasScore({ status }: PoolGame): boolean {
+  return status === 'live' || status === 'final';
+}
+
 /** Returns null before kickoff. */
 export function getTeamScore(game: PoolGame, abbreviation: string): number | null {
-  if (game.status !== 'live' && game.status !== 'final') return null;
+  if (!hasScore(game)) return null;
   return abbreviation === game.homeTeam ? game.homeScore : game.awayScore;
 }
 
@@ -73,4 +77,14 @@ export function describeGameState(game: PoolGame, now: number): string {
   if (game.status === 'final') return 'Final';
   if (game.status === 'live') return 'Live';
   return getVoidLabel(game) ?? (game.isLocked ? 'Locked' : formatKickoff(game.kickoff, now));
+}
+
+/** "KC 7, BUF 10 · Live", or "KC @ BUF · Today 4:25 PM" */
+export function formatScoreLine(game: PoolGame, now: number): string {
+  const { awayTeam, homeTeam, awayScore, homeScore } = game;
+  if (!hasScore(game)) {
+    return `${awayTeam} @ ${homeTeam} · ${getVoidLabel(game) ?? formatKickoff(game.kickoff, now)}`;
+  }
+  const score = `${awayTeam} ${awayScore ?? 0}, ${homeTeam} ${homeScore ?? 0}`;
+  return `${score} · ${describeGameState(game, now)}`;
 }

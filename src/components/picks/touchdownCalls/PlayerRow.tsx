@@ -5,6 +5,7 @@ import { TeamBadge } from '@/components/teams/TeamBadge';
 import { Icon } from '@/components/ui/Icon';
 import { RowContent } from '@/components/ui/RowContent';
 import { Touchable } from '@/components/ui/Touchable';
+import { SOURCE_MARKS } from '@/constants/pickMarks';
 import { spacing } from '@/constants/theme';
 import { usePickEditor } from '@/contexts/PickEditorContext';
 import { createThemedStyles } from '@/contexts/ThemeContext';
@@ -18,7 +19,7 @@ export const PlayerRow = memo(function PlayerRow({ player }: { player: PlayerIte
   const { changePicks } = usePickEditor();
   const { game, team, name, position } = player;
   const pick = useSlotPick(player.key);
-  const sourceNote = pick?.source === 'commissioner' && 'Entered by the commissioner';
+  const sourceNote = pick?.source && SOURCE_MARKS[pick.source]?.label;
   const detail = [position, team.nickname, sourceNote].filter(Boolean).join(' · ');
   const selection = buildSelection({ gameId: game.id, team: team.abbreviation, playerName: name });
 

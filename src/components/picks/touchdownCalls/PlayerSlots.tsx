@@ -3,6 +3,7 @@ import { useIsPickDelayed } from '@/hooks/picks/useIsPickDelayed';
 import type { PoolGame } from '@/services/api/models';
 import { getServerNow } from '@/store/serverClock';
 import { formatSignedPoints } from '@/utils/formatNumber';
+import { abbreviateName } from '@/utils/formatText';
 import { describeGameState } from '@/utils/picks/games';
 import type { DisplayedPick } from '@/utils/picks/types';
 
@@ -10,12 +11,6 @@ import { FilledSlot } from '../FilledSlot';
 import { PickSlots } from '../PickSlots';
 
 const MAX_COLUMN_COUNT = 3;
-
-/** "J. Whitlock" for "Jalen Whitlock". */
-function shortenName(name: string): string {
-  const [firstName = '', ...otherNames] = name.split(' ');
-  return otherNames.length > 0 ? `${Array.from(firstName)[0]}. ${otherNames.join(' ')}` : name;
-}
 
 function describeCall(pick: DisplayedPick, game: PoolGame): string {
   if (pick.outcome === 'win') return `Scored · ${formatSignedPoints(pick.points ?? 0)}`;
@@ -42,7 +37,7 @@ function PlayerSlot({ pick, game }: { pick: DisplayedPick; game: PoolGame }) {
       pick={pick}
       game={game}
       badgeSize={42}
-      title={shortenName(pick.playerName ?? '')}
+      title={abbreviateName(pick.playerName ?? '')}
       detail={isDelayed ? 'Pending' : describeCall(pick, game)}
     />
   );

@@ -6,6 +6,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { usePickEditor } from '@/contexts/PickEditorContext';
 import { useRosters } from '@/hooks/picks/useRosters';
+import { useRefreshPool } from '@/hooks/pools/useRefreshPool';
 
 import { PlayerList } from './PlayerList';
 import type { FormatPicksProps } from '../types';
@@ -27,6 +28,7 @@ export function TouchdownCallsPicks({ canAddPlayers }: FormatPicksProps) {
 
 function NoPlayersState({ poolId, canAddPlayers }: { poolId: string; canAddPlayers: boolean }) {
   const router = useRouter();
+  const refreshPool = useRefreshPool(poolId);
   return (
     <EmptyState
       icon="people-outline"
@@ -34,15 +36,17 @@ function NoPlayersState({ poolId, canAddPlayers }: { poolId: string; canAddPlaye
       message={
         canAddPlayers
           ? 'Add each team’s players, and your group can start calling touchdowns.'
-          : 'You can call touchdowns once the rosters are added. Check back before kickoff.'
+          : 'You can call touchdowns once the rosters are added.'
       }
     >
-      {canAddPlayers && (
+      {canAddPlayers ? (
         <Button
           label="Add players"
           icon="add"
           onPress={() => router.push(`/pools/${poolId}/admin/players`)}
         />
+      ) : (
+        <Button label="Check again" variant="outlined" onPress={refreshPool} />
       )}
     </EmptyState>
   );
