@@ -14,7 +14,7 @@ import { formatEntryName } from '@/utils/formatText';
 
 import { buildPickChip, FieldCell } from './FieldCell';
 import { MAX_FONT_SCALE, ROW_HEIGHT, type FieldLayout } from './fieldLayout';
-import { describeFieldEntry, getEntryNote } from './fieldText';
+import { describeFieldEntry, listEntryNotes } from './fieldText';
 import { PinnedCell } from './PinnedCell';
 
 type FieldRowProps = {
@@ -29,13 +29,13 @@ export const FieldRow = memo(function FieldRow({ poolId, entry, layout, scrollX 
   const { ownMarker } = useTableStyles();
   const { isMine, totalPointsPrediction } = entry;
   const cellsByGameId = new Map(entry.cells.map((cell) => [cell.gameId, cell]));
-  const note = getEntryNote(entry, layout);
+  const note = listEntryNotes(entry, layout).join('\n');
 
   return (
     <View style={styles.row}>
       <PinnedCell width={layout.entryWidth} scrollX={scrollX}>
         <Touchable
-          aria-label={describeFieldEntry(entry, layout.games)}
+          aria-label={describeFieldEntry(entry, layout)}
           onPress={() => openBreakdown(poolId, entry.entryId)}
           style={styles.entry}
         >

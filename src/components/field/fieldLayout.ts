@@ -16,7 +16,8 @@ const CELL_WIDTHS: Partial<Record<PoolFormat, number>> = {
   margin: 84,
   tdcalls: 104,
 };
-const SINGLE_PICK_FORMATS: PoolFormat[] = ['bestbet', 'margin', 'survivor'];
+/** Formats with so few picks a week that most cells of a row are empty. */
+const SPARSE_FORMATS: PoolFormat[] = ['bestbet', 'margin', 'survivor', 'tdcalls'];
 
 export type FieldLayout = ReturnType<typeof buildLayout>;
 
@@ -26,7 +27,7 @@ function buildLayout(format: PoolFormat, games: PoolGame[], hasPrediction: boole
   return {
     games: games.map(({ id, away, home, lockTime }) => ({ id, away, home, lockTime })),
     hasPrediction,
-    hasSinglePick: SINGLE_PICK_FORMATS.includes(format),
+    isSparse: SPARSE_FORMATS.includes(format),
     entryWidth,
     cellWidth,
     tableWidth: entryWidth + cellWidth * (games.length + Number(hasPrediction)),

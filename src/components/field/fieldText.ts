@@ -1,7 +1,7 @@
 import { OUTCOME_MARKS, SOURCE_MARKS } from '@/constants/pickMarks';
 import type { FieldEntry } from '@/hooks/field/useField';
 import { formatPoints } from '@/utils/formatNumber';
-import { formatEntryName, pluralize } from '@/utils/formatText';
+import { abbreviateName, formatEntryName, pluralize } from '@/utils/formatText';
 import { describeSelection } from '@/utils/picks/games';
 
 import type { FieldLayout } from './fieldLayout';
@@ -10,16 +10,20 @@ function describeElimination({ eliminated, eliminatedWeek }: FieldEntry): string
   return eliminated ? `Out in week ${eliminatedWeek}` : undefined;
 }
 
-/** The text under an entry's name. It repeats a single pick, which may be scrolled out of view. */
-export function getEntryNote(entry: FieldEntry, { games, hasSinglePick }: FieldLayout) {
-  const [pick] = hasSinglePick ? entry.cells.flatMap((cell) => cell.picks) : [];
-  const game = games.find(({ id }) => id === pick?.gameId);
-  const lines = [pick && game && describeSelection(pick, game), describeElimination(entry)];
-  return lines.filter(Boolean).join('\n');
+/** The lines under an entry's name. They repeat a sparse row's picks, which may be out of view. */
+export function listEntryNotes(entry: FieldEntry, { games, isSparse }: FieldLayout): string[] {
+  const picks = isSparse ? entry.cells.flatMap((cell) => cell.picks) : [];
+  const pickLines = picks.map((pick) => {
+    if (pick.playerName !== null) return abbreviateName(pick.playerName);
+    const game = games.find(({ id }) => id === pick.gameId);
+    return game && describeSelection(pick, game);
+  });
+  return [...pickLines, describeElimination(entry)].filter((line) => line !== undefined);
 }
 
-/** A whole row, for screen readers. */
-export function describeFieldEntry(entry: FieldEntry, games: FieldLayout['games']): string {
+/** A whole row, for screen readers. It starts with the visible text, which voice control matches. */
+export function describeFieldEntry(entry: FieldEntry, layout: FieldLayout): string {
+  const { games } = layout;
   const pickTexts = entry.cells
     .flatMap((cell) => cell.picks)
     .map((pick) => {
@@ -31,9 +35,13 @@ export function describeFieldEntry(entry: FieldEntry, games: FieldLayout['games'
       return [game && describeSelection(pick, game), ...marks].filter(Boolean).join(', ');
     });
   const hiddenCount = entry.cells.filter(({ isHidden }) => isHidden).length;
+  const summary = [
+    formatEntryName(entry),
+    ...listEntryNotes(entry, layout),
+    `${formatPoints(entry.weekPoints)} this week`,
+  ];
   return [
-    `${formatEntryName(entry)}, ${formatPoints(entry.weekPoints)} this week`,
-    describeElimination(entry),
+    summary.join(', '),
     ...pickTexts,
     hiddenCount > 0 && `${pluralize(hiddenCount, 'game')} hidden`,
     entry.totalPointsPrediction !== null && `Tiebreak ${entry.totalPointsPrediction}`,
