@@ -26,10 +26,10 @@ function buildNewPoolScreen(name: string, settings: object, waitFor: string): Sc
 
 captureScreens([
   { name: 'rules', pool: 'Third Floor Picks', route, waitFor: 'How to play' },
-  { name: 'boxRules', pool: 'Rivalry Squares', route, waitFor: 'How to play' },
-  { name: 'rulesLoading', pool: 'End Zone Club', route, hold: ['/pools/:poolId/rules'] },
-  { name: 'rulesError', pool: 'Friday Five', route, fail: ['/pools/:poolId/rules'] },
-  { name: 'rulesOffline', pool: 'Last One Standing', route, isOffline: true, waitFor: 'Offline' },
+  { name: 'box-rules', pool: 'Rivalry Squares', route, waitFor: 'How to play' },
+  { name: 'rules-loading', pool: 'End Zone Club', route, hold: ['/pools/:poolId/rules'] },
+  { name: 'rules-error', pool: 'Friday Five', route, fail: ['/pools/:poolId/rules'] },
+  { name: 'rules-offline', pool: 'Last One Standing', route, isOffline: true, waitFor: 'Offline' },
   {
     name: 'actions',
     pool: 'Westmoreland Warehouse Workers',
@@ -39,19 +39,19 @@ captureScreens([
       await page.getByText('Leave pool').scrollIntoViewIfNeeded();
     },
   },
-  { name: 'addEntry', pool: 'Neighborhood Picks', route, steps: clickButton('Add entry') },
-  { name: 'renameEntry', pool: 'Neighborhood Picks', route, steps: clickButton(/Long Shots/) },
+  { name: 'add-entry', pool: 'Neighborhood Picks', route, steps: clickButton('Add entry') },
+  { name: 'rename-entry', pool: 'Neighborhood Picks', route, steps: clickButton(/Long Shots/) },
   { name: 'leave', pool: 'Neighborhood Picks', route, steps: clickButton('Leave pool') },
-  { name: 'leaveRefused', pool: 'Third Floor Picks', route, steps: clickButton('Leave pool') },
+  { name: 'leave-refused', pool: 'Third Floor Picks', route, steps: clickButton('Leave pool') },
   { name: 'entries', pool: 'Westmoreland Warehouse Workers', route: '/pools/:poolId' },
   { name: 'loading', pool: 'Third Floor Picks', route, hold: ['/pools', '/pools/:poolId'] },
   { name: 'error', pool: 'Third Floor Picks', route, fail: ['/pools', '/pools/:poolId'] },
   {
-    name: 'notFound',
+    name: 'not-found',
     route: '/pools/00000000-0000-4000-8000-000000000000',
     prepare: async (_, { errors }) => errors.allowStatus(404),
     waitFor: 'This pool isn’t available',
   },
-  buildNewPoolScreen('noEntry', { shouldCreateEntry: false }, 'You’re running this one'),
-  buildNewPoolScreen('noGames', { leagueId: null, season: null }, 'Add games'),
+  buildNewPoolScreen('no-entry', { shouldCreateEntry: false }, 'You’re running this one'),
+  buildNewPoolScreen('no-games', { leagueId: null, season: null }, 'Add games'),
 ]);

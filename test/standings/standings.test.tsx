@@ -1,5 +1,6 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
+import { formatWinners } from '@/components/standings/recapText';
 import * as standingText from '@/components/standings/standingText';
 import type { Standing } from '@/hooks/standings/useStandings';
 import type { Pool } from '@/services/api/models';
@@ -128,7 +129,7 @@ describe('a week’s table', () => {
 
   it('counts the winners that the server does not list', () => {
     const result = { week: 1, points: 12, winners: [PRIYA, DANA], winnerCount: 5 };
-    expect(standingText.formatWinners(result)).toBe('Priya, Dana and 3 others');
+    expect(formatWinners(result)).toBe('Priya, Dana and 3 others');
   });
 });
 

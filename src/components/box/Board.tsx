@@ -6,9 +6,9 @@ import { spacing } from '@/constants/theme';
 import type { Box, SquarePosition } from '@/hooks/box/useBox';
 import type { Pool } from '@/services/api/models';
 
-import { findSquare, GRID_INDEXES, isSameSquare } from './boxText';
 import { DigitCell } from './DigitCell';
 import { GridSquare } from './GridSquare';
+import { findSquare, GRID_INDEXES, isSameSquare } from './squares';
 import { SquareSheet } from './SquareSheet';
 import { useSquareStyles } from './squareStyles';
 

@@ -8,7 +8,7 @@ import { useGridAction, type Box, type GridAction } from '@/hooks/box/useBox';
 import { getErrorMessage } from '@/services/api/errors';
 import { pluralize } from '@/utils/formatText';
 
-import { GRID_INDEXES } from './boxText';
+import { GRID_INDEXES } from './squares';
 
 const CONFIRMATIONS = {
   lock: {

@@ -7,7 +7,8 @@ import { fonts } from '@/constants/theme';
 import type { Box, SquarePosition } from '@/hooks/box/useBox';
 import { getInitials } from '@/utils/formatText';
 
-import { describeSquare, findSquare, isSameSquare } from './boxText';
+import { describeSquare } from './boxText';
+import { findSquare, isSameSquare } from './squares';
 import { useSquareStyles } from './squareStyles';
 
 type GridSquareProps = {

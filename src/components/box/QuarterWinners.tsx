@@ -8,7 +8,7 @@ import type { Box } from '@/hooks/box/useBox';
 import { formatOrdinal } from '@/utils/formatNumber';
 import { formatEntryName } from '@/utils/formatText';
 
-import { findSquare } from './boxText';
+import { findSquare } from './squares';
 import { useSquareStyles } from './squareStyles';
 
 const QUARTERS = [1, 2, 3, 4];

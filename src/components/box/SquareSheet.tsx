@@ -10,7 +10,8 @@ import { getErrorMessage } from '@/services/api/errors';
 import type { Pool } from '@/services/api/models';
 import { formatEntryName } from '@/utils/formatText';
 
-import { describePosition, findSquare, listSquareResults } from './boxText';
+import { describePosition, listSquareResults } from './boxText';
+import { findSquare } from './squares';
 
 type SquareSheetProps = { pool: Pool; box: Box; position: SquarePosition; onClose: () => void };
 

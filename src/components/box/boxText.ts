@@ -2,15 +2,7 @@ import type { Box, SquarePosition } from '@/hooks/box/useBox';
 import { formatOrdinal } from '@/utils/formatNumber';
 import { formatEntryName, getInitials } from '@/utils/formatText';
 
-export const GRID_INDEXES = Array.from({ length: 10 }, (_, index) => index);
-
-export function isSameSquare(first: SquarePosition, second: SquarePosition | null): boolean {
-  return first.row === second?.row && first.col === second.col;
-}
-
-export function findSquare({ squares }: Box, position: SquarePosition) {
-  return squares.find((square) => isSameSquare(square, position));
-}
+import { findSquare, isSameSquare } from './squares';
 
 /** "Chiefs 7, Bills 3" once the digits are drawn; before that, "Row 1, column 4". */
 export function describePosition(

@@ -14,14 +14,9 @@ import type { Pool } from '@/services/api/models';
 import type { Schema } from '@/services/api/types';
 import { formatPoints } from '@/utils/formatNumber';
 
+import { buildRecapText, describeMover, formatWinners, formatWinnersTitle } from './recapText';
 import { ResultCard } from './ResultCard';
-import {
-  buildRecapText,
-  describeMover,
-  formatTotal,
-  formatWinners,
-  formatWinnersTitle,
-} from './standingText';
+import { formatTotal } from './standingText';
 
 export function WeekRecapCard({ pool, week }: { pool: Pool; week: number }) {
   const query = useWeekRecap(pool.id, week);

@@ -11,7 +11,8 @@ import type { Pool } from '@/services/api/models';
 import type { Schema } from '@/services/api/types';
 import { getWeekLabel } from '@/utils/weeks';
 
-import { formatTotal, formatWinners, formatWinnersTitle } from './standingText';
+import { formatWinners, formatWinnersTitle } from './recapText';
+import { formatTotal } from './standingText';
 
 type WeeklyWinnersProps = {
   pool: Pool;
