@@ -12,7 +12,7 @@ export function findBestEntry(pool: Pool): MyEntry | undefined {
   return [...pool.myEntries].sort((first, second) => first.rank - second.rank)[0];
 }
 
-function describeSurvivors(pool: Pool): string {
+export function describeSurvivors(pool: Pool): string {
   return `${pool.activeEntryCount} of ${pool.entryCount} left`;
 }
 

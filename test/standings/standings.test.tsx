@@ -64,6 +64,13 @@ describe('the season table', () => {
     expect(screen.getByText('Eliminated in week 1')).toBeOnTheScreen();
   });
 
+  it('shows a Survivor entry’s status in place of its rank', async () => {
+    const pool = { format: 'survivor', entryCount: 5, activeEntryCount: 2 } as const;
+    await openStandings(createServer([PRIYA, DANA], pool));
+    expect(screen.getByText('10 wins · 2 of 5 left')).toBeOnTheScreen();
+    expect(screen.queryByText('Your rank')).toBeNull();
+  });
+
   it('announces a sole survivor', async () => {
     await openStandings(createServer([{ ...PRIYA, isSoleSurvivor: true }], { format: 'survivor' }));
     expect(screen.getByText('Sole survivor')).toBeOnTheScreen();

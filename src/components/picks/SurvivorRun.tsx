@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { StatusLabel } from '@/components/ui/StatusLabel';
 import { OUTCOME_MARKS } from '@/constants/pickMarks';
 import { spacing } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/picks/useIsNarrow';
 import type { UsedTeam } from '@/utils/picks/types';
 
 import type { PickingEntry } from './types';
@@ -35,6 +36,7 @@ function getRunStatus(entry: PickingEntry, hasUsedTeams: boolean): RunStatus {
 
 export function SurvivorRun({ entry, usedTeams }: { entry: PickingEntry; usedTeams: UsedTeam[] }) {
   const { note, ...status } = getRunStatus(entry, usedTeams.length > 0);
+  const badgeSize = useIsNarrow() ? 30 : 34;
 
   return (
     <Card style={styles.card}>
@@ -54,7 +56,7 @@ export function SurvivorRun({ entry, usedTeams }: { entry: PickingEntry; usedTea
               aria-label={`Week ${week}: ${team.name}, ${outcome ? OUTCOME_MARKS[outcome].label : 'picked'}`}
               style={styles.team}
             >
-              <TeamBadge team={team} size={34} />
+              <TeamBadge team={team} size={badgeSize} />
               <View style={styles.weekRow}>
                 {outcome === 'loss' && <Icon name="close" size={12} color="error" />}
                 <AppText variant="footnote" color={outcome === 'loss' ? 'error' : 'textSecondary'}>
@@ -75,6 +77,6 @@ const styles = StyleSheet.create({
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flex: 1 },
   teams: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
-  team: { alignItems: 'center', gap: 2, width: '12.5%', minWidth: 38 },
+  team: { alignItems: 'center', gap: 2, width: '12.5%', minWidth: 34 },
   weekRow: { flexDirection: 'row', alignItems: 'center' },
 });

@@ -10,11 +10,13 @@ import type { Pool } from '@/services/api/models';
 import type { Schema } from '@/services/api/types';
 import { getServerNow } from '@/store/serverClock';
 import { formatPoints, formatRecord, formatSignedPoints } from '@/utils/formatNumber';
+import { pluralize } from '@/utils/formatText';
 import { formatDate } from '@/utils/formatTime';
 
 import { BreakdownWeek } from './BreakdownWeek';
 import { RankCard } from './RankCard';
 import { describeStatus, formatTotal } from './standingText';
+import { SurvivalCard } from './SurvivalCard';
 import { getTableRules } from './tableRules';
 
 type EntryBreakdownProps = { pool: Pool; breakdown: Schema<'EntryBreakdownPublic'> };
@@ -29,16 +31,20 @@ export function EntryBreakdown({ pool, breakdown }: EntryBreakdownProps) {
   const caption = [
     formatTotal(standing.points, pool.format),
     detail === 'record' && formatRecord(standing.wins, standing.losses, standing.ties),
-    (detail === 'status' || standing.eliminated) && describeStatus(standing),
+    standing.eliminated && describeStatus(standing),
   ];
   return (
     <>
-      <RankCard
-        title={`Rank of ${pool.entryCount}`}
-        standing={standing}
-        caption={caption.filter(Boolean).join(' · ')}
-        weeks={weeks}
-      />
+      {detail === 'status' ? (
+        <SurvivalCard pool={pool} title="Status" standing={standing} />
+      ) : (
+        <RankCard
+          title={`Rank among ${pluralize(pool.entryCount, 'entry', 'entries')}`}
+          standing={standing}
+          caption={caption.filter(Boolean).join(' · ')}
+          weeks={weeks}
+        />
+      )}
       {pool.boxGame ? (
         <EntryQuarters poolId={pool.id} entryId={standing.entryId} />
       ) : (

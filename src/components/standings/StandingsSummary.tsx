@@ -2,10 +2,12 @@ import type { StandingsPage } from '@/hooks/standings/useStandings';
 import { useWeeklyWinners } from '@/hooks/standings/useWeekResults';
 import type { Pool } from '@/services/api/models';
 
+import { openBreakdown } from './openBreakdown';
 import { OwnRankCard } from './OwnRankCard';
 import { Podium } from './Podium';
 import { ResultCard } from './ResultCard';
 import { formatTotal } from './standingText';
+import { SurvivalCard } from './SurvivalCard';
 import { getTableRules } from './tableRules';
 import { WeeklyWinners } from './WeeklyWinners';
 import { WeekRecapCard } from './WeekRecapCard';
@@ -26,11 +28,22 @@ export function StandingsSummary({ pool, page, week, onSelectWeek }: StandingsSu
   }
 
   const [ownStanding] = page.myItems;
+  const { detail, hasWeekTables } = getTableRules(pool.format);
   return (
     <>
       <SeasonResult pool={pool} page={page} />
-      {ownStanding && <OwnRankCard pool={pool} page={page} standing={ownStanding} />}
-      {getTableRules(pool.format).hasWeekTables && (
+      {ownStanding && detail !== 'status' && (
+        <OwnRankCard pool={pool} page={page} standing={ownStanding} />
+      )}
+      {ownStanding && detail === 'status' && (
+        <SurvivalCard
+          pool={pool}
+          title={page.myItems.length > 1 ? 'Your best entry' : 'Your entry'}
+          standing={ownStanding}
+          onPress={() => openBreakdown(pool.id, ownStanding.entryId)}
+        />
+      )}
+      {hasWeekTables && (
         <WeeklyWinners pool={pool} results={weekResults} onSelectWeek={onSelectWeek} />
       )}
     </>

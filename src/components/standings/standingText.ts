@@ -61,12 +61,9 @@ export function describeStanding(standing: Standing, format: PoolFormat): string
     .join(', ');
 }
 
-/** "2 pts behind Priya N.", or how the entry stands in a pool of eliminations. */
+/** "2 pts behind Priya N.", or the week in which the entry was eliminated. */
 export function describeGap(standing: Standing, page: StandingsPage, pool: Pool) {
-  if (standing.eliminated || standing.isSoleSurvivor) return describeStatus(standing);
-  if (getTableRules(pool.format).detail === 'status') {
-    return `Alive · ${pool.activeEntryCount} of ${pool.entryCount} left`;
-  }
+  if (standing.eliminated) return describeStatus(standing);
   const rival = page.items.find(({ entryId }) => entryId !== standing.entryId);
   if (!rival) return formatTotal(standing.points, pool.format);
   const lead = standing.points - rival.points;
