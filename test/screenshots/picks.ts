@@ -108,6 +108,8 @@ captureScreens([
     steps: async (page) => {
       await openTypedWeights(page);
       const fields = page.getByRole('textbox');
+      // A click waits for the sheet to stop moving. Focus during the slide scrolls its container.
+      await fields.nth(1).click();
       await fields.nth(1).fill(await fields.first().inputValue());
       await page.getByRole('button', { name: 'Save weights' }).dispatchEvent('click');
     },

@@ -47,12 +47,7 @@ export function EntrySwitcher({ entries, selectedEntryId, onSelect }: EntrySwitc
               style={styles.target}
             >
               <View style={[styles.chip, isSelected && styles.selectedChip]}>
-                <AppText
-                  variant="bodyStrong"
-                  color={isSelected ? 'textInverse' : 'text'}
-                  numberOfLines={1}
-                  style={styles.name}
-                >
+                <AppText variant="bodyStrong" color={isSelected ? 'textInverse' : 'text'}>
                   {entry.eliminated ? `${entry.name} (out)` : entry.name}
                 </AppText>
                 {entry.duePickCount > 0 && <Badge label={`${entry.duePickCount} due`} />}
@@ -80,5 +75,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   selectedChip: { backgroundColor: colors.text },
-  name: { maxWidth: 150 },
 }));

@@ -31,10 +31,10 @@ function buildItems(games: PoolGame[]): ListItem[] {
 
 /** The week's games under day headings. Give it stable props, or every row re-renders. */
 export function GameList({ header, ...rowProps }: GameListProps) {
-  const { target, games } = usePickEditor();
+  const { target, games, isEliminated } = usePickEditor();
   const refreshPool = useRefreshPool(target.poolId);
   const items = useMemo(() => buildItems(games), [games]);
-  const nextGame = games.find(isGameOpen);
+  const nextGame = isEliminated ? undefined : games.find(isGameOpen);
 
   function renderItem({ item: { type, game } }: { item: ListItem }) {
     if (type === 'game') return <GameRow game={game} {...rowProps} />;

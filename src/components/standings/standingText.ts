@@ -67,7 +67,7 @@ export function describeGap(standing: Standing, page: StandingsPage, pool: Pool)
   const rival = page.items.find(({ entryId }) => entryId !== standing.entryId);
   if (!rival) return formatTotal(standing.points, pool.format);
   const lead = standing.points - rival.points;
-  if (lead === 0) return `Level with ${rival.entryName}`;
+  if (lead === 0) return `Tied with ${rival.entryName}`;
   const gap = formatTotal(Math.abs(lead), pool.format);
   return `${gap} ${lead > 0 ? 'ahead of' : 'behind'} ${rival.entryName}`;
 }

@@ -36,6 +36,8 @@ export function ConfidencePicks() {
   const weightRow = rows.find((row) => row.game.id === weightGameId && isMovable(row));
   const isWeekOver = rows.every(({ game }) => game.status === 'final' || getVoidLabel(game));
   const canTypeWeights = rows.some((row) => isMovable(row) && row.team);
+  const openHint =
+    picks.length > 0 ? 'Drag your surest picks to the top' : 'Tap a winner in each game';
 
   // Confined to the handles, the drag competes with neither pull to refresh nor the back swipe.
   const panGesture = useMemo(
@@ -66,7 +68,7 @@ export function ConfidencePicks() {
     <>
       <View style={[listStyles.content, styles.hints]}>
         <AppText variant="caption" color="textSecondary">
-          {rows.some(isMovable) ? 'Drag your surest picks to the top' : 'This week is locked'}
+          {rows.some(isMovable) ? openHint : 'This week is locked'}
         </AppText>
         <AppText variant="caption" color="textSecondary">
           {pluralize(sumPossiblePoints(rows, picks), 'pt')} {isWeekOver ? 'earned' : 'possible'}
