@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
@@ -33,9 +34,15 @@ export function SquareSheet({ pool, box, position, onClose }: SquareSheetProps) 
       subtitle={describePosition(box, position)}
     >
       {listSquareResults(box, position).map((result) => (
-        <StatusLabel key={result} icon="trophy" color="warning" variant="label" label={result} />
+        <View key={result} style={styles.note}>
+          <StatusLabel icon="trophy" color="warning" variant="label" label={result} />
+        </View>
       ))}
-      {square?.isProxyClaim && <StatusLabel icon="person" label="Claimed by the commissioner" />}
+      {square?.isProxyClaim && (
+        <View style={styles.note}>
+          <StatusLabel icon="person" label="Claimed by the commissioner" />
+        </View>
+      )}
       {release.error && <Banner tone="error" message={getErrorMessage(release.error)} />}
       {canRelease && (
         <Button label="Release square" isLoading={release.isPending} onPress={releaseSquare} />
@@ -49,7 +56,7 @@ export function SquareSheet({ pool, box, position, onClose }: SquareSheetProps) 
       )}
       {canUnclaim && isConfirming && (
         <>
-          <AppText>{describeUnclaim(box, square.entryName)}</AppText>
+          <AppText align="center">{describeUnclaim(box, square.entryName)}</AppText>
           <Button
             label="Unclaim"
             variant="destructive"
@@ -69,3 +76,5 @@ function describeUnclaim(box: Box, entryName: string): string {
   }
   return `${entryName} loses this square, and anyone can claim it while the grid is open.`;
 }
+
+const styles = StyleSheet.create({ note: { alignItems: 'center' } });
