@@ -57,7 +57,8 @@ captureScreens([
     name: 'pickem-marks',
     ...pickem,
     prepare: async (page, context) => {
-      await patchResponse(/\/games$/, ({ items }) => {
+      // The app also prefetches the games of the user's other pools.
+      await patchResponse(new RegExp(`/${context.pool!.id}/games$`), ({ items }) => {
         items[2].status = 'postponed';
         Object.assign(items[3], { status: 'cancelled', isMoved: true });
       })?.(page, context);
