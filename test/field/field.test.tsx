@@ -52,11 +52,16 @@ it.each([
 it.each([
   ['confidence', { confidence: 14 }, '14'],
   ['margin', { margin: 7 }, 'by 7'],
-  ['tdcalls', { playerName: 'Travis Kelce' }, 'T. Kelce'],
 ] as const)('shows the detail of a %s pick', async (format, fields, expectedText) => {
   const entry = buildFieldEntry(1, { picks: [buildFieldPick(fields)] });
   await openField(createServer([entry], { format }));
   expect(screen.getByText(expectedText, INCLUDE_CELLS)).toBeOnTheScreen();
+});
+
+it('shows a called player in the game’s cell and under the entry’s name', async () => {
+  const entry = buildFieldEntry(1, { picks: [buildFieldPick({ playerName: 'Travis Kelce' })] });
+  await openField(createServer([entry], { format: 'tdcalls' }));
+  expect(screen.getAllByText('T. Kelce', INCLUDE_CELLS)).toHaveLength(2);
 });
 
 it('has a column for the weekly tiebreak', async () => {
