@@ -27,8 +27,11 @@ from hashmark.results.router import router as results_router
 from hashmark.standings.router import router as standings_router
 from hashmark.web_pages.router import router as web_pages_router
 
+# Routers are tried in order, so polls and pick saves come early.
 ROUTERS: list[APIRouter] = [
     health_router,
+    standings_router,
+    picks_router,
     auth_router,
     account_router,
     web_pages_router,
@@ -42,10 +45,8 @@ ROUTERS: list[APIRouter] = [
     admin_router,
     audit_router,
     games_router,
-    picks_router,
     quick_picks_router,
     projections_router,
-    standings_router,
     field_router,
     grid_router,
     results_router,

@@ -1,4 +1,5 @@
 from datetime import datetime, timedelta
+from functools import lru_cache
 from uuid import UUID
 
 import jwt
@@ -19,17 +20,21 @@ def encode_token(*, session_id: UUID, settings: Settings, now: datetime) -> str:
     return jwt.encode(claims, settings.secret_key.get_secret_value(), ALGORITHM)
 
 
-def decode_session_id(*, token: str, settings: Settings, now: datetime) -> UUID:
+@lru_cache(maxsize=10_000)
+def verify_token(token: str, secret_key: str) -> tuple[UUID, float]:
+    """Return the session id and the expiry time. Cached, because clients poll with one token."""
     try:
-        # Expiry is checked below, against the injected clock.
+        # The caller checks the expiry, against the injected clock.
         claims = jwt.decode(
-            token,
-            settings.secret_key.get_secret_value(),
-            [ALGORITHM],
-            options={"verify_exp": False, "require": ["sid", "exp"]},
+            token, secret_key, [ALGORITHM], options={"verify_exp": False, "require": ["sid", "exp"]}
         )
     except jwt.InvalidTokenError as error:
         raise build_unauthorized_error("Bearer token is invalid") from error
-    if now.timestamp() >= claims["exp"]:
+    return UUID(claims["sid"]), claims["exp"]
+
+
+def decode_session_id(*, token: str, settings: Settings, now: datetime) -> UUID:
+    session_id, expiry_time = verify_token(token, settings.secret_key.get_secret_value())
+    if now.timestamp() >= expiry_time:
         raise build_unauthorized_error("Bearer token has expired")
-    return UUID(claims["sid"])
+    return session_id
