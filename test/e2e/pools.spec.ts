@@ -1,11 +1,8 @@
 import type { Page } from '@playwright/test';
 
+import { clickButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import type { Server } from './support/Server';
-
-function clickButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function createAccount(page: Page, server: Server) {
   await page.getByRole('textbox', { name: 'E-mail' }).fill('sol@example.com');

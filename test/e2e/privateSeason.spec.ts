@@ -1,12 +1,9 @@
 import type { Page } from '@playwright/test';
 
+import { clickButton, closeSheet } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { getSavedStatus, getTeamButton } from './support/picks';
 import { enterScores } from './support/results';
-
-function clickButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function createPrivatePool(page: Page) {
   await page.getByRole('radio', { name: /^\W*Pick/ }).click();
@@ -15,7 +12,7 @@ async function createPrivatePool(page: Page) {
   await page.getByRole('radio', { name: 'Private schedule' }).click();
   await clickButton(page, 'Next');
   await clickButton(page, 'Create pool');
-  await page.getByRole('button', { name: 'Close sheet' }).click({ position: { x: 20, y: 200 } });
+  await closeSheet(page);
 }
 
 async function addGame(page: Page, awayTeam: string, homeTeam: string) {

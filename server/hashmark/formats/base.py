@@ -117,3 +117,13 @@ class PoolFormat(ABC):
         if due_game_count == 0:
             return 0
         return free_slot_count if self.has_players else min(free_slot_count, due_game_count)
+
+
+class SpreadFormat(PoolFormat):
+    """A format that is always played against the spread."""
+
+    def uses_spread(self, options: FormatOptions) -> bool:
+        return True
+
+    def score_pick(self, pick: Selection, game: GameState, options: FormatOptions) -> PickScore:
+        return score_against_spread(pick, game)

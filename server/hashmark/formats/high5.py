@@ -1,26 +1,19 @@
 from hashmark.formats.base import (
     SPREAD_EXAMPLE_TEXT,
     SPREAD_SCORING_TEXT,
-    PoolFormat,
-    score_against_spread,
+    SpreadFormat,
 )
-from hashmark.formats.types import FormatOptions, GameState, PickScore, RulesText, Selection
+from hashmark.formats.types import FormatOptions, RulesText
 
 PICKS_PER_WEEK = 5
 
 
-class High5(PoolFormat):
+class High5(SpreadFormat):
     label = "High 5"
     supports_weekly_tiebreak = True
 
     def get_pick_limit(self, options: FormatOptions, game_count: int) -> int:
         return min(PICKS_PER_WEEK, game_count)
-
-    def uses_spread(self, options: FormatOptions) -> bool:
-        return True
-
-    def score_pick(self, pick: Selection, game: GameState, options: FormatOptions) -> PickScore:
-        return score_against_spread(pick, game)
 
     def build_rules_text(self, options: FormatOptions) -> RulesText:
         picking = [
