@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures';
 
-test('acceptance 11: a member with an open pick 1 h before lock gets a push naming the pool', async ({
+test('acceptance check 11: a member with an open pick 1 h before lock gets a push naming the pool', async ({
   server,
   league,
   commissioner,

@@ -116,6 +116,21 @@ describe('a High 5 conflict', () => {
   const saved = buildPicks('KC', 'PHI', 'SF', 'MIN', 'GB');
   const exchange = buildEdit('high5', saved, buildPicks('DAL', 'SF', 'MIN', 'GB', 'MIA'));
 
+  it("keeps another device's picks on other games", () => {
+    const edit = buildEdit('high5', [], buildPicks('KC'));
+    expect(resolveEdit(edit, buildPicks('PHI', 'SF'), 5).teams).toEqual(['KC', 'PHI', 'SF']);
+  });
+
+  it("keeps another device's change to a game that the edit left alone", () => {
+    const edit = buildEdit('high5', buildPicks('PHI'), buildPicks('PHI', 'KC'));
+    expect(resolveEdit(edit, buildPicks('DAL'), 5).teams).toEqual(['DAL', 'KC']);
+  });
+
+  it("takes the slot of another device's last pick when all five are filled", () => {
+    const edit = buildEdit('high5', [], buildPicks('MIA'));
+    expect(resolveEdit(edit, saved, 5).teams).toEqual(['KC', 'MIA', 'MIN', 'PHI', 'SF']);
+  });
+
   it('restores the pick that a refused one was to replace', () => {
     expect(resolveEdit(exchange, saved, 5, ['MIA'])).toMatchObject({
       teams: ['DAL', 'GB', 'KC', 'MIN', 'SF'],
@@ -162,6 +177,12 @@ describe('a Confidence conflict', () => {
     const resolution = resolveEdit(edit, buildRanking({ KC: 1 }), 4, ['KC']);
     expect(getWeights(resolution.edit!.selections)).toEqual({ PHI: 4, KC: 1 });
     expect(resolution.rejections).toEqual([]);
+  });
+
+  it("keeps another device's ranking around the edited game", () => {
+    const edit = buildEdit('confidence', [], buildRanking({ SF: 4 }));
+    const resolution = resolveEdit(edit, buildRanking({ KC: 4, PHI: 3, SF: 2, MIN: 1 }), 4);
+    expect(getWeights(resolution.edit!.selections)).toEqual({ SF: 4, PHI: 3, KC: 2, MIN: 1 });
   });
 
   it('leaves the weights alone when nothing has locked', () => {

@@ -3,7 +3,8 @@ import { z } from 'zod';
 
 import { findEdit, settleEdit, usePendingPicksStore } from '@/store/pendingPicks';
 import { listRejections, resolveConflict } from '@/utils/picks/conflicts';
-import { applyEdit, trimEdit } from '@/utils/picks/pendingEdits';
+import { mergeEdit } from '@/utils/picks/mergeEdit';
+import { trimEdit } from '@/utils/picks/pendingEdits';
 import {
   listPredictionRejections,
   resolvePrediction,
@@ -75,7 +76,7 @@ async function saveEdit(context: SyncContext, edit: PendingEdit): Promise<void> 
   const { api, queryClient } = context;
   const { target } = edit;
   const saved = getCachedPickSet(queryClient, target) ?? (await fetchPickSet(context, target));
-  const picks = applyEdit(saved.picks, edit).map(buildSelection);
+  const picks = mergeEdit(saved, edit);
   const totalPointsPrediction = edit.prediction?.totalPoints;
   await cacheResponse(context, target, () =>
     api.put(PICK_SET_ROUTE, {

@@ -9,7 +9,7 @@ import { describeRange, parseNumberInRange } from '../numberRange';
 export type RankedGame = { game: PoolGame; team: string | undefined; weight: number | null };
 
 /** Returns the weights in 1..`maxWeight` that are not in `usedWeights`, highest first. */
-function listFreeWeights(maxWeight: number, usedWeights: (number | null)[]): number[] {
+export function listFreeWeights(maxWeight: number, usedWeights: (number | null)[]): number[] {
   const weights = Array.from({ length: maxWeight }, (_, index) => maxWeight - index);
   return weights.filter((weight) => !usedWeights.includes(weight));
 }

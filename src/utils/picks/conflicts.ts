@@ -2,7 +2,8 @@ import type { PoolGame } from '@/services/api/models';
 
 import { reweightSelections } from './confidence';
 import { getClosedReason, PICKS_LOCKED_MESSAGE } from './games';
-import { applyEdit, trimEdit } from './pendingEdits';
+import { mergeEdit } from './mergeEdit';
+import { trimEdit } from './pendingEdits';
 import {
   buildSelection,
   getChangedGameIds,
@@ -62,7 +63,7 @@ export function resolveConflict(edit: PendingEdit, conflict: Conflict): Resoluti
   const lockedGameIds = games.filter((game) => game.isLocked).map((game) => game.id);
   const closedGameIds = new Set([...refusedGameIds, ...lockedGameIds]);
   const savedSelections = saved.picks.map(buildSelection);
-  const intended = applyEdit(savedSelections, edit);
+  const intended = mergeEdit(saved, edit);
   const [savedClosed, savedOpen] = partitionByGame(savedSelections, closedGameIds);
   const [intendedClosed, intendedOpen] = partitionByGame(intended, closedGameIds);
 
