@@ -11,7 +11,7 @@ from hashmark.core.error_handlers import ErrorBody, add_error_handlers
 from hashmark.core.middleware import build_middleware
 from hashmark.core.services import Services
 from hashmark.core.settings import Settings
-from hashmark.jobs import create_scheduler
+from hashmark.jobs import schedule_jobs
 from hashmark.realtime.listener import RealtimeListener
 from hashmark.routes import ROUTERS
 from hashmark.web_pages.router import static_files
@@ -32,9 +32,7 @@ def create_app(settings: Settings, services: Services, *, should_run_jobs: bool 
             stack.push_async_callback(services.push_sender.close)
             await stack.enter_async_context(realtime_listener.run_in_background())
             if should_run_jobs:
-                scheduler = create_scheduler(runtime)
-                scheduler.start()
-                stack.callback(scheduler.shutdown)
+                await stack.enter_async_context(schedule_jobs(runtime))
             yield
 
     app = FastAPI(

@@ -1,7 +1,9 @@
 """Scheduled jobs. Each queries what is due and claims it, so every worker can run them all."""
 
+import asyncio
 import logging
-from collections.abc import Awaitable, Callable
+from collections.abc import AsyncIterator, Awaitable, Callable
+from contextlib import asynccontextmanager
 from typing import NamedTuple
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
@@ -13,6 +15,8 @@ from hashmark.notifications.delivery import deliver_pushes
 from hashmark.notifications.inbox import prune_notifications
 from hashmark.reminders.scheduled import send_due_reminders
 from hashmark.standings.jobs import drain_scoring_jobs, process_due_locks
+
+SHUTDOWN_TIMEOUT_SECONDS = 10
 
 
 class Job(NamedTuple):
@@ -31,11 +35,29 @@ JOBS: list[Job] = [
 ]
 
 
-def create_scheduler(runtime: Runtime) -> AsyncIOScheduler:
+@asynccontextmanager
+async def schedule_jobs(runtime: Runtime) -> AsyncIterator[AsyncIOScheduler]:
+    """Run the jobs until exit, then let the runs in progress finish for a while."""
+    runs: set[asyncio.Future[None]] = set()
+
+    async def run_job(job: Job) -> None:
+        run = asyncio.ensure_future(job.run(runtime))
+        runs.add(run)
+        run.add_done_callback(runs.discard)
+        await run
+
     # It warns of each run that it skips while the last is still draining, which is as intended.
     # A job's exception goes to another logger.
     logging.getLogger("apscheduler.scheduler").setLevel(logging.ERROR)
     scheduler = AsyncIOScheduler(timezone="UTC", job_defaults={"misfire_grace_time": None})
     for job in JOBS:
-        scheduler.add_job(job.run, "interval", args=[runtime], seconds=job.interval_seconds)
-    return scheduler
+        name = job.run.__name__
+        scheduler.add_job(run_job, "interval", args=[job], seconds=job.interval_seconds, name=name)
+    scheduler.start()
+    try:
+        yield scheduler
+    finally:
+        scheduler.pause()
+        if runs:
+            await asyncio.wait(runs, timeout=SHUTDOWN_TIMEOUT_SECONDS)
+        scheduler.shutdown()

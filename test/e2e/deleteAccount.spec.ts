@@ -4,8 +4,11 @@ test('a member deletes their account and leaves the pool', async ({
   league: _league,
   commissioner,
   member,
+  errors,
   openApp,
 }) => {
+  // The live update that signs out the user's other devices can arrive before the response.
+  errors.allowStatus(401);
   const pool = await member.joinPool(await commissioner.createPool());
   const page = await openApp({ user: member, route: '/profile' });
 

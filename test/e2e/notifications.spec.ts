@@ -41,7 +41,7 @@ test('a muted reminder sends no push but appears in the tab', async ({
   await server.runJobs();
 
   await page.getByRole('tab', { name: 'Notifications, 1 new' }).click();
-  await expect(page.getByText('4 picks due')).toBeVisible();
+  await expect(page.getByText('Week 1: 4 picks due')).toBeVisible();
   expect(await server.listPushes()).toEqual([]);
 });
 
