@@ -37,11 +37,12 @@ async function moveToKickoff({ server, user, pool }, minutesBefore: number) {
   await server.setTimeBefore(game.kickoff, { minutes: minutesBefore });
 }
 
-async function pickAfterKickoff(page: Page, context) {
+/** Starts offline: online, the app could learn of the lock first and refuse the tap. */
+async function sendPickAfterKickoff(page: Page, context) {
   context.errors.allowStatus(409);
-  await page.getByRole('radiogroup', { name: '49ers @ Seahawks' }).waitFor();
-  await moveToKickoff(context, 0);
   await pickOtherTeam(page, '49ers @ Seahawks');
+  await moveToKickoff(context, 0);
+  await context.network.goOnline(page);
 }
 
 async function openTypedWeights(page: Page) {
@@ -80,14 +81,16 @@ captureScreens([
   {
     name: 'rejected',
     ...pickem,
-    steps: pickAfterKickoff,
+    isOffline: true,
+    steps: sendPickAfterKickoff,
     waitFor: '1 rejected',
   },
   {
     name: 'rejected-my-pools',
     ...pickem,
+    isOffline: true,
     steps: async (page, context) => {
-      await pickAfterKickoff(page, context);
+      await sendPickAfterKickoff(page, context);
       await page.getByRole('button', { name: 'Back' }).dispatchEvent('click');
     },
     waitFor: '1 pick rejected',
