@@ -1,11 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 import { useListBottomPadding } from '@/hooks/useListBottomPadding';
-import { flattenPages, type Page } from '@/services/query/pagination';
+import { flattenPages, PAGE_SIZE, type Page } from '@/services/query/pagination';
 
 import { QueryView } from './QueryView';
 import { Button } from './ui/Button';
@@ -48,17 +47,15 @@ export function PagedList<Item extends { id: string }>({
       );
     }
     return (
-      <FlashList
-        // Each search's results get a new list, scrolled to its top. FlashList 2.0 also throws if
-        // its data shrinks while a row's layout event is pending.
+      <FlatList
+        // Each search's results get a new list, scrolled to its top.
         key={`${search} ${query.isPlaceholderData}`}
         // Lets a hardware keyboard scroll a list whose rows take no focus.
         tabIndex={0}
         data={items}
         keyExtractor={(item) => item.id}
         renderItem={({ item, index }) => renderItem(item, items[index - 1])}
-        // The default would keep the old first item at the top and hide a new one above it.
-        maintainVisibleContentPosition={{ disabled: true }}
+        initialNumToRender={PAGE_SIZE}
         contentContainerStyle={contentStyle}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

@@ -5,14 +5,6 @@ import type { FakeServer } from '../fakeServer';
 import { buildTeam } from '../fixtures/games';
 import { advanceTime, setOnline } from '../support/renderApp';
 
-// Without a layout every row is 0 points high, and the list would render them all.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
-  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 600 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 600 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
-}));
-
 function addRosters(server: FakeServer) {
   for (const team of ['KC', 'PHI']) {
     const players = Array.from({ length: 1500 }, (_, index) => ({

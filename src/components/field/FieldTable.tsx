@@ -75,6 +75,8 @@ export function FieldTable({ pool, games, firstPage }: FieldTableProps) {
                 isRefreshing={isRefreshing}
               />
               <FlashList
+                // FlashList 2 throws if its data shrinks while a row's layout event is pending.
+                key={rows.length}
                 data={rows}
                 renderItem={renderRow}
                 keyExtractor={getRowKey}

@@ -1,5 +1,4 @@
-import { FlashList } from '@shopify/flash-list';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { PushDeniedBanner } from '@/components/notifications/PushDeniedBanner';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
@@ -25,10 +24,9 @@ export function PoolList({ pools, onRefresh }: PoolListProps) {
 
   if (pools.length === 0) return <NoPoolsState onRefresh={onRefresh} />;
   return (
-    <FlashList
+    <FlatList
       data={listPoolRows(pools)}
       keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
-      getItemType={(row) => typeof row}
       renderItem={({ item, index }) =>
         typeof item === 'string' ? (
           <View style={index > 0 && styles.laterHeading}>
@@ -38,8 +36,6 @@ export function PoolList({ pools, onRefresh }: PoolListProps) {
           <PoolCard pool={item} now={now} />
         )
       }
-      // By default the list would scroll past a section that appears at its top.
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={<PushDeniedBanner />}
       refreshControl={<PullToRefresh onRefresh={onRefresh} />}
       contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom }}

@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import dayjs from 'dayjs';
 import { useMemo, type ReactElement } from 'react';
+import { FlatList } from 'react-native';
 
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { usePickEditor } from '@/contexts/PickEditorContext';
@@ -43,11 +43,11 @@ export function GameList({ header, ...rowProps }: GameListProps) {
   }
 
   return (
-    <FlashList
+    <FlatList
       data={items}
       renderItem={renderItem}
       keyExtractor={({ type, game }) => `${type}/${game.id}`}
-      getItemType={({ type }) => type}
+      initialNumToRender={12}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={header && listStyles.header}
       ListFooterComponent={TiebreakCard}

@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -30,9 +29,6 @@ const POSITION_OPTIONS = [
   ...SCORING_POSITIONS.map((position) => ({ value: position, label: position })),
 ];
 
-// The default would keep a row in view as results change, scrolling the search field away.
-const NO_SCROLL_ANCHOR = { disabled: true };
-
 function renderItem({ item }: { item: PlayerListItem }) {
   if (item.type === 'player') return <PlayerRow player={item} />;
   const detail = describeGameState(item.game, getServerNow());
@@ -49,12 +45,11 @@ export function PlayerList({ rosters }: { rosters: Roster[] }) {
   const items = useMemo(() => searchPlayers(index, { text, position }), [index, text, position]);
 
   return (
-    <FlashList
+    <FlatList
       data={items}
       renderItem={renderItem}
       keyExtractor={({ key }) => key}
-      getItemType={({ type }) => type}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+      windowSize={5}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={
