@@ -57,15 +57,15 @@ def describe_spreads() -> list[str]:
 
 def describe_standings(pool: Pool) -> list[str]:
     tiebreak = "the lower tiebreaker, then by " if pool.rules.has_margins else ""
-    paragraphs = [f"Entries level on points are ranked by {tiebreak}which was created first."]
+    paragraphs = [f"Entries tied on points are ranked by {tiebreak}which was created first."]
     if pool.has_weekly_tiebreak:
         paragraphs.append(
-            "Each week, predict the total points of its last game. If entries are level at the "
+            "Each week, predict the total points of its last game. If entries are tied at the "
             "top, the closest prediction wins the week. It locks and is hidden like a pick on "
             "that game."
         )
     elif pool.rules.has_picks and not pool.rules.has_elimination:
-        paragraphs.append("Entries level at the top of a week share that week's win.")
+        paragraphs.append("Entries tied at the top of a week share that week's win.")
     paragraphs.append(
         "The commissioner can correct a result, adjust season points with a reason, or mark an "
         "entry out. Every such change is in the Activity log."
