@@ -28,7 +28,7 @@ const PICK_FORMATS = [
   { label: 'Best Bet', makePick: pickChiefs, expectedPoints: 1 },
   { label: 'Confidence', makePick: pickChiefs, expectedPoints: 4 },
   { label: 'Margin', makePick: pickChiefsByMargin, expectedPoints: 17 },
-  { label: 'Survivor', makePick: pickChiefs, expectedPoints: 1 },
+  { label: 'Survivor', makePick: pickChiefs, expectedPoints: 1, heading: 'Sole survivor' },
   { label: 'Touchdown Calls', makePick: callPlayer, expectedPoints: 1 },
 ];
 
@@ -51,7 +51,7 @@ async function playSeason(server: Server, league: League) {
   await league.importFile('touchdowns', [{ external_id: externalId, ...PLAYER }]);
 }
 
-for (const { label, makePick, expectedPoints } of PICK_FORMATS) {
+for (const { label, makePick, expectedPoints, heading = 'Final standings' } of PICK_FORMATS) {
   test(`runs a ${label} pool from its defaults to the final standings`, async ({
     commissioner,
     member,
@@ -70,7 +70,7 @@ for (const { label, makePick, expectedPoints } of PICK_FORMATS) {
     await playSeason(server, league);
 
     await page.getByRole('tab', { name: 'Standings' }).click();
-    await expect(page.getByText('Final standings')).toBeVisible();
+    await expect(page.getByText(heading)).toBeVisible();
     const [leader] = (await member.get(`/pools/${pool.id}/standings`)).items;
     expect(leader).toMatchObject({ entryName: 'Wen', points: expectedPoints });
   });
