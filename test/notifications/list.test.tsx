@@ -48,6 +48,7 @@ it('marks all as read', async () => {
 
 it('requests the next page at the end of the list', async () => {
   const { server } = await openList(...Array(31).fill({}));
+  fireEvent(screen.getByRole('button', { name: 'Show older' }), 'endReached');
   await advanceTime(100);
   expect(server.getRequests('get', '/notifications').at(-1)?.query.offset).toBe(30);
   expect(screen.queryByRole('button', { name: 'Show older' })).toBeNull();
