@@ -34,7 +34,7 @@ def list_readable_paths(server, pool, entry_ids):
     return paths
 
 
-def read_everything(viewer, pool, paths):
+def collect_responses(viewer, pool, paths):
     responses = {path: viewer.get(path) for path in paths}
     for team in ("KC", "PHI", "NYJ"):
         scenario = {"winners": [pool.league.build_pick(team)]}
@@ -77,12 +77,12 @@ def test_changing_hidden_picks_changes_nothing_readable(
     save_pick(proxy_entry, "PHI", 1, 2)
     league.update_game("KC", status="live", home_score=7, away_score=0)
     paths = list_readable_paths(server, pool, [viewer_entry.id, hidden_entry.id])
-    responses_before = read_everything(member, pool, paths)
+    responses_before = collect_responses(member, pool, paths)
 
     save_pick(proxy_entry, "NYJ", 1, 3)
     save_pick(hidden_entry, "ATL", 2, 4)
 
-    assert read_everything(member, pool, paths) == responses_before
+    assert collect_responses(member, pool, paths) == responses_before
 
 
 def test_hidden_pick_on_a_live_game_changes_nothing_readable(server, league, commissioner, member):
@@ -91,8 +91,8 @@ def test_hidden_pick_on_a_live_game_changes_nothing_readable(server, league, com
     save_pick(hidden_entry, "KC", 1, 1)
     league.update_game("KC", status="live", home_score=7, away_score=0)
     paths = list_readable_paths(server, pool, [viewer_entry.id, hidden_entry.id])
-    responses_before = read_everything(member, pool, paths)
+    responses_before = collect_responses(member, pool, paths)
 
     server.execute_sql("UPDATE picks SET team = 'BAL'")
 
-    assert read_everything(member, pool, paths) == responses_before
+    assert collect_responses(member, pool, paths) == responses_before
