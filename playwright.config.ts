@@ -5,8 +5,6 @@ import { CHROMIUM_FLAGS, findChromium } from './test/e2e/support/chromium';
 
 if (existsSync('.env')) process.loadEnvFile('.env');
 
-const PHONE_VIEWPORT = { width: 390, height: 844 };
-
 export default defineConfig({
   globalSetup: './test/e2e/support/buildApp.ts',
   tsconfig: './test/tsconfig.json',
@@ -18,7 +16,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     launchOptions: { executablePath: findChromium(), args: CHROMIUM_FLAGS },
-    viewport: PHONE_VIEWPORT,
+    viewport: { width: 390, height: 844 },
     locale: 'en-US',
     timezoneId: 'America/New_York',
     permissions: ['clipboard-read', 'clipboard-write'],
@@ -31,13 +29,7 @@ export default defineConfig({
       name: 'screenshots',
       testDir: 'test/screenshots',
       testMatch: /screenshots\/[^/]+\.ts$/,
-      use: {
-        deviceScaleFactor: 2,
-        viewport: {
-          ...PHONE_VIEWPORT,
-          width: Number(process.env.SCREENSHOT_WIDTH ?? PHONE_VIEWPORT.width),
-        },
-      },
+      use: { deviceScaleFactor: 2 },
     },
   ],
 });

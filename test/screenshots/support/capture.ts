@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Page, type ViewportSize } from '@playwright/test';
 import path from 'node:path';
 
 import { listAccessibilityViolations } from './accessibility';
@@ -14,6 +14,19 @@ import type { Pool, User } from '../../e2e/support/User';
 /** The status bar and the home indicator of a 390×844 phone. */
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 
+interface Variant {
+  suffix: string;
+  colorScheme: 'light' | 'dark';
+  viewport?: ViewportSize;
+}
+
+const VARIANTS: Variant[] = [
+  { suffix: 'light', colorScheme: 'light' },
+  { suffix: 'dark', colorScheme: 'dark' },
+  // The same phone with Display Zoom on.
+  { suffix: 'narrow', colorScheme: 'light', viewport: { width: 320, height: 693 } },
+];
+
 interface CaptureContext {
   server: Server;
   network: Network;
@@ -23,7 +36,7 @@ interface CaptureContext {
 }
 
 export interface Screen {
-  /** The image is screenshots/<file>-<name>-<scheme>.png. */
+  /** The image is screenshots/<file>-<name>-<variant>.png. */
   name: string;
   /** A seeded login without "@example.com"; 'dana' by default, null for signed out. */
   user?: string | null;
@@ -81,19 +94,19 @@ function resetSheetFrames(page: Page) {
   });
 }
 
-/** Saves both schemes, and returns their accessibility violations. */
+/** Saves one image per variant, and returns the accessibility violations. */
 async function saveImages(page: Page, requests: RequestTracker, name: string) {
   const violations: string[] = [];
-  const directory = path.join(PROJECT_DIRECTORY, 'screenshots', process.env.SCREENSHOT_WIDTH ?? '');
-  for (const colorScheme of ['light', 'dark'] as const) {
+  for (const { suffix, colorScheme, viewport } of VARIANTS) {
     await page.emulateMedia({ colorScheme });
+    if (viewport) await page.setViewportSize(viewport);
     await requests.waitUntilIdle(page);
     await resetSheetFrames(page);
     await page.screenshot({
-      path: path.join(directory, `${name}-${colorScheme}.png`),
+      path: path.join(PROJECT_DIRECTORY, 'screenshots', `${name}-${suffix}.png`),
     });
     const lines = await listAccessibilityViolations(page);
-    violations.push(...lines.map((line) => `${name}-${colorScheme}: ${line}`));
+    violations.push(...lines.map((line) => `${name}-${suffix}: ${line}`));
   }
   return violations;
 }
@@ -133,7 +146,7 @@ function declareCapture(screen: Screen, violations: string[]) {
   });
 }
 
-/** Declares one test per screen, which saves it in light and dark and checks it with axe-core. */
+/** Declares one test per screen, which saves each variant and checks it with axe-core. */
 export function captureScreens(screens: Screen[]) {
   const violations: string[] = [];
   screens.forEach((screen) => declareCapture(screen, violations));
