@@ -1,23 +1,15 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
-
 import { useApi } from '@/contexts/ApiContext';
 import { useApiMutation } from '@/hooks/useApiMutation';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
 import type { Schema } from '@/services/api/types';
-import { getNextOffset, PAGE_SIZE } from '@/services/query/pagination';
 import { queryKeys } from '@/services/query/queryKeys';
 
 export function useMessages(poolId: string) {
   const api = useApi();
-  return useInfiniteQuery({
+  return usePagedQuery({
     queryKey: queryKeys.pool(poolId, 'messages'),
-    queryFn: ({ pageParam, signal }) =>
-      api.get('/pools/{poolId}/messages', {
-        path: { poolId },
-        query: { limit: PAGE_SIZE, offset: pageParam },
-        signal,
-      }),
-    initialPageParam: 0,
-    getNextPageParam: getNextOffset,
+    fetchPage: (range, signal) =>
+      api.get('/pools/{poolId}/messages', { path: { poolId }, query: range, signal }),
     meta: { isPersisted: true },
   });
 }

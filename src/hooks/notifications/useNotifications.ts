@@ -1,18 +1,15 @@
-import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { useApi } from '@/contexts/ApiContext';
 import { useApiMutation } from '@/hooks/useApiMutation';
-import { getNextOffset, PAGE_SIZE } from '@/services/query/pagination';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { queryKeys } from '@/services/query/queryKeys';
 
 export function useNotifications() {
   const api = useApi();
-  return useInfiniteQuery({
+  return usePagedQuery({
     queryKey: queryKeys.notifications,
-    queryFn: ({ pageParam, signal }) =>
-      api.get('/notifications', { query: { limit: PAGE_SIZE, offset: pageParam }, signal }),
-    initialPageParam: 0,
-    getNextPageParam: getNextOffset,
+    fetchPage: (range, signal) => api.get('/notifications', { query: range, signal }),
     meta: { isPersisted: true },
   });
 }
