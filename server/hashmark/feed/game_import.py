@@ -23,7 +23,7 @@ from hashmark.leagues.service import list_games
 from hashmark.schedule_changes.service import GameUpdate
 
 
-async def abbreviate_teams(
+async def resolve_row_teams(
     session: AsyncSession, *, schedule: Schedule, table: ImportTable, rows: Sequence[GameRow]
 ) -> None:
     cells = [
@@ -42,7 +42,7 @@ async def import_games(
     session: AsyncSession, *, schedule: Schedule, source: ImportSource, now: datetime
 ) -> ImportReport:
     table, rows = await asyncio.to_thread(read_game_rows, source)
-    await abbreviate_teams(session, schedule=schedule, table=table, rows=rows)
+    await resolve_row_teams(session, schedule=schedule, table=table, rows=rows)
     check_duplicate_rows(table, rows)
     games = await list_games(session, schedule_ids=[schedule.id])
     games_by_row = match_games(table, rows, games)

@@ -1,4 +1,4 @@
-"""Lays a row's filled cells over its stored game, and checks the outcome."""
+"""Merges a row's filled cells into its stored game, and validates the result."""
 
 from datetime import datetime
 from itertools import zip_longest
@@ -33,7 +33,7 @@ def is_side_swap(game: Game, *, away_team: str | None, home_team: str | None) ->
 
 
 def build_swapped_scores(game: Game) -> dict[str, object]:
-    """Return the values that keep each team's score when home and away change places."""
+    """Return the values that keep each team's score when home and away are swapped."""
     return {
         "home_score": game.away_score,
         "away_score": game.home_score,
@@ -81,7 +81,7 @@ def build_row_values(row: GameRow, game: Game | None) -> dict[str, object]:
 
 
 def check_required_cells(table: ImportTable, row: GameRow) -> bool:
-    """Return whether `row` has all that a new game needs, recording an error for each gap."""
+    """Return whether `row` has all that a new game needs, recording an error for each blank."""
     missing_fields = [field for field in REQUIRED_FIELDS if getattr(row, field) is None]
     for field in missing_fields:
         table.add_error(row.number, field, f"The {field.replace('_', ' ')} is missing")

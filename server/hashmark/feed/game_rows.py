@@ -9,7 +9,8 @@ from hashmark.feed.parsing.dates import EASTERN_TIME
 from hashmark.feed.parsing.files import FileRow
 from hashmark.feed.parsing.headers import ColumnSet
 from hashmark.feed.parsing.kickoffs import KICKOFF_FIELDS, parse_kickoffs
-from hashmark.feed.parsing.tables import ImportTable, filter_season, read_table
+from hashmark.feed.parsing.seasons import filter_season
+from hashmark.feed.parsing.tables import ImportTable, read_table
 from hashmark.feed.sources import ImportSource
 from hashmark.formats.types import GameStatus, QuarterScore
 

@@ -6,7 +6,8 @@ from hashmark.feed.game_rows import WEEK_ALIASES
 from hashmark.feed.parsing import cells
 from hashmark.feed.parsing.files import FileRow
 from hashmark.feed.parsing.headers import ColumnSet
-from hashmark.feed.parsing.tables import ImportTable, filter_season, read_table
+from hashmark.feed.parsing.seasons import filter_season
+from hashmark.feed.parsing.tables import ImportTable, read_table
 from hashmark.feed.sources import ImportSource
 
 TEAM_ALIASES = ["teamname", "teamabbr", "teamabbreviation", "tm", "club", "school"]
@@ -29,6 +30,7 @@ TOUCHDOWN_COLUMNS = ColumnSet(
         "week": WEEK_ALIASES,
         "team": TEAM_ALIASES,
         "player_name": ["scorer", *NAME_ALIASES],
+        "season": [],
     },
     required=[["external_id", "week"], ["team"], ["player_name"]],
 )
@@ -79,6 +81,7 @@ def read_player_rows(source: ImportSource) -> tuple[ImportTable, list[PlayerRow]
 
 def read_touchdown_rows(source: ImportSource) -> tuple[ImportTable, list[TouchdownRow]]:
     table = read_table(source.content, TOUCHDOWN_COLUMNS)
+    filter_season(table, source.season)
     rows = [
         TouchdownRow(
             number=row.number,

@@ -5,6 +5,7 @@ from collections.abc import Collection, Iterable
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from hashmark.core.errors import ContentTooLargeError
 from hashmark.leagues.models import Schedule, Team
 from hashmark.leagues.nfl_teams import NFL_LEAGUE_ID, NFL_TEAMS
 from hashmark.leagues.team_names import (
@@ -16,11 +17,22 @@ from hashmark.leagues.team_names import (
     normalize_team_name,
 )
 
+MAX_TEAMS_PER_SCHEDULE = 1_000
+"""Deriving unique abbreviations takes quadratic time for similar names."""
 NFL_ABBREVIATIONS = {team.abbreviation for team in NFL_TEAMS}
 MIN_NFL_NAME_SHARE = 0.9
 """Schools share nicknames with NFL teams, so a mere majority of NFL names proves nothing."""
 MIN_NFL_NICKNAME_COUNT = 8
 """Fewer nicknames than this, such as "Eagles" and "Lions", can all belong to schools."""
+
+
+def check_team_count(team_count: int) -> None:
+    if team_count > MAX_TEAMS_PER_SCHEDULE:
+        raise ContentTooLargeError(
+            "too_many_teams",
+            f"A schedule can have up to {MAX_TEAMS_PER_SCHEDULE:,} teams",
+            f"Schedule would have more than {MAX_TEAMS_PER_SCHEDULE} teams",
+        )
 
 
 class TeamDirectory:
@@ -91,6 +103,7 @@ async def resolve_teams(
     for name in ordered_names:
         team = directory.find_team(name)
         if team is None:
+            check_team_count(len(directory.teams_by_abbreviation) + 1)
             team = directory.add_team(name, is_nfl_schedule=is_nfl_schedule)
             session.add(team)
         abbreviations[name] = team.abbreviation

@@ -52,3 +52,11 @@ def test_error_lists_every_bad_row(server):
     error = import_players(server, HEADER, *lines, expect=422)
 
     assert get_error_cells(error) == [(2, "team"), (3, "player_name"), (4, "team"), (5, None)]
+
+
+def test_file_past_the_team_limit_is_refused(server):
+    lines = [f"Team {number},Sam Ivers,QB" for number in range(1001)]
+
+    error = import_players(server, HEADER, *lines, league="ncaa/2030", expect=413)
+
+    assert error["code"] == "too_many_teams"

@@ -3,36 +3,13 @@
 import io
 import unicodedata
 import zipfile
-from datetime import UTC, date, datetime, time
 
 import pytest
 
-from hashmark.core.errors import ApiError
-from hashmark.feed.game_rows import read_game_rows
-from hashmark.feed.schemas import ImportOptions
-from hashmark.feed.sources import ImportSource
+from tests.support.game_files import EXPECTED_KICKOFF, read_error, read_rows
 from tests.support.imports import GAMES_HEADER, KICKOFF, build_csv, build_workbook
 
-EXPECTED_KICKOFF = datetime(2030, 9, 8, 17, tzinfo=UTC)
 PLAIN_TEXT = f"{GAMES_HEADER}\n1,{KICKOFF},Montréal,St. Mary’s\n"
-EASTERN = {"timezone": "America/New_York"}
-SEPARATE_COLUMNS = ["Week", "Date", "Time (ET)", "Visitor", "Home"]
-
-
-def read_rows(content, **options):
-    table, rows = read_game_rows(ImportSource(content, ImportOptions(**options), season=None))
-    table.raise_errors()
-    return rows
-
-
-def read_error(content, **options):
-    with pytest.raises(ApiError) as error:
-        read_rows(content, **options)
-    return error.value
-
-
-def build_kickoff_file(*kickoffs):
-    return build_csv(GAMES_HEADER, *(f'1,"{kickoff}",BAL,KC' for kickoff in kickoffs))
 
 
 @pytest.mark.parametrize(
@@ -56,92 +33,6 @@ def test_saved_form_gives_the_same_row(content):
     assert [(row.week, row.kickoff, row.away_team, row.home_team) for row in rows] == [
         (1, EXPECTED_KICKOFF, "Montréal", "St. Mary’s")
     ]
-
-
-@pytest.mark.parametrize(
-    "text",
-    [
-        "2030-09-08T13:00:00-04:00",
-        "2030-09-08 17:00 UTC",
-        "2030-09-08 13:00 UTC-4",
-        "2030-09-08 13:00",
-        "2030/9/8 1:00 PM",
-        "Sun, Sep 8, 2030 at 1 p.m.",
-        "8 September 2030 10:00 am PT",
-    ],
-)
-def test_kickoff_spelling_is_read(text):
-    assert read_rows(build_kickoff_file(text), **EASTERN)[0].kickoff == EXPECTED_KICKOFF
-
-
-@pytest.mark.parametrize(
-    "text",
-    [
-        "2030-13-09 13:00",
-        "Sep 8 1:00 PM",
-        "2030-09-08 1:00",
-        "2030-09-08 13:00 BST",
-        "2030-11-03 01:30",
-        "1930-09-08 13:00",
-        "47734.54",
-    ],
-)
-def test_doubtful_kickoff_is_refused(text):
-    assert read_error(build_kickoff_file(text), **EASTERN).fields["row_errors"][0].row == 2
-
-
-def test_morning_time_does_not_prove_a_24_hour_clock():
-    error = read_error(build_kickoff_file("2030-09-08 09:30", "2030-09-08 4:25"), **EASTERN)
-
-    assert error.fields["row_errors"][0].cause == "“2030-09-08 4:25” needs AM or PM"
-
-
-def test_evening_time_proves_a_24_hour_clock():
-    rows = read_rows(build_kickoff_file("2030-09-08 17:00", "2030-09-09 1:15"), timezone="UTC")
-
-    assert rows[1].kickoff == datetime(2030, 9, 9, 1, 15, tzinfo=UTC)
-
-
-def test_kickoff_without_zone_asks_for_time_zone():
-    assert read_error(build_kickoff_file("2030-09-08 13:00")).code == "timezone_required"
-
-
-def test_ambiguous_date_asks_for_day_order():
-    assert read_error(build_kickoff_file("08/09/2030 17:00Z")).code == "day_order_required"
-
-
-def test_day_order_option_settles_ambiguous_date():
-    rows = read_rows(build_kickoff_file("08/09/2030 17:00Z"), is_day_first=True)
-
-    assert rows[0].kickoff == EXPECTED_KICKOFF
-
-
-def test_another_row_settles_the_day_order():
-    rows = read_rows(build_kickoff_file("9/8/30 17:00Z", "9/15/30 17:00Z"))
-
-    assert rows[0].kickoff == EXPECTED_KICKOFF
-
-
-def test_date_against_the_stated_day_order_is_refused():
-    error = read_error(build_kickoff_file("9/15/2030 17:00Z"), is_day_first=True)
-
-    assert error.code == "invalid_rows"
-
-
-def test_dates_without_times_are_refused():
-    assert read_error(build_kickoff_file("2030-09-08")).code == "kickoff_times_missing"
-
-
-def test_workbook_date_and_time_cells_are_joined():
-    content = build_workbook([SEPARATE_COLUMNS, [1, date(2030, 9, 8), time(13), "BAL", "KC"]])
-
-    assert read_rows(content, **EASTERN)[0].kickoff == EXPECTED_KICKOFF
-
-
-def test_workbook_date_cell_is_not_midnight():
-    content = build_workbook([GAMES_HEADER.split(","), [1, date(2030, 9, 8), "BAL", "KC"]])
-
-    assert read_error(content, **EASTERN).code == "kickoff_times_missing"
 
 
 def test_workbook_sheet_with_the_columns_is_read():
@@ -189,3 +80,15 @@ def test_workbook_that_expands_past_the_limit_is_refused():
         archive.writestr("xl/sharedStrings.xml", bytes(41 * 1024 * 1024))
 
     assert read_error(content.getvalue()).code == "content_too_large"
+
+
+def test_short_utf8_file_with_a_minus_sign_keeps_its_accents():
+    content = build_csv(f"{GAMES_HEADER},home_line", f"1,{KICKOFF},Montréal,KC,−3.5")
+
+    assert [(row.away_team, row.home_line) for row in read_rows(content)] == [("Montréal", -3.5)]
+
+
+def test_binary_file_is_unreadable():
+    legacy_workbook = bytes.fromhex("d0cf11e0a1b11ae1") + bytes(range(256))
+
+    assert read_error(legacy_workbook).code == "unreadable_file"

@@ -57,3 +57,9 @@ def test_error_lists_unknown_game_and_foreign_team(server):
     error = import_touchdowns(server, HEADER, "z,KC,Travis Kelce", "a,GB,Jayden Reed", expect=422)
 
     assert get_error_cells(error) == [(2, "external_id"), (3, "team")]
+
+
+def test_file_of_several_seasons_keeps_only_the_requested_one(server, load_games):
+    import_touchdowns(server, "season,week,team,scorer", "2029,1,KC,Old Name", "2030,1,KC,New Name")
+
+    assert load_games()[0].touchdown_scorers == [{"team": "KC", "player_name": "New Name"}]

@@ -32,7 +32,7 @@ GAME_TYPES = {
     **dict.fromkeys(["playoff", "playoffs", "post", "postseason"], GameType(True)),
     **dict.fromkeys(["wc", "wildcard"], GameType(True, "Wild Card")),
     **dict.fromkeys(["div", "divisional"], GameType(True, "Divisional")),
-    **dict.fromkeys(["con"], GameType(True, "Conference")),
+    "con": GameType(True, "Conference"),
     **dict.fromkeys(["sb", "superbowl"], GameType(True, "Super Bowl")),
 }
 STATUSES = {
@@ -124,4 +124,4 @@ def parse_game_type(text: str) -> GameType | None:
 
 
 def parse_nflverse_game_type(text: str) -> GameType:
-    return GAME_TYPES.get(text.casefold(), GameType(is_playoff=True))
+    return GAME_TYPES.get(normalize_header(text), GameType(is_playoff=True))

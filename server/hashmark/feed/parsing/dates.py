@@ -1,7 +1,7 @@
 """Splits one cell into the date, time and time zone that it states, filling in nothing."""
 
 import re
-from datetime import date, datetime, time, timedelta, timezone, tzinfo
+from datetime import UTC, date, datetime, time, timedelta, timezone, tzinfo
 from typing import NamedTuple
 from zoneinfo import ZoneInfo
 
@@ -14,13 +14,16 @@ MAX_TEXT_LENGTH = 80
 YEAR_FIRST_PATTERN = re.compile(r"(?<![\d:])(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})(?![\d:])")
 YEAR_LAST_PATTERN = re.compile(r"(?<![\d:])(\d{1,2})[-/.](\d{1,2})[-/.](\d{4}|\d{2})(?![\d:])")
 
+# dateutil would read the end of 7:00-9:30 PM, or of 19:00-21:30, as an offset.
+TIME_RANGE_PATTERN = re.compile(r"(:\d\d|[AP]M) ?- ?(\d\d?(:\d\d)? ?[AP]M|(1[3-9]|2\d):\d\d)")
 EASTERN_TIME = ZoneInfo("America/New_York")
 # People write EST all year, so an abbreviation stands for its region's local time.
-TIME_ZONES = {
-    **dict.fromkeys(["ET", "EST", "EDT"], EASTERN_TIME),
-    **dict.fromkeys(["CT", "CST", "CDT"], ZoneInfo("America/Chicago")),
-    **dict.fromkeys(["MT", "MST", "MDT"], ZoneInfo("America/Denver")),
-    **dict.fromkeys(["PT", "PST", "PDT"], ZoneInfo("America/Los_Angeles")),
+TIME_ZONES: dict[str, tzinfo] = {
+    **dict.fromkeys(["UTC", "GMT"], UTC),
+    **dict.fromkeys(["ET", "EST", "EDT", "EASTERN"], EASTERN_TIME),
+    **dict.fromkeys(["CT", "CST", "CDT", "CENTRAL"], ZoneInfo("America/Chicago")),
+    **dict.fromkeys(["MT", "MST", "MDT", "MOUNTAIN"], ZoneInfo("America/Denver")),
+    **dict.fromkeys(["PT", "PST", "PDT", "PACIFIC"], ZoneInfo("America/Los_Angeles")),
 }
 
 # dateutil copies what a text omits from a default. Two defaults reveal which parts those are.
@@ -61,13 +64,20 @@ def get_time_zone(name: str | None, offset_seconds: int | None) -> tzinfo | None
     return TIME_ZONES[name] if name else None
 
 
+def replace_time_dots(text: str) -> str:
+    """Return "8:20 PM" for "8.20 PM", which dateutil would read as 8:00 PM."""
+    return re.sub(r"(?<![\d.:/-])(\d\d?)\.(\d\d)(?![\d./])", r"\1:\2", text)
+
+
 def split_date_time(text: str, *, is_day_first: bool) -> DateTimeParts:
-    day, remainder = extract_numeric_date(text, is_day_first=is_day_first)
+    day, remainder = extract_numeric_date(replace_time_dots(text), is_day_first=is_day_first)
     if not remainder.strip():
         return DateTimeParts(day)
     # dateutil reads UTC-4 as POSIX does, four hours ahead.
     remainder = re.sub(r"(UTC|GMT) ?(?=[+-])", "", remainder.upper()).replace("@", " ")
     remainder = re.sub(r"([AP])\.M\.?", r"\1M", remainder)
+    if TIME_RANGE_PATTERN.search(remainder):
+        raise CellError(f"{quote_text(text)} has two times. Keep only the start.")
     first = parser.parse(remainder, default=FIRST_DEFAULT, tzinfos=get_time_zone)
     second = parser.parse(remainder, default=SECOND_DEFAULT, tzinfos=get_time_zone)
     if first.date() == second.date():

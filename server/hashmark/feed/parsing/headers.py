@@ -1,12 +1,15 @@
 """Matches a file's header row to the fields that an import reads."""
 
 import re
+import unicodedata
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 
 from hashmark.core.errors import InvalidInputError
 
-TIME_ZONE_SUFFIX_PATTERN = re.compile(r"[\s_(]+(utc|gmt|local|[ecmp][sd]?t)\)?$")
+TIME_ZONE_SUFFIX_PATTERN = re.compile(
+    r"[\s_(]+(utc|gmt|local|[ecmp][sd]?t|eastern|central|mountain|pacific)\)?$"
+)
 
 
 @dataclass(frozen=True)
@@ -18,7 +21,8 @@ class ColumnSet:
 
 
 def normalize_header(header: str) -> str:
-    return re.sub(r"[\W_]", "", TIME_ZONE_SUFFIX_PATTERN.sub("", header.casefold()))
+    text = unicodedata.normalize("NFKC", header).casefold()
+    return re.sub(r"[\W_]", "", TIME_ZONE_SUFFIX_PATTERN.sub("", text))
 
 
 class Header:
@@ -40,6 +44,11 @@ class Header:
     def get_column_name(self, field: str) -> str:
         """Return the header of `field` as the file spells it."""
         return self.cells[self.indexes[field]] if field in self.indexes else field
+
+    def find_time_zone_name(self, field: str) -> str | None:
+        """Return "ET" if the header of `field` is "Time (ET)"."""
+        match = TIME_ZONE_SUFFIX_PATTERN.search(self.get_column_name(field).casefold())
+        return match[1].upper() if match else None
 
     def ignore_field(self, field: str) -> None:
         self.indexes.pop(field, None)

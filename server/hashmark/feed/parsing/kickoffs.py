@@ -6,7 +6,13 @@ from functools import partial
 
 from hashmark.core.errors import InvalidInputError
 from hashmark.feed.parsing.cells import quote_text
-from hashmark.feed.parsing.dates import DateTimeParts, find_day_and_month, parse_date_time
+from hashmark.feed.parsing.dates import (
+    TIME_ZONES,
+    DateTimeParts,
+    find_day_and_month,
+    parse_date_time,
+    replace_time_dots,
+)
 from hashmark.feed.parsing.files import FileRow
 from hashmark.feed.parsing.tables import CellError, ImportTable
 
@@ -14,7 +20,8 @@ KICKOFF_FIELDS = ("kickoff", "date", "time")
 KICKOFF_YEARS = range(1990, 2101)
 # The hour of a time such as 1:00 that has no leading zero and no AM or PM.
 BARE_HOUR_PATTERN = re.compile(r"(?<![\d:+-])([1-9]):\d\d(?!\d|[:\d ]*[AaPp]\.?([Mm]|$))")
-HOUR_OF_24_PATTERN = re.compile(r"(?<![\d:+-])(00?|1[3-9]|2[0-3]):\d\d")
+# Midnight is excluded, because programs append it to a plain date.
+HOUR_OF_24_PATTERN = re.compile(r"(?<![\d:+-])(?!00?:00)(00?|1[3-9]|2[0-3]):\d\d")
 
 
 def join_kickoff_cells(table: ImportTable, row: FileRow) -> str:
@@ -42,10 +49,10 @@ def detect_is_day_first(table: ImportTable) -> bool:
 def check_twelve_hour_times(table: ImportTable) -> None:
     """Refuse "1:00" where no other time shows that the file uses the 24-hour clock."""
     texts = {row.number: join_kickoff_cells(table, row) for row in table.rows}
-    if any(HOUR_OF_24_PATTERN.search(text) for text in texts.values()):
+    if any(HOUR_OF_24_PATTERN.search(replace_time_dots(text)) for text in texts.values()):
         return
     for row_number, text in texts.items():
-        if BARE_HOUR_PATTERN.search(text):
+        if BARE_HOUR_PATTERN.search(replace_time_dots(text)):
             cause = f"{quote_text(text)} needs AM or PM"
             table.add_error(row_number, get_time_field(table), cause)
 
@@ -54,15 +61,30 @@ def get_time_field(table: ImportTable) -> str:
     return next(field for field in ("time", "kickoff", "date") if field in table.header.indexes)
 
 
+def parse_kickoff_cell(
+    table: ImportTable, row: FileRow, field: str, *, is_day_first: bool
+) -> DateTimeParts:
+    """A cell that states no time zone takes the one in its header, as in "Time (ET)"."""
+    parts = table.parse_cell(row, field, partial(parse_date_time, is_day_first=is_day_first))
+    if parts is None:
+        return DateTimeParts()
+    header_time_zone = TIME_ZONES.get(table.header.find_time_zone_name(field) or "")
+    return parts._replace(time_zone=parts.time_zone or header_time_zone)
+
+
 def parse_kickoff_parts(table: ImportTable, row: FileRow, *, is_day_first: bool) -> DateTimeParts:
-    parse_text = partial(parse_date_time, is_day_first=is_day_first)
-    cells = [
-        parts for field in KICKOFF_FIELDS if (parts := table.parse_cell(row, field, parse_text))
-    ]
+    kickoff_parts, date_parts, time_parts = (
+        parse_kickoff_cell(table, row, field, is_day_first=is_day_first) for field in KICKOFF_FIELDS
+    )
+    # Beside a date column, a full kickoff is the same moment again, often in another zone.
+    if date_parts.day and kickoff_parts.day and kickoff_parts.time_zone:
+        return kickoff_parts
+
+    cells = [kickoff_parts, date_parts, time_parts]
     # A date column often carries a meaningless midnight, so its time is the last choice.
     times = [parts for parts in cells if parts.time_of_day is not None]
-    time_parts = min(times, key=lambda parts: parts.time_of_day == time(), default=DateTimeParts())
-    return time_parts._replace(day=next((parts.day for parts in cells if parts.day), None))
+    best_parts = min(times, key=lambda parts: parts.time_of_day == time(), default=DateTimeParts())
+    return best_parts._replace(day=next((parts.day for parts in cells if parts.day), None))
 
 
 def build_kickoff(day: date | None, time_of_day: time | None, time_zone: tzinfo) -> datetime:
@@ -85,6 +107,7 @@ def parse_kickoffs(
     if is_day_first is None:
         is_day_first = detect_is_day_first(table)
     check_twelve_hour_times(table)
+
     kickoffs = {}
     has_any_date = has_any_time = False
     for row in table.rows:

@@ -105,24 +105,3 @@ def read_table(content: bytes, columns: ColumnSet) -> ImportTable:
         f"{', '.join(column_names)}",
         f"No header row has the required columns; missing {missing_fields}",
     )
-
-
-def filter_season(table: ImportTable, season: str | None, *, is_nflverse: bool) -> None:
-    """Keep only the rows of `season` in an nflverse file, or in any file of several seasons."""
-    seasons = sorted({table.get_text(row, "season") for row in table.rows} - {""})
-    if len(seasons) <= 1 and not (is_nflverse and season and seasons):
-        return
-    season_range = f"{seasons[0]} to {seasons[-1]}" if len(seasons) > 1 else seasons[0]
-    if season is None:
-        raise InvalidInputError(
-            "season_required",
-            f"The file covers {season_range}. Which season do you want?",
-            f"season is required, because file has seasons {season_range}",
-        )
-    if season not in seasons:
-        raise InvalidInputError(
-            "season_not_in_file",
-            f"The file covers {season_range} and has nothing for {season}",
-            f"file has no rows with season={season!r}",
-        )
-    table.rows = [row for row in table.rows if table.get_text(row, "season") in (season, "")]
