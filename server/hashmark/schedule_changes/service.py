@@ -20,12 +20,13 @@ from hashmark.schedule_changes.lines import (
     can_feed_change_line,
 )
 from hashmark.schedule_changes.snapshots import RescheduledGame, save_snapshots
-from hashmark.schedule_changes.teams import prepare_team_change
+from hashmark.schedule_changes.teams import prepare_side_swap, require_picked_teams_remain
 from hashmark.standings.jobs import enqueue_scoring_jobs
 from hashmark.standings.scoring import score_pools
 
 # Not the scorers: they count in a pool whose override is final before the feed's game is.
 LIVE_SCORE_FIELDS = {"home_score", "away_score", "quarter_scores"}
+TEAM_FIELDS = ("home_team", "away_team")
 
 
 class GameUpdate(NamedTuple):
@@ -35,15 +36,29 @@ class GameUpdate(NamedTuple):
 
     @property
     def changes_teams(self) -> bool:
-        return "home_team" in self.values or "away_team" in self.values
+        return not self.values.keys().isdisjoint(TEAM_FIELDS)
+
+    @property
+    def swaps_sides(self) -> bool:
+        new_teams = (self.values.get("away_team"), self.values.get("home_team"))
+        return new_teams == (self.game.home_team, self.game.away_team)
+
+    @property
+    def replaces_team(self) -> bool:
+        return self.changes_teams and not self.swaps_sides
+
+    def get_new_line(self) -> float | None:
+        """Return `values["home_line"]` as the line of the team that is at home until the change."""
+        line = cast(float | None, self.values["home_line"])
+        return -line if line and self.swaps_sides else line
 
     @property
     def can_change_points(self) -> bool:
         return self.game.status is GameStatus.FINAL or not self.values.keys() <= LIVE_SCORE_FIELDS
 
     def needs_snapshot(self, now: datetime) -> bool:
-        is_called_off = self.values.get("status") in (GameStatus.POSTPONED, GameStatus.CANCELLED)
-        is_delayed = now >= self.game.kickoff and ("kickoff" in self.values or is_called_off)
+        becomes_void = self.values.get("status") in (GameStatus.POSTPONED, GameStatus.CANCELLED)
+        is_delayed = now >= self.game.kickoff and ("kickoff" in self.values or becomes_void)
         return is_delayed or "week" in self.values
 
 
@@ -61,15 +76,17 @@ def select_changes(
     """Return the updates, reduced to what changes, and the count of lines that came too late."""
     changes, ignored_line_count = [], 0
     for game, values in updates:
-        change = GameUpdate(game, {k: v for k, v in values.items() if getattr(game, k) != v})
-        if change.changes_teams and "home_line" in values:
-            # The old line was for other sides.
-            change.values["home_line"] = values["home_line"]
-        elif "home_line" in change.values and not can_feed_change_line(
-            game, league.get_week(game.week), league.now
-        ):
-            del change.values["home_line"]
-            ignored_line_count += 1
+        new_values = {name: value for name, value in values.items() if getattr(game, name) != value}
+        change = GameUpdate(game, new_values)
+        if "home_line" in values:
+            # Even an equal number is a new line once it belongs to another home team.
+            new_values["home_line"] = values["home_line"]
+        if "home_line" in values and not change.replaces_team:
+            if change.get_new_line() == game.home_line:
+                del new_values["home_line"]
+            elif not can_feed_change_line(game, league.get_week(game.week), league.now):
+                del new_values["home_line"]
+                ignored_line_count += 1
         if change.values:
             changes.append(change)
     return changes, ignored_line_count
@@ -84,7 +101,7 @@ async def prepare_pools(
 ) -> None:
     """Record what each pool must keep of the games as they are now."""
     moves = [change for change in changes if change.needs_snapshot(now)]
-    new_lines = [item for item in changes if "home_line" in item.values and not item.changes_teams]
+    new_lines = [item for item in changes if "home_line" in item.values and not item.replaces_team]
     if not moves and not new_lines:
         return
     pools = await list_pools(session, schedule)
@@ -94,10 +111,9 @@ async def prepare_pools(
         for game, values in moves:
             if pool_game := schedules[pool.id].find_scheduled_game(game):
                 rescheduled_games.append(RescheduledGame(pool, pool_game, "week" in values))
-        for game, values in new_lines if pool.rules.uses_spread(pool) else []:
-            if pool_game := schedules[pool.id].find_scheduled_game(game):
-                new_line = cast(float | None, values["home_line"]) or 0
-                line_changes.append(LineChange(pool, pool_game, new_line))
+        for change in new_lines if pool.rules.uses_spread(pool) else []:
+            if pool_game := schedules[pool.id].find_scheduled_game(change.game):
+                line_changes.append(LineChange(pool, pool_game, change.get_new_line() or 0))
     await save_snapshots(session, games=rescheduled_games, now=now)
     await apply_feed_line_changes(session, changes=line_changes, now=now)
 
@@ -133,13 +149,11 @@ async def apply_game_changes(
     await prepare_pools(session, schedule, changes, now)
     for change in changes:
         game, values = change
-        if change.changes_teams:
-            await prepare_team_change(
-                session,
-                game=game,
-                home_team=values.get("home_team", game.home_team),
-                away_team=values.get("away_team", game.away_team),
-            )
+        if change.swaps_sides:
+            await prepare_side_swap(session, game=game)
+        elif change.replaces_team:
+            new_teams = [values.get(side, getattr(game, side)) for side in TEAM_FIELDS]
+            await require_picked_teams_remain(session, game=game, new_teams=new_teams)
         game.sqlmodel_update({**values, "updated_at": now})
     session.add_all(new_games)
     await session.flush()

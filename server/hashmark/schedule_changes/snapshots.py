@@ -1,4 +1,4 @@
-"""Keeps picks, and their locks, when a game is moved or called off."""
+"""Keeps picks, and their locks, when a game is moved, postponed or cancelled."""
 
 from collections.abc import Sequence
 from datetime import datetime
@@ -42,7 +42,7 @@ class RescheduledGame(NamedTuple):
         return self.game.has_started and now >= self.game.kickoff
 
     def affects_whole_week(self, now: datetime) -> bool:
-        """Whether a pick on any game of the week calls for the snapshot.
+        """Whether a pick on any game of the week requires the snapshot.
 
         A game that left is listed even if nobody picked it, or the listing would reveal a pick.
         """

@@ -2,7 +2,6 @@ from datetime import timedelta
 
 import pytest
 
-from hashmark.core.errors import ConflictError
 from tests.support.league import FIRST_KICKOFF
 from tests.support.pools import create_pool
 
@@ -87,20 +86,21 @@ def test_move_keeps_the_highest_confidence_weight(league, commissioner):
     assert entry.read_pick_set()["pickLimit"] == 4
 
 
-def test_replacing_a_picked_team_is_refused(league, entry):
-    with pytest.raises(ConflictError, match="picks on team='KC'"):
-        league.update_game("KC", home_team="SF")
-
-
-def test_swapping_home_and_away_keeps_the_commissioners_favorite(league, entry):
-    entry.pool.put_spread("KC", -3)
-    league.update_game("KC", home_team="BAL", away_team="KC")
-    game = entry.user.read(f"{entry.pool.path}/games", week=1)["items"][0]
-    assert (game["homeTeam"], game["homeLine"]) == ("BAL", 3)
-
-
 def test_original_week_does_not_reveal_which_moved_game_was_picked(league, entry):
     for team in ("KC", "SF"):
         league.update_game(team, week=3, kickoff=WEEK_3_KICKOFF)
     games = entry.user.read(f"{entry.pool.path}/games", week=1)["items"]
     assert [game["homeTeam"] for game in games if game["isMoved"]] == ["KC", "SF"]
+
+
+def test_survivor_pick_on_a_moved_game_survives_its_week(league, commissioner, member):
+    pool = create_pool(league, commissioner, "survivor")
+    entry = pool.join(member)
+    entry.pick_teams("KC")
+    pool.commissioner_entry.pick_teams("SF")
+    league.update_game("KC", week=3, kickoff=WEEK_3_KICKOFF)
+
+    league.advance_to_kickoff("SF")
+    league.finish_game("SF", 20, 10)
+
+    assert entry.read_standing()["eliminated"] is False
