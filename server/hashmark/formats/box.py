@@ -98,6 +98,7 @@ class Box(PoolFormat):
                 "team's score wins 1 point.",
                 f"The fourth quarter uses {last_score}.",
                 "If nobody claimed that square, the quarter has no winner.",
+                "A postponed or cancelled game has no winners.",
             ],
             example="The home team leads 17–10 at halftime. The square in row 7, column 0 wins "
             "the second quarter.",

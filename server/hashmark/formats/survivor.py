@@ -52,6 +52,7 @@ class Survivor(PoolFormat):
                 "team, but earns no win.",
                 "Each win earns 1 point. Entries still alive rank first, then those that lasted "
                 "longest.",
+                "The last entry alive is the winner, and can keep picking.",
             ],
             example="Your week 1 team wins, so you move on and can't pick it again. Your week 2 "
             "team ties, so you're out in week 2.",
