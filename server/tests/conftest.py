@@ -3,6 +3,7 @@ import pytest
 from dev.databases import create_temporary_database, get_database_url
 from tests.support.league import create_league
 from tests.support.server import run_test_server
+from tests.support.smtp_server import run_smtp_server
 
 
 @pytest.fixture(scope="session")
@@ -36,3 +37,9 @@ def member(server):
 @pytest.fixture
 def league(server):
     return create_league(server)
+
+
+@pytest.fixture
+def smtp_server():
+    with run_smtp_server() as server:
+        yield server

@@ -14,13 +14,6 @@ from dev.production_server import PRODUCTION_ENTRY, build_environment, run_produ
 from hashmark.core.hashing import compute_keyed_hash
 from hashmark.core.models import RateLimitAttempt
 from tests.support.sign_in import EMAIL, request_code, verify_code
-from tests.support.smtp_server import run_smtp_server
-
-
-@pytest.fixture
-def smtp_server():
-    with run_smtp_server() as server:
-        yield server
 
 
 @pytest.fixture

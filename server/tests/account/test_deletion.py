@@ -1,16 +1,11 @@
 from concurrent.futures import ThreadPoolExecutor
-from uuid import UUID
 
 from sqlmodel import select
 
-from hashmark.box.models import BoxGrid, BoxSquare
 from hashmark.leagues.models import Schedule
+from tests.support.administration import claim_squares, create_box_pool, read_entry_names
 from tests.support.pools import create_pool
 from tests.support.sign_in import request_code, verify_code
-
-
-def read_entry_names(pool):
-    return [row["entryName"] for row in pool.read_standings()]
 
 
 def read_preview(user):
@@ -68,15 +63,11 @@ def test_entry_keeps_its_points_without_its_name_after_a_lock(league, pool, memb
     )
 
 
-def test_square_on_a_locked_grid_counts_as_a_locked_pick(server, league, commissioner, member):
-    pool = create_pool(league, commissioner, "box", boxGameId=league.get_game_id("KC"))
-    pool_id, entry_id, now = UUID(pool.id), UUID(pool.join(member).id), server.clock.get_time()
+def test_square_on_a_locked_grid_counts_as_a_locked_pick(league, commissioner, member):
+    pool = create_box_pool(league, commissioner)
+    claim_squares(pool.join(member), 0)
+    commissioner.post(f"{pool.path}/box/lock", expect=200)
 
-    async def claim_and_lock(session):
-        session.add(BoxSquare(pool_id=pool_id, row=0, col=0, entry_id=entry_id, claimed_at=now))
-        session.add(BoxGrid(pool_id=pool_id, locked_at=now))
-
-    server.run_in_transaction(claim_and_lock)
     member.delete("/me", expect=204)
 
     assert read_entry_names(pool) == ["Dana", "Former member 2"]

@@ -122,3 +122,9 @@ def test_jobs_delete_expired_rows(server, member, table):
     server.run_jobs()
 
     assert list_rows(server, table) == []
+
+
+def test_code_request_does_not_reveal_whether_an_account_exists(server, member):
+    responses = [request_code(server.client, email) for email in ("wen@example.com", EMAIL)]
+
+    assert [(response.status_code, response.text) for response in responses] == [(204, "")] * 2

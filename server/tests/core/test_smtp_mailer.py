@@ -16,12 +16,6 @@ def certificate_path(tmp_path):
     return write_loopback_certificate(tmp_path / "certificate.pem")
 
 
-@pytest.fixture
-def smtp_server():
-    with run_smtp_server() as server:
-        yield server
-
-
 def send_mail(smtp_server, **overrides):
     settings = MailSettings(
         smtp_host="127.0.0.1",

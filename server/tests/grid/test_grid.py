@@ -1,14 +1,11 @@
 import pytest
 
-from tests.support.pools import ApiEntry, create_pool
+from tests.support.administration import add_entry, create_box_pool
 
 
 @pytest.fixture
 def pool(league, commissioner):
-    game_id = league.get_game_id("KC")
-    return create_pool(
-        league, commissioner, "box", boxGameId=game_id, boxSquaresPerMember=2, maxEntries=2
-    )
+    return create_box_pool(league, commissioner, boxSquaresPerMember=2, maxEntries=2)
 
 
 @pytest.fixture
@@ -51,8 +48,7 @@ def test_claimed_square_is_refused(pool, entry):
 
 
 def test_claim_limit_spans_a_members_entries(pool, entry):
-    second_id = entry.user.post(f"{pool.path}/entries", json={}, expect=201)["id"]
-    second_entry = ApiEntry(pool, entry.user, second_id)
+    second_entry = add_entry(pool, entry.user, "Second")
     claim_square(entry, 0, 0)
     claim_square(second_entry, 0, 1)
     assert claim_square(second_entry, 0, 2, expect=409)["code"] == "square_limit_reached"
@@ -134,3 +130,22 @@ def test_each_quarter_is_announced_once(pool, entry):
     end_first_quarter_on(pool, box, 2, 5)
     end_first_quarter_on(pool, box, 3, 5)
     assert entry.user.read("/notifications")["totalCount"] == 1
+
+
+def test_square_unclaimed_after_the_draw_cannot_be_claimed(pool, entry):
+    claim_square(entry, 2, 5)
+    draw_digits(pool)
+    release_square(pool, pool.commissioner, 2, 5)
+
+    assert claim_square(pool.commissioner_entry, 2, 5, expect=409)["code"] == "grid_locked"
+
+
+def test_override_without_quarters_keeps_the_feeds_quarter_winner(league, pool, entry):
+    claim_square(entry, 2, 5)
+    box = draw_digits(pool)
+    quarter = {"home": box["rowDigits"][2], "away": box["colDigits"][5]}
+    league.update_game("KC", status="live", quarter_scores=[quarter])
+
+    pool.put_result("KC", homeScore=30, awayScore=20)
+
+    assert entry.read_standing()["points"] == 1

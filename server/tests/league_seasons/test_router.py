@@ -22,6 +22,13 @@ def test_default_weeks_run_from_first_open_week_to_last_regular_week(server, mem
     (season,) = member.read("/leagues")["items"]
 
     assert (season["defaultStartWeek"], season["defaultEndWeek"]) == (2, 3)
+
+
+def test_playoff_week_is_labelled_with_its_round(server, member):
+    import_feed(server, SEASON)
+
+    (season,) = member.read("/leagues")["items"]
+
     assert season["weeks"][-1]["label"] == "Super Bowl"
 
 
