@@ -37,7 +37,7 @@ JOBS: list[Job] = [
 
 @asynccontextmanager
 async def schedule_jobs(runtime: Runtime) -> AsyncIterator[AsyncIOScheduler]:
-    """Run the jobs until exit, then let the runs in progress finish for a while."""
+    """Run the jobs until exit, then wait SHUTDOWN_TIMEOUT_SECONDS for the runs in progress."""
     runs: set[asyncio.Future[None]] = set()
 
     async def run_job(job: Job) -> None:
@@ -46,7 +46,7 @@ async def schedule_jobs(runtime: Runtime) -> AsyncIterator[AsyncIOScheduler]:
         run.add_done_callback(runs.discard)
         await run
 
-    # It warns of each run that it skips while the last is still draining, which is as intended.
+    # APScheduler warns of each run that it skips while the previous one is in progress.
     # A job's exception goes to another logger.
     logging.getLogger("apscheduler.scheduler").setLevel(logging.ERROR)
     scheduler = AsyncIOScheduler(timezone="UTC", job_defaults={"misfire_grace_time": None})

@@ -1,4 +1,4 @@
-"""Places an 18-week season in time, so that `now` falls in week 9."""
+"""Schedules an 18-week season so that `now` falls in week 9."""
 
 from datetime import date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
@@ -26,13 +26,13 @@ def list_current_week_kickoffs(now: datetime, game_count: int) -> list[datetime]
     local_now = now.astimezone(EASTERN)
     # From 2 pm on a Sunday, the afternoon games would lock too soon to try anything.
     sunday = find_next_sunday((local_now + timedelta(hours=10)).date())
-    opener = min(
+    first_kickoff = min(
         combine_eastern(sunday, NIGHT_SLOT, day_offset=-3),
         combine_eastern(local_now.date(), NIGHT_SLOT, day_offset=-1),
     )
     live_start = local_now - timedelta(minutes=20)
     return [
-        opener,
+        first_kickoff,
         live_start.replace(minute=live_start.minute // 30 * 30, second=0, microsecond=0),
         *(combine_eastern(sunday, AFTERNOON_SLOTS[index > 0]) for index in range(game_count - 4)),
         combine_eastern(sunday, NIGHT_SLOT),
@@ -53,7 +53,7 @@ def list_kickoffs(*, week: int, game_count: int, now: datetime) -> list[datetime
     current_kickoffs = list_current_week_kickoffs(now, game_count)
     if week == CURRENT_WEEK:
         return current_kickoffs
-    # An earlier week's Monday game precedes the opener; a later week follows the last game.
+    # An earlier week's Monday game precedes the first kickoff; a later week follows the last game.
     base_day = (
         current_kickoffs[0].date() - timedelta(days=1)
         if week < CURRENT_WEEK

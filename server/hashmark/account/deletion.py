@@ -18,12 +18,13 @@ from hashmark.users.models import User
 
 
 def build_reassignment_error(pools: Sequence[Pool]) -> ConflictError:
-    names = pools[0].name
+    pool_names = pools[0].name
     if len(pools) > 1:
-        names += f" and {format_count(len(pools) - 1, 'other pool')}"
+        pool_names += f" and {format_count(len(pools) - 1, 'other pool')}"
     return ConflictError(
         "pools_need_reassignment",
-        f"First make another member the commissioner of {names}, in the app under Admin > Members.",
+        f"First make another member the commissioner of {pool_names}, "
+        "in the app under Admin > Members.",
         "Caller is the commissioner of pools with other members: "
         f"poolIds={','.join(str(pool.id) for pool in pools)}",
     )

@@ -64,7 +64,7 @@ async def deliver_code(runtime: Runtime, *, email: str, ip_address: str) -> None
         ) from error
     except MailUnavailableError as error:
         logger.error("Sign-in mail was not sent: %s", error)
-        # An outage costs no allowance, and the previous code becomes the newest again.
+        # An outage counts toward no rate limit, and the previous code becomes the newest again.
         async with open_transaction(runtime.engine) as session:
             await delete_attempts(session, attempt_ids=attempt_ids)
             await session.exec(delete(SignInCode).where(col(SignInCode.id) == stored_code.id))

@@ -70,7 +70,7 @@ async def find_valid_code(
 
 
 async def consume_code(session: AsyncSession, *, runtime: Runtime, email: str, code: str) -> None:
-    """Use up the code of `email`, or commit the failure counters and raise a 401."""
+    """Delete the codes of `email` if `code` matches, or commit the failure and raise a 401."""
     # The limit's lock on `email` also serializes simultaneous uses of one code.
     await enforce_rate_limit(session, runtime=runtime, limit=WRONG_CODE_LIMIT, subject=email)
     stored_code = await find_valid_code(session, runtime=runtime, email=email)

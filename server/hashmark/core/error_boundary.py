@@ -13,7 +13,7 @@ logger = logging.getLogger(__name__)
 
 
 def report_exception(error: Exception) -> ApiError:
-    """Log an unexpected exception, and return what the client is told."""
+    """Log an unexpected exception, and return the error for the response."""
     request_id = current_request_id.get()
     if is_transient_database_error(error):
         logger.warning("Database is unavailable", exc_info=error)
@@ -40,7 +40,7 @@ def report_exception(error: Exception) -> ApiError:
 
 
 class ErrorBoundaryMiddleware:
-    """Answers any exception that no handler took.
+    """Converts an unhandled exception to an error response.
 
     A handler for `Exception` would run outside all middleware, so its response would lack their
     headers and its log entry the request id.

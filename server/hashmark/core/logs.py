@@ -50,7 +50,7 @@ class JsonFormatter(logging.Formatter):
         return json.dumps(entry)
 
 
-def is_free_of_websocket_url(record: logging.LogRecord) -> bool:
+def has_no_websocket_url(record: logging.LogRecord) -> bool:
     return '"WebSocket ' not in str(record.msg)
 
 
@@ -67,7 +67,7 @@ def configure_logging() -> None:
             "loggers": {
                 "hashmark": {"level": "INFO"},
                 "uvicorn": {"handlers": [], "propagate": True},
-                "uvicorn.error": {"level": "INFO", "filters": [is_free_of_websocket_url]},
+                "uvicorn.error": {"level": "INFO", "filters": [has_no_websocket_url]},
                 "uvicorn.access": {"handlers": [], "propagate": False},
             },
         }

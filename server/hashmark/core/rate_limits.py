@@ -18,7 +18,7 @@ from hashmark.core.models import RateLimitAttempt
 from hashmark.core.text import format_count
 
 # Two-integer advisory locks do not share a key space with the pools' one-integer locks.
-LOCK_KEY = text("SELECT pg_advisory_xact_lock(:high, :low)")
+ACQUIRE_SUBJECT_LOCK = text("SELECT pg_advisory_xact_lock(:high, :low)")
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -47,7 +47,7 @@ async def enforce_rate_limit(
     """
     key = compute_keyed_hash(runtime.settings, limit.name, subject)
     high, low = int.from_bytes(key[:4], signed=True), int.from_bytes(key[4:8], signed=True)
-    await execute_sql(session, LOCK_KEY, high=high, low=low)
+    await execute_sql(session, ACQUIRE_SUBJECT_LOCK, high=high, low=low)
     now = runtime.get_time()
     statement = (
         select(RateLimitAttempt.expires_at)

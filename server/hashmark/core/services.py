@@ -1,4 +1,4 @@
-"""The outside world, as an entry point hands it to `create_app`."""
+"""The external services that an entry point passes to `create_app`."""
 
 from collections.abc import Callable
 from dataclasses import dataclass
@@ -9,7 +9,7 @@ from hashmark.core.push import PushSender
 
 
 class MailUnavailableError(Exception):
-    """The mail server did not take the message. A later attempt may succeed."""
+    """The mail server did not accept the message. A later attempt may succeed."""
 
 
 class RecipientRefusedError(Exception):

@@ -1,4 +1,4 @@
-"""Words pydantic's errors for users and programmers, without repeating the input."""
+"""Converts pydantic's errors to API errors, without repeating the input."""
 
 from collections.abc import Mapping
 from typing import Any

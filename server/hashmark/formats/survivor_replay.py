@@ -46,7 +46,7 @@ class SurvivorEntry:
 class SurvivorReplay:
     eliminated_weeks: dict[UUID, int] = field(default_factory=dict)
     revived_weeks: dict[UUID, int] = field(default_factory=dict)
-    """The latest week in which each entry was kept alive because all went out."""
+    """The latest week in which each entry was kept alive because all failed."""
     winner_id: UUID | None = None
 
 
@@ -54,19 +54,21 @@ def replay_weeks(entries: Sequence[SurvivorEntry], weeks: Sequence[SurvivorWeek]
     replay = SurvivorReplay()
     alive_entries = list(entries)
     for week in weeks:
-        contenders = [entry for entry in alive_entries if entry.is_counted(week)]
+        counted_entries = [entry for entry in alive_entries if entry.is_counted(week)]
         failed_entries = [
             entry
-            for entry in contenders
+            for entry in counted_entries
             if entry.is_marked_eliminated(week) or entry.get_state(week) is PickState.FAILED
         ]
-        have_all_failed = len(failed_entries) == len(contenders)
+        have_all_failed = len(failed_entries) == len(counted_entries)
         for entry in failed_entries:
             if have_all_failed and not entry.is_marked_eliminated(week):
                 replay.revived_weeks[entry.id] = week.number
             else:
                 replay.eliminated_weeks[entry.id] = week.number
-        alive_entries = [entry for entry in contenders if entry.id not in replay.eliminated_weeks]
+        alive_entries = [
+            entry for entry in counted_entries if entry.id not in replay.eliminated_weeks
+        ]
     replay.winner_id = find_winner_id(entries, weeks, replay.eliminated_weeks)
     return replay
 
@@ -91,7 +93,7 @@ def find_winner_id(
 
 
 def find_last_failed_week(entry: SurvivorEntry, weeks: Sequence[SurvivorWeek]) -> int | None:
-    """Return the week through which "Mark active" must forgive `entry` to bring it back."""
+    """Return the week through which "Mark active" must forgive `entry` to revive it."""
     return max(
         (week.number for week in weeks if entry.get_state(week) is PickState.FAILED), default=None
     )

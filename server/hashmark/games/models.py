@@ -41,7 +41,7 @@ class GameOverride(Table, table=True):
 
 
 class GameSnapshot(Table, table=True):
-    """A game as a pool's picks in one week knew it, before it was moved or called off.
+    """A game as a pool's picks in one week knew it, before it was moved or voided.
 
     While the game is in that week, `is_locked` keeps its picks from reopening. While it is in
     another week, this week lists it as cancelled.

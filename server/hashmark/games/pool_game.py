@@ -30,10 +30,9 @@ class GameSource(NamedTuple):
     @property
     def follows_feed_line(self) -> bool:
         override = self.override
-        return override is None or (override.commissioner_line, override.frozen_line) == (
-            None,
-            None,
-        )
+        if override is None:
+            return True
+        return override.commissioner_line is None and override.frozen_line is None
 
 
 @dataclass(frozen=True, kw_only=True)

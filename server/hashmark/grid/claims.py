@@ -1,4 +1,4 @@
-"""Claiming and releasing squares. The pool's lock makes simultaneous claims take turns."""
+"""Claiming and releasing squares. The pool's lock serializes simultaneous claims."""
 
 from uuid import UUID
 

@@ -1,4 +1,4 @@
-"""Runs a job on many pools at once, without letting one pool's failure hold back the others."""
+"""Runs a job on many pools at once, isolating each pool's failure from the others."""
 
 import logging
 from collections.abc import Awaitable, Callable, Collection

@@ -42,7 +42,7 @@ async def lock_pool_shared(session: AsyncSession, *, pool_id: UUID) -> None:
 
 
 async def lock_schedule(session: AsyncSession, *, schedule_id: UUID) -> None:
-    """Hold back the pick saves of a schedule's pools, while a game changes its week or teams."""
+    """Block the pick saves of a schedule's pools, while a game changes its week or teams."""
     await execute_sql(session, LOCK_EXCLUSIVE, keys=[get_lock_key(schedule_id)])
 
 

@@ -77,7 +77,7 @@ async def insert_entry(
 
 
 async def reactivate_membership(session: AsyncSession, *, membership: Membership) -> None:
-    """Bring a member back, with the entries that were hidden when they left or were removed."""
+    """Reactivate a member, with the entries that were hidden when they left or were removed."""
     await require_pool_allowance(session, user_id=membership.user_id)
     membership.status = MembershipStatus.ACTIVE
     await session.exec(
