@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
@@ -22,7 +23,8 @@ type SheetProps = {
 
 /**
  * A bottom sheet as high as its content. The content renders in a portal, outside the route's
- * context: pass route parameters as props. It is unmounted, with its state, while closed.
+ * context: pass route parameters as props. It is unmounted, with its state, while the sheet is
+ * closed or its screen is covered, so keep typed text in the component that renders the sheet.
  */
 export function Sheet({ isOpen, ...sheetProps }: SheetProps) {
   return isOpen ? <OpenSheet {...sheetProps} /> : null;
@@ -37,6 +39,7 @@ function OpenSheet({
   children,
 }: Omit<SheetProps, 'isOpen'>) {
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const isScreenFocused = useIsFocused();
 
   function handleRequestClose() {
     if (isBusy) {
@@ -49,6 +52,9 @@ function OpenSheet({
       onClose();
     }
   }
+
+  // The portal is above every screen, including one that a push or a link opens meanwhile.
+  if (!isScreenFocused) return null;
 
   return (
     <SheetModal
