@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { AuthScreen } from '@/components/auth/AuthScreen';
 import { CodeForm } from '@/components/auth/CodeForm';
@@ -10,6 +10,7 @@ export default function SignInRoute() {
   const expiredUser = useSessionStore((session) => session.user);
   const [email, setEmail] = useState(expiredUser?.email ?? '');
   const [isCodeSent, setIsCodeSent] = useState(false);
+  const showEmailForm = useCallback(() => setIsCodeSent(false), []);
 
   function showCodeForm(recipient: string) {
     setEmail(recipient);
@@ -19,7 +20,7 @@ export default function SignInRoute() {
   return (
     <AuthScreen>
       {isCodeSent ? (
-        <CodeForm email={email} onChangeEmail={() => setIsCodeSent(false)} />
+        <CodeForm email={email} onChangeEmail={showEmailForm} />
       ) : (
         <EmailForm
           defaultEmail={email}

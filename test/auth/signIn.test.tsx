@@ -3,6 +3,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { createFakeServer } from '../fakeServer';
 import { createErrorResponse } from '../fakeServer/core';
 import { SIGN_IN_CODE } from '../fakeServer/routes/auth';
+import { pressHardwareBack } from '../support/backButton';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { enterCode, requestCode, signIn, submitDisplayName } from '../support/signIn';
 
@@ -104,6 +105,14 @@ describe('sign-in', () => {
     await renderApp({ user: null });
     await requestCode(EMAIL);
     fireEvent.press(await screen.findByRole('button', { name: 'Change e-mail' }));
+    expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(EMAIL);
+  });
+
+  it('returns from the code to the address on the back button', async () => {
+    await renderApp({ user: null });
+    await requestCode(EMAIL);
+    await screen.findByLabelText('Sign-in code');
+    await pressHardwareBack();
     expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(EMAIL);
   });
 });

@@ -2,16 +2,15 @@ import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Svg, { Path } from 'react-native-svg';
 
 import { AppText } from '@/components/ui/AppText';
 import { Screen } from '@/components/ui/Screen';
 import { Wordmark } from '@/components/ui/Wordmark';
 import { YardLineBackdrop } from '@/components/ui/YardLineBackdrop';
 import { palette, spacing } from '@/constants/theme';
-import { useTheme } from '@/contexts/ThemeContext';
 
-const HERO_HEIGHT_RATIO = 0.5;
+/** The tallest form with the footnote. On a small phone the hero shrinks to leave this much. */
+const FORM_HEIGHT = 440;
 /** Keeps the button under the focused field clear of the keyboard too. */
 const KEYBOARD_OFFSET = 112;
 
@@ -19,12 +18,13 @@ const KEYBOARD_OFFSET = 112;
 export function AuthScreen({ children }: PropsWithChildren) {
   const { height } = useWindowDimensions();
   const { top } = useSafeAreaInsets();
+  const heroHeight = Math.min(height / 2, height - FORM_HEIGHT);
 
   return (
     <Screen isFullBleed keyboardOffset={KEYBOARD_OFFSET}>
       <StatusBar style="light" />
-      <View style={[styles.hero, { minHeight: height * HERO_HEIGHT_RATIO, paddingTop: top }]}>
-        <HeroBackdrop />
+      <View style={[styles.hero, { minHeight: heroHeight, paddingTop: top }]}>
+        <YardLineBackdrop color={palette.brand} variant="hero" />
         <Wordmark layout="stacked" color="textOnColor" />
         <AppText variant="tab" color="textOnColor" align="center">
           Run the pool. Skip the spreadsheet.
@@ -38,30 +38,8 @@ export function AuthScreen({ children }: PropsWithChildren) {
   );
 }
 
-/** Fades into a dark background. A fade to white looks washed out, so light has a slanted edge. */
-function HeroBackdrop() {
-  const { scheme, colors } = useTheme();
-  if (scheme === 'dark') return <YardLineBackdrop color={palette.brand} variant="hero" />;
-  return (
-    <>
-      <YardLineBackdrop color={palette.brand} />
-      <Svg
-        aria-hidden
-        width="100%"
-        height={spacing.xxl}
-        viewBox="0 0 1 1"
-        preserveAspectRatio="none"
-        style={styles.edge}
-      >
-        <Path d="M0 0.9L1 0V1H0z" fill={colors.background} />
-      </Svg>
-    </>
-  );
-}
-
 const styles = StyleSheet.create({
-  hero: { alignItems: 'center', justifyContent: 'center', paddingBottom: spacing.xl },
-  edge: { position: 'absolute', bottom: -1, left: 0 },
+  hero: { alignItems: 'center', justifyContent: 'center', paddingBottom: spacing.xxl + spacing.sm },
   form: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.lg, paddingHorizontal: 20 },
   footnote: { paddingTop: spacing.xl, paddingHorizontal: spacing.lg },
 });

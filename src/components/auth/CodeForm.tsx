@@ -1,10 +1,11 @@
-import { useEffect, useState } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { CodeInput } from '@/components/ui/CodeInput';
 import { CODE_LENGTH } from '@/constants/codes';
 import { useVerifyCode } from '@/hooks/auth/useSignIn';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { getErrorMessage, isTransientError } from '@/services/api/errors';
 
 import { AuthHeading } from './AuthHeading';
@@ -15,14 +16,7 @@ type CodeFormProps = { email: string; onChangeEmail: () => void };
 export function CodeForm({ email, onChangeEmail }: CodeFormProps) {
   const [code, setCode] = useState('');
   const verifyCode = useVerifyCode(email);
-
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onChangeEmail();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onChangeEmail]);
+  useHardwareBack(onChangeEmail);
 
   function changeCode(newCode: string) {
     setCode(newCode);
