@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { useServerClock } from '@/store/serverClock';
@@ -8,8 +9,14 @@ export function useServerNow(intervalMs: number): number {
   const [deviceNow, setDeviceNow] = useState(() => Date.now());
 
   useEffect(() => {
-    const interval = setInterval(() => setDeviceNow(Date.now()), intervalMs);
-    return () => clearInterval(interval);
+    const readClock = () => setDeviceNow(Date.now());
+    const interval = setInterval(readClock, intervalMs);
+    // Timers stop in the background, so a return would show the old time until the next tick.
+    const unsubscribe = focusManager.subscribe(readClock);
+    return () => {
+      clearInterval(interval);
+      unsubscribe();
+    };
   }, [intervalMs]);
 
   return deviceNow + skewMs;

@@ -31,6 +31,15 @@ export function formatDate(instant: Instant, now: Instant): string {
   return dayjs(instant).format(dayjs(instant).isSame(now, 'year') ? 'MMM D' : 'MMM D, YYYY');
 }
 
+function formatDateTime(instant: Instant, now: Instant): string {
+  return `${formatDate(instant, now)}, ${formatTime(instant)}`;
+}
+
+/** "4:25 PM" on the day of `now`, otherwise "Nov 5, 4:25 PM". */
+export function formatPastTime(instant: Instant, now: Instant): string {
+  return getDayOffset(instant, now) === 0 ? formatTime(instant) : formatDateTime(instant, now);
+}
+
 /** "TODAY", "TOMORROW", "YESTERDAY" or "THURSDAY, NOV 5". */
 export function formatDayHeading(instant: Instant, now: Instant): string {
   const heading =
@@ -47,7 +56,7 @@ export function formatKickoff(instant: Instant, now: Instant): string {
   if (dayOffset > 0 && dayOffset < DAYS_PER_WEEK) {
     return `${dayjs(instant).format('ddd')} ${formatTime(instant)}`;
   }
-  return `${formatDate(instant, now)}, ${formatTime(instant)}`;
+  return formatDateTime(instant, now);
 }
 
 /** "3 d 4 h", "2 h 41 min", "41 min" or "under 1 min". Rounds down, so it never overstates. */

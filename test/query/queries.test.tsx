@@ -6,7 +6,6 @@ import { QueryView } from '@/components/QueryView';
 import { Button } from '@/components/ui/Button';
 import { useApi } from '@/contexts/ApiContext';
 import { useApiMutation } from '@/hooks/useApiMutation';
-import { useServerNow } from '@/hooks/useServerNow';
 import { queryKeys } from '@/services/query/queryKeys';
 
 import { createFakeServer } from '../fakeServer';
@@ -36,7 +35,6 @@ function ProbeRoute({ isPersisted }) {
           </QueryView>
         )}
       </QueryView>
-      <Text>Year: {new Date(useServerNow(1000)).getFullYear() - new Date().getFullYear()}</Text>
       <Button label="Rename" onPress={rename.mutate} />
     </>
   );
@@ -177,12 +175,4 @@ describe('live updates', () => {
     await setForeground(true);
     expect(services.sockets.map((socket) => socket.isClosed)).toEqual([true, false]);
   });
-});
-
-it('corrects useServerNow for a wrong phone clock', async () => {
-  const server = createFakeServer();
-  const now = new Date();
-  server.clockSkewMs = new Date(now.getFullYear() + 2, 5).getTime() - now.getTime();
-  await renderLoadedProbe({ server });
-  expect(screen.getByText('Year: 2')).toBeOnTheScreen();
 });

@@ -3,6 +3,7 @@ import {
   formatDate,
   formatDayHeading,
   formatKickoff,
+  formatPastTime,
   formatTimeAgo,
 } from '@/utils/formatTime';
 
@@ -25,6 +26,13 @@ it.each([
   ['2026-11-05T20:15:00', 'Nov 5, 8:15 PM'],
 ])('formats the kickoff %s as %s', (instant, expected) => {
   expect(formatKickoff(instant, NOW)).toBe(expected);
+});
+
+it.each([
+  ['2026-11-08T09:05:00', '9:05 AM'],
+  ['2026-11-07T09:05:00', 'Nov 7, 9:05 AM'],
+])('formats the past time %s as %s', (instant, expected) => {
+  expect(formatPastTime(instant, NOW)).toBe(expected);
 });
 
 it('includes the year in a date outside the current year', () => {
