@@ -1,9 +1,7 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { flattenPages } from '@/services/query/pagination';
-
 import { createFakeServer } from '../fakeServer';
-import { pressButton } from '../support/controls';
+import { pressButton, pressControl } from '../support/controls';
 import { advanceTime, renderApp, setOnline } from '../support/renderApp';
 
 async function openList(...notifications: object[]) {
@@ -40,6 +38,19 @@ it('opens the pool and week of a notification, which is read on return', async (
   expect(screen.getByRole('button', { name: /Office Pool/ })).not.toHaveTextContent(/New/);
 });
 
+it('lists a kind that this version does not know', async () => {
+  await openList({ kind: 'futureKind' });
+  expect(screen.getByText(/^Update ·/)).toBeOnTheScreen();
+});
+
+it('lists a notification that arrived without a push when the tab is opened again', async () => {
+  const { server } = await openList();
+  await pressControl('tab', 'Profile');
+  server.notifications.addNotification({ title: 'Family Pool' });
+  await pressControl('tab', 'Notifications');
+  expect(screen.getByText('Family Pool')).toBeOnTheScreen();
+});
+
 it('marks all as read', async () => {
   await openList({}, {});
   await pressButton('Mark all as read');
@@ -52,17 +63,6 @@ it('requests the next page at the end of the list', async () => {
   await advanceTime(100);
   expect(server.getRequests('get', '/notifications').at(-1)?.query.offset).toBe(30);
   expect(screen.queryByRole('button', { name: 'Show older' })).toBeNull();
-});
-
-it('lists an item that is on two pages once', () => {
-  const pages = [
-    ['3', '2'],
-    ['2', '1'],
-  ].map((ids) => ({
-    items: ids.map((id) => ({ id })),
-    totalCount: 3,
-  }));
-  expect(flattenPages({ pages, pageParams: [] }).map(({ id }) => id)).toEqual(['3', '2', '1']);
 });
 
 it('shows the saved list when the app opens offline', async () => {

@@ -1,4 +1,5 @@
-import { router } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
 
 import { LogDayHeading } from '@/components/LogDayHeading';
 import { PagedList } from '@/components/PagedList';
@@ -13,6 +14,10 @@ import { NotificationRow } from './NotificationRow';
 export function NotificationList() {
   const notifications = useNotifications();
   const now = useServerNow(60_000);
+  const { refetch } = notifications;
+
+  // The tab stays mounted, and with pushes turned off nothing else announces a notification.
+  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
 
   return (
     <PagedList

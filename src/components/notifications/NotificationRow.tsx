@@ -26,11 +26,14 @@ const KINDS: Record<Notification['kind'], { label: string; icon: IconName }> = {
   renewal: { label: 'New season', icon: 'refresh' },
 };
 
+/** For a kind that the server added after this version of the app. */
+const UNKNOWN_KIND = { label: 'Update', icon: 'notifications' } as const;
+
 export function NotificationRow({ notification }: { notification: Notification }) {
   const styles = useStyles();
   const markRead = useMarkRead();
   const { id, title, body, isRead, poolFormat, createdAt } = notification;
-  const { label, icon } = KINDS[notification.kind];
+  const { label, icon } = KINDS[notification.kind] ?? UNKNOWN_KIND;
 
   function openNotification() {
     if (!isRead) markRead.mutate(id);
@@ -70,6 +73,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   unread: { borderColor: colors.surface, backgroundColor: colors.surface },
   texts: { flex: 1, gap: 2 },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   title: { flex: 1 },
 }));
