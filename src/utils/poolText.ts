@@ -6,7 +6,7 @@ import { pluralize } from './formatText';
 import { formatCountdown, formatKickoff } from './formatTime';
 import { getWeekLabel } from './weeks';
 
-export type PoolHeadline = { value: string; caption: string };
+type PoolHeadline = { value: string; caption: string };
 
 export function findBestEntry(pool: Pool): MyEntry | undefined {
   return [...pool.myEntries].sort((first, second) => first.rank - second.rank)[0];
@@ -35,7 +35,7 @@ export function getHeaderSubtitle(pool: Pool): string {
   return `${formats[pool.format].label} · ${describeVariant(pool)}`;
 }
 
-/** "Pick'em · Week 9 · 2 entries", "Box · KC @ BUF" */
+/** "Pick'em · Week 9 · 2 entries", "Box · Chiefs @ Bills" */
 export function getCardSubtitle(pool: Pool): string {
   const { boxGame, myEntries } = pool;
   const week = pool.dueWeek ?? pool.currentWeek;
@@ -43,11 +43,20 @@ export function getCardSubtitle(pool: Pool): string {
     pool.status === 'completed' ? pool.leagueName : week !== null && getWeekLabel(pool, week);
   return [
     formats[pool.format].label,
-    boxGame ? `${boxGame.awayTeam} @ ${boxGame.homeTeam}` : period,
+    boxGame ? `${boxGame.away.nickname} @ ${boxGame.home.nickname}` : period,
     myEntries.length > 1 && `${myEntries.length} entries`,
   ]
     .filter(Boolean)
     .join(' · ');
+}
+
+/** Until somebody scores, ranks are only the order of joining. */
+function isAwaitingPoints(pool: Pool, { points, pointsLead }: MyEntry): boolean {
+  return pool.status === 'active' && points === 0 && pointsLead === 0;
+}
+
+function getMemberHeadline({ memberCount }: Pool): PoolHeadline {
+  return { value: String(memberCount), caption: memberCount === 1 ? 'member' : 'members' };
 }
 
 /** The card's large figure. It describes the user's best entry. */
@@ -57,15 +66,12 @@ export function getCardHeadline(pool: Pool): PoolHeadline {
     const squareCount = pool.myEntries.reduce((sum, item) => sum + item.squareCount, 0);
     return { value: String(squareCount), caption: squareCount === 1 ? 'square' : 'squares' };
   }
-  // Before the first lock, ranks are only the order of joining.
-  if (!entry || pool.status === 'setup') {
-    const { memberCount } = pool;
-    return { value: String(memberCount), caption: memberCount === 1 ? 'member' : 'members' };
-  }
+  if (!entry || pool.status === 'setup') return getMemberHeadline(pool);
   if (entry.isSoleSurvivor) return { value: 'Winner', caption: `of ${pool.entryCount}` };
   if (pool.format === 'survivor' || entry.eliminated) {
     return { value: entry.eliminated ? 'Out' : 'Alive', caption: describeSurvivors(pool) };
   }
+  if (isAwaitingPoints(pool, entry)) return getMemberHeadline(pool);
   return { value: formatOrdinal(entry.rank), caption: `of ${pool.entryCount}` };
 }
 
@@ -83,10 +89,14 @@ function describeBoxProgress(pool: Pool, now: number): string {
   return pool.status === 'completed' ? 'No quarters won' : 'No quarters won yet';
 }
 
-function describePoints({ points, pointsLead }: MyEntry): string {
+function describePoints(pool: Pool, entry: MyEntry): string {
+  if (isAwaitingPoints(pool, entry)) return 'No points scored yet';
+  const { points, pointsLead } = entry;
   const total = `${formatPoints(points)} ${points === 1 ? 'pt' : 'pts'}`;
   if (pointsLead === null) return total;
-  if (pointsLead === 0) return `${total} · tied for the lead`;
+  if (pointsLead === 0) {
+    return `${total} · ${pool.status === 'completed' ? 'tied on points' : 'tied for the lead'}`;
+  }
   return `${total} · ${formatPoints(Math.abs(pointsLead))} ${pointsLead > 0 ? 'ahead' : 'behind'}`;
 }
 
@@ -103,5 +113,5 @@ export function getCardDetail(pool: Pool, now: number): string {
     const week = entry.eliminatedWeek;
     return week === null ? 'Eliminated' : `Eliminated in ${getWeekLabel(pool, week)}`;
   }
-  return pool.format === 'survivor' ? pluralize(entry.points, 'win') : describePoints(entry);
+  return pool.format === 'survivor' ? pluralize(entry.points, 'win') : describePoints(pool, entry);
 }

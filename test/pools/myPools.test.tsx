@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
 import { createFakeServer } from '../fakeServer';
-import { getTimeInHours } from '../fixtures/games';
+import { buildGame, getTimeInHours } from '../fixtures/games';
 import { buildEntry } from '../fixtures/pools';
 import { pressButton } from '../support/controls';
 import { advanceTime, renderApp } from '../support/renderApp';
@@ -29,6 +29,13 @@ it.each([
   ['3 picks due', { duePickCount: 3, nextLockAt: getTimeInHours(2) }],
   ['All picks in', { liveGameCount: 1, nextLockAt: getTimeInHours(2) }],
   ['LIVE', { liveGameCount: 1, nextLockAt: getTimeInHours(72) }],
+  ['No picks due', { nextLockAt: getTimeInHours(72) }],
+  ['Claim squares', { format: 'box', boxGame: buildGame() }],
+  [
+    'Grid open',
+    { format: 'box', boxGame: buildGame(), myEntries: [buildEntry({ squareCount: 1 })] },
+  ],
+  ['Draw digits', { format: 'box', isCommissioner: true, isGridLocked: true, liveGameCount: 1 }],
   ['Champion', { status: 'completed' }],
 ])('marks a card "%s"', async (expected, poolFields) => {
   await renderMyPools(poolFields);

@@ -22,6 +22,7 @@ describe('a card', () => {
     ['the rank', {}, [{ rank: 3 }], '3rd', 'of 12'],
     ['the best of several ranks', {}, [{ rank: 9 }, { rank: 2 }], '2nd', 'of 12'],
     ['the member count before the first lock', { status: 'setup' }, [{}], '12', 'members'],
+    ['the member count until somebody scores', {}, [{ pointsLead: 0 }], '12', 'members'],
     ['the member count without an entry', {}, [], '12', 'members'],
     ['survival', { format: 'survivor' }, [{}], 'Alive', '5 of 12 left'],
     ['elimination', { format: 'survivor' }, [{ eliminated: true }], 'Out', '5 of 12 left'],
@@ -37,6 +38,8 @@ describe('a card', () => {
     ['812 pts · 14 ahead', {}, { points: 812, pointsLead: 14 }],
     ['1 pt · 4.5 behind', {}, { points: 1, pointsLead: -4.5 }],
     ['9 pts · tied for the lead', {}, { points: 9, pointsLead: 0 }],
+    ['9 pts · tied on points', { status: 'completed' }, { points: 9, pointsLead: 0 }],
+    ['No points scored yet', {}, { points: 0, pointsLead: 0 }],
     ['Eliminated in Week 2', { format: 'survivor' }, { eliminated: true, eliminatedWeek: 2 }],
     ['You won the 1st quarter', { format: 'box' }, { wonQuarters: [1] }],
     ['You won 2 quarters', { format: 'box' }, { wonQuarters: [1, 3] }],
@@ -48,7 +51,7 @@ describe('a card', () => {
 
   it.each([
     ["Pick'em · Week 1 · 2 entries", {}, [{}, {}]],
-    ['Box · KC @ BUF', { format: 'box', boxGame: buildGame() }, [{}]],
+    ['Box · Chiefs @ Bills', { format: 'box', boxGame: buildGame() }, [{}]],
   ])('has the subtitle "%s"', (expected, poolFields, entries) => {
     expect(getCardSubtitle(buildEntryPool(poolFields, ...entries))).toBe(expected);
   });

@@ -7,10 +7,16 @@ async function scrollList(page: Page, distance: number) {
   await page.mouse.wheel(0, distance);
 }
 
+/** The list renders rows in batches, so its end moves while it scrolls. */
+async function scrollToEnd(page: Page) {
+  await page.getByText('Finished', { exact: true }).waitFor();
+  await scrollList(page, 4000);
+}
+
 captureScreens([
   { name: 'top', route: '/', waitFor: 'Third Floor Picks' },
   { name: 'middle', route: '/', steps: (page) => scrollList(page, 640) },
-  { name: 'end', route: '/', steps: (page) => scrollList(page, 2000), waitFor: 'Finished' },
+  { name: 'end', route: '/', steps: scrollToEnd },
   { name: 'loading', route: '/', hold: ['/pools'] },
   { name: 'error', route: '/', fail: ['/pools'] },
   { name: 'offline', route: '/', isOffline: true, waitFor: 'Offline' },
@@ -23,4 +29,5 @@ captureScreens([
       ),
     waitFor: 'No pools yet',
   },
+  { name: 'unknown-link', route: '/no/such/screen', waitFor: 'This link doesn’t work' },
 ]);

@@ -13,7 +13,6 @@ const NEAR_LOCK_HOURS = 12;
 
 export function PoolCardStatus({ pool, now }: { pool: Pool; now: number }) {
   const entry = findBestEntry(pool);
-  const isBox = pool.format === 'box';
   const rejectedCount = usePendingPicksStore(
     ({ rejections }) => rejections.filter(({ target }) => target.poolId === pool.id).length,
   );
@@ -33,16 +32,28 @@ export function PoolCardStatus({ pool, now }: { pool: Pool; now: number }) {
       <Badge label={pool.duePickCount === 1 ? 'Pick due' : `${pool.duePickCount} picks due`} />
     );
   }
+  if (pool.format === 'box') return <BoxStatus pool={pool} />;
   if (pool.status === 'completed') {
-    const isChampion = !isBox && entry?.rank === 1;
+    const isChampion = entry?.rank === 1;
     return isChampion ? <StatusLabel icon="trophy" color="warning" label="Champion" /> : null;
   }
 
-  const canPick = !isBox && entry?.eliminated === false && pool.nextLockAt !== null;
+  const canPick = entry?.eliminated === false && pool.nextLockAt !== null;
   const isLockNear = canPick && dayjs(pool.nextLockAt).diff(now, 'hour') < NEAR_LOCK_HOURS;
   if (pool.liveGameCount > 0 && !isLockNear) return <LiveLabel />;
-  if (canPick) return <StatusLabel icon="checkmark-circle" color="success" label="All picks in" />;
-  if (isBox && pool.boxGame && !pool.isGridLocked)
-    return <Badge tone="neutral" label="Grid open" />;
-  return null;
+  if (!canPick) return null;
+  // A distant lock may be in a week that is not due yet, whatever picks the entry has for it.
+  const label = isLockNear ? 'All picks in' : 'No picks due';
+  return <StatusLabel icon="checkmark-circle" color="success" label={label} />;
+}
+
+function BoxStatus({ pool }: { pool: Pool }) {
+  const needsDraw = pool.isGridLocked && !pool.areDigitsDrawn;
+  if (needsDraw && pool.isCommissioner) return <Badge label="Draw digits" />;
+  if (pool.liveGameCount > 0) return <LiveLabel />;
+  if (pool.status === 'completed' || !pool.boxGame || pool.isGridLocked) return null;
+
+  const hasNoSquares = pool.myEntries.every(({ squareCount }) => squareCount === 0);
+  const shouldClaim = pool.myEntries.length > 0 && hasNoSquares;
+  return shouldClaim ? <Badge label="Claim squares" /> : <Badge tone="neutral" label="Grid open" />;
 }

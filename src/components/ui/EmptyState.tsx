@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { radii, spacing } from '@/constants/theme';
@@ -8,7 +8,8 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
 type EmptyStateProps = {
-  icon: IconName;
+  /** An icon's name, or an illustration in its place. */
+  icon: IconName | ReactElement;
   title: string;
   message: string;
   /** The next actions, as buttons. */
@@ -19,9 +20,13 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps) 
   const styles = useStyles();
   return (
     <View style={styles.container}>
-      <View style={styles.iconCircle}>
-        <Icon name={icon} size={36} />
-      </View>
+      {typeof icon === 'string' ? (
+        <View style={styles.iconCircle}>
+          <Icon name={icon} size={36} />
+        </View>
+      ) : (
+        icon
+      )}
       <AppText role="heading" variant="heading" align="center">
         {title}
       </AppText>
