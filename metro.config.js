@@ -1,4 +1,5 @@
 const { getSentryExpoConfig } = require('@sentry/react-native/metro');
 
 // Expo's default config, plus the debug ids that match a release bundle to its source map.
-module.exports = getSentryExpoConfig(__dirname);
+// Sentry's session replay for browsers is of no use on a phone.
+module.exports = getSentryExpoConfig(__dirname, { includeWebReplay: false });
