@@ -1,6 +1,6 @@
 import type { PushGateway, PushMessage, PushPermission, Unsubscribe } from '@/services/services';
 
-export const FAKE_PUSH_TOKEN = 'fake-push-token';
+const FAKE_PUSH_TOKEN = 'fake-push-token';
 
 type Handler<Value> = (value: Value) => void;
 

@@ -5,7 +5,7 @@ import { spacing } from '@/constants/theme';
 
 import { AppText } from './ui/AppText';
 
-export type LegendItem = { label: string; symbol: ReactNode };
+type LegendItem = { label: string; symbol: ReactNode };
 
 /** Explains the marks of the Field and the Grid, whose cells carry their own spoken labels. */
 export function Legend({ items }: { items: LegendItem[] }) {

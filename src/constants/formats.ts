@@ -14,7 +14,7 @@ export const poolFormats = [
 
 export type PoolFormat = (typeof poolFormats)[number];
 
-export type FormatAppearance = { label: string; tagline: string; color: string; icon: IconName };
+type FormatAppearance = { label: string; tagline: string; color: string; icon: IconName };
 
 export const formats: Record<PoolFormat, FormatAppearance> = {
   pickem: {
@@ -35,7 +35,12 @@ export const formats: Record<PoolFormat, FormatAppearance> = {
     color: '#b83a12',
     icon: 'flame',
   },
-  box: { label: 'Box', tagline: 'Claim squares on a 10 × 10 grid', color: '#0f7048', icon: 'grid' },
+  box: {
+    label: 'Box',
+    tagline: 'Claim squares on a 10\u00a0×\u00a010 grid',
+    color: '#0f7048',
+    icon: 'grid',
+  },
   high5: {
     label: 'High 5',
     tagline: 'Five games against the spread',

@@ -6,7 +6,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { transition } from '@/constants/theme';
 
-export type Edge = 'left' | 'right';
+type Edge = 'left' | 'right';
 
 export const COMMIT_DISTANCE = 80;
 

@@ -4,7 +4,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 import type { ColorScheme } from '@/constants/theme';
 
-export type ThemePreference = ColorScheme | 'system';
+type ThemePreference = ColorScheme | 'system';
 
 type PreferencesState = {
   themePreference: ThemePreference;

@@ -19,7 +19,7 @@ type SessionState = {
   pendingHref: Href | null;
 };
 
-export type SessionStatus = 'restoring' | 'signedOut' | 'needsUser' | 'needsProfile' | 'signedIn';
+type SessionStatus = 'restoring' | 'signedOut' | 'needsUser' | 'needsProfile' | 'signedIn';
 
 export const useSessionStore = create<SessionState>()(
   persist(

@@ -2,7 +2,7 @@ import type { Pool } from '@/services/api/models';
 
 const SECTION_TITLES = ['Picks due', 'In play', 'Starting soon', 'Finished'] as const;
 
-export type SectionTitle = (typeof SECTION_TITLES)[number];
+type SectionTitle = (typeof SECTION_TITLES)[number];
 
 const TITLES_BY_STATUS: Record<Pool['status'], SectionTitle> = {
   active: 'In play',

@@ -11,7 +11,7 @@ export type TeamColors = {
   ring: string;
 };
 
-export const MIN_SURFACE_CONTRAST = 1.35;
+const MIN_SURFACE_CONTRAST = 1.35;
 
 /** A fill below this contrast with white would lose its hue if darkened, so it takes black text. */
 const MIN_DARKENABLE_CONTRAST = 3;

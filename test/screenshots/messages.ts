@@ -11,6 +11,12 @@ captureScreens([
   { ...messages, name: 'offline', isOffline: true, waitFor: /^Offline/ },
   {
     ...messages,
+    name: 'long-name',
+    prepare: (_, { user }) => user!.patch('/me', { displayName: 'Wilhelmina Montgomery-Westwood' }),
+    waitFor: /Bagels/,
+  },
+  {
+    ...messages,
     name: 'compose',
     async steps(page) {
       await page.getByRole('button', { name: 'Write a message' }).click();

@@ -7,7 +7,7 @@ import { FakePushGateway } from '../../dev/standIns/FakePushGateway';
 import { RecordingSharing } from '../../dev/standIns/RecordingSharing';
 import type { FakeServerCore } from '../fakeServer/core';
 
-export class FakeSocket implements Socket {
+class FakeSocket implements Socket {
   onopen: ((event) => void) | null = null;
   onmessage: ((event) => void) | null = null;
   onclose: ((event) => void) | null = null;

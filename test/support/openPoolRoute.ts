@@ -3,10 +3,13 @@ import type { Pool } from '@/services/api/models';
 import { advanceTime, renderApp } from './renderApp';
 import { createFakeServer, type FakeServer } from '../fakeServer';
 
-type AdminOptions = { pool?: Partial<Pool>; arrange?: (server: FakeServer, pool: Pool) => unknown };
+type PoolRouteOptions = {
+  pool?: Partial<Pool>;
+  arrange?: (server: FakeServer, pool: Pool) => unknown;
+};
 
 /** Opens `/pools/pool-1/<path>`, by default as the pool's commissioner. */
-export async function openPoolRoute(path: string, options: AdminOptions = {}) {
+export async function openPoolRoute(path: string, options: PoolRouteOptions = {}) {
   const server = createFakeServer();
   const pool = server.pools.addPool({ isCommissioner: true, ...options.pool });
   options.arrange?.(server, pool);

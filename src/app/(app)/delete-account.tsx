@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { DeletionPreview } from '@/components/profile/DeletionPreview';
+import { DeletionSkeleton } from '@/components/profile/DeletionSkeleton';
 import { QueryView } from '@/components/QueryView';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useDeleteAccount, useDeletionPreview } from '@/hooks/account/useAccountDeletion';
@@ -46,7 +46,7 @@ export default function DeleteAccountRoute() {
       footer={footer}
       onRefresh={preview.refetch}
     >
-      <QueryView query={preview} skeleton={<ListSkeleton rowCount={4} />}>
+      <QueryView query={preview} skeleton={<DeletionSkeleton />}>
         {(data) => <DeletionPreview preview={data} />}
       </QueryView>
       <ConfirmSheet

@@ -7,11 +7,13 @@ import { spacing } from '@/constants/theme';
 import type { Schema } from '@/services/api/types';
 import { formatKickoff } from '@/utils/formatTime';
 
-export function MessageCard({ message, now }: { message: Schema<'MessagePublic'>; now: number }) {
+type MessageCardProps = { message: Schema<'MessagePublic'>; now: number; avatarColor?: string };
+
+export function MessageCard({ message, now, avatarColor }: MessageCardProps) {
   return (
     <Card style={styles.card}>
       <View accessible style={styles.header}>
-        <Avatar name={message.authorName} />
+        <Avatar name={message.authorName} backgroundColor={avatarColor} />
         <View style={styles.author}>
           <AppText variant="label" numberOfLines={1}>
             {message.authorName}

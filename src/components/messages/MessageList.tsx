@@ -6,9 +6,9 @@ import { useServerNow } from '@/hooks/useServerNow';
 
 import { MessageCard } from './MessageCard';
 
-type MessageListProps = { poolId: string; isCommissioner: boolean };
+type MessageListProps = { poolId: string; isCommissioner: boolean; formatColor?: string };
 
-export function MessageList({ poolId, isCommissioner }: MessageListProps) {
+export function MessageList({ poolId, isCommissioner, formatColor }: MessageListProps) {
   const messages = useMessages(poolId);
   const now = useServerNow(60_000);
 
@@ -27,7 +27,9 @@ export function MessageList({ poolId, isCommissioner }: MessageListProps) {
           }
         />
       }
-      renderItem={(message) => <MessageCard message={message} now={now} />}
+      renderItem={(message) => (
+        <MessageCard message={message} now={now} avatarColor={formatColor} />
+      )}
     />
   );
 }

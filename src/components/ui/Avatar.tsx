@@ -6,13 +6,22 @@ import { getInitials } from '@/utils/formatText';
 
 import { AppText } from './AppText';
 
+type AvatarProps = {
+  name: string;
+  size?: number;
+  /** A format color, drawn under white initials. */
+  backgroundColor?: string;
+};
+
 /** Hidden from screen readers, because the name is always shown beside it. */
-export function Avatar({ name, size = 36 }: { name: string; size?: number }) {
+export function Avatar({ name, size = 36, backgroundColor }: AvatarProps) {
   const styles = useStyles();
+  const fillStyle = backgroundColor ? { backgroundColor, borderColor: backgroundColor } : undefined;
   return (
-    <View aria-hidden style={[styles.circle, { width: size, height: size }]}>
+    <View aria-hidden style={[styles.circle, { width: size, height: size }, fillStyle]}>
       <AppText
         allowFontScaling={false}
+        color={backgroundColor ? 'textOnColor' : 'text'}
         style={[styles.initials, { fontSize: size * 0.44, lineHeight: size * 0.56 }]}
       >
         {getInitials(name)}

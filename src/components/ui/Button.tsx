@@ -1,6 +1,6 @@
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 
-import { opacities, palette, radii, sizes, spacing, type ColorName } from '@/constants/theme';
+import { palette, radii, sizes, spacing, type ColorName } from '@/constants/theme';
 import { createThemedStyles, useTheme } from '@/contexts/ThemeContext';
 
 import { AppText } from './AppText';
@@ -16,7 +16,9 @@ const LABEL_COLORS = {
   onColor: 'textOnHighlight',
 } as const satisfies Record<string, ColorName>;
 
-export type ButtonVariant = keyof typeof LABEL_COLORS;
+type ButtonVariant = keyof typeof LABEL_COLORS;
+
+const FILLED_VARIANTS: ButtonVariant[] = ['filled', 'destructive', 'onColor'];
 
 type ButtonProps = {
   label: string;
@@ -43,7 +45,8 @@ export function Button({
 }: ButtonProps) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const labelColor = LABEL_COLORS[variant];
+  const labelColor = isDisabled ? 'textSecondary' : LABEL_COLORS[variant];
+  const hasFill = FILLED_VARIANTS.includes(variant);
 
   return (
     <Touchable
@@ -55,7 +58,7 @@ export function Button({
         styles.button,
         styles[variant],
         isCompact && styles.compact,
-        isDisabled && styles.disabled,
+        isDisabled && (hasFill ? styles.disabledFill : styles.disabledOutline),
         style,
       ]}
     >
@@ -80,7 +83,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.button,
   },
   compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md },
-  disabled: { opacity: opacities.disabled },
+  disabledFill: { backgroundColor: colors.border },
+  disabledOutline: { borderColor: colors.border },
   label: { flexShrink: 1 },
   filled: { backgroundColor: colors.text },
   outlined: { borderWidth: 1, borderColor: colors.text },

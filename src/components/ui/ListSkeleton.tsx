@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing } from '@/constants/theme';
@@ -6,11 +7,14 @@ import { useRowStyles } from './RowContent';
 import { Skeleton } from './Skeleton';
 import { SkeletonBlock } from './SkeletonBlock';
 
-/** A skeleton in the shape of ListRow items. */
-export function ListSkeleton({ rowCount = 6, label }: { rowCount?: number; label?: string }) {
+type ListSkeletonProps = { rowCount?: number; label?: string; children?: ReactNode };
+
+/** A skeleton in the shape of ListRow items, under the blocks in `children`. */
+export function ListSkeleton({ rowCount = 6, label, children }: ListSkeletonProps) {
   const rowStyles = useRowStyles();
   return (
     <Skeleton label={label}>
+      {children}
       {Array.from({ length: rowCount }, (_, index) => (
         <View key={index} style={rowStyles.row}>
           <SkeletonBlock width={36} height={36} radius={radii.full} />

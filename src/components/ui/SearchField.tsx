@@ -3,23 +3,24 @@ import { View } from 'react-native';
 import { radii, sizes, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 
-import { BaseTextInput } from './BaseTextInput';
+import { BaseTextInput, type BaseTextInputProps } from './BaseTextInput';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
-type SearchFieldProps = {
+type SearchFieldProps = Pick<BaseTextInputProps, 'ref'> & {
   /** Also the placeholder. */
   label: string;
   value: string;
   onChangeText: (text: string) => void;
 };
 
-export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
+export function SearchField({ ref, label, value, onChangeText }: SearchFieldProps) {
   const styles = useStyles();
   return (
     <View style={styles.field}>
       <Icon name="search" size={18} color="textSecondary" />
       <BaseTextInput
+        ref={ref}
         role="searchbox"
         aria-label={label}
         placeholder={label}

@@ -8,7 +8,7 @@ import {
 
 import { opacities, sizes } from '@/constants/theme';
 
-export type TouchableProps = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
+type TouchableProps = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
 
 /** The base of every control: a button role, a minimum touch target and pressed feedback. */
 export function Touchable({ style, ...pressableProps }: TouchableProps) {

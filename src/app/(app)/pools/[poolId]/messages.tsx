@@ -13,6 +13,7 @@ export default function MessagesRoute() {
   const { poolId } = useLocalSearchParams<{ poolId: string }>();
   const pool = usePool(poolId).data;
   const isCommissioner = pool?.isCommissioner ?? false;
+  const formatColor = pool && formats[pool.format].color;
   const [isWriting, setIsWriting] = useState(false);
 
   return (
@@ -22,7 +23,7 @@ export default function MessagesRoute() {
         <ScreenHeader
           title="Messages"
           subtitle={pool?.name}
-          backdropColor={pool && formats[pool.format].color}
+          backdropColor={formatColor}
           onBack={router.back}
         />
       }
@@ -36,7 +37,7 @@ export default function MessagesRoute() {
         )
       }
     >
-      <MessageList poolId={poolId} isCommissioner={isCommissioner} />
+      <MessageList poolId={poolId} isCommissioner={isCommissioner} formatColor={formatColor} />
       {isWriting && <MessageSheet poolId={poolId} onClose={() => setIsWriting(false)} />}
     </Screen>
   );
