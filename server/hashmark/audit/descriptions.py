@@ -48,6 +48,7 @@ SUMMARIES_BY_CATEGORY = {
         AuditAction.GAME_ADDED: "added a game",
         AuditAction.GAME_CHANGED: "changed a game",
         AuditAction.GAME_DELETED: "deleted a game",
+        AuditAction.TEAM_RENAMED: "renamed a team",
         AuditAction.PLAYER_ADDED: "added a player",
         AuditAction.PLAYER_CHANGED: "changed a player",
         AuditAction.PLAYER_DELETED: "deleted a player",

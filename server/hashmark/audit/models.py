@@ -40,6 +40,7 @@ class AuditAction(StrEnum):
     GAME_ADDED = "gameAdded"
     GAME_CHANGED = "gameChanged"
     GAME_DELETED = "gameDeleted"
+    TEAM_RENAMED = "teamRenamed"
     PLAYER_ADDED = "playerAdded"
     PLAYER_CHANGED = "playerChanged"
     PLAYER_DELETED = "playerDeleted"

@@ -21,6 +21,8 @@ class PoolUpdate(PoolSettings):
     format: FormatKey = FormatKey.PICKEM
     includes_playoffs: bool = False
     """With a null `endWeek`: play on through the playoffs."""
+    is_end_week_open: bool = True
+    """False fixes `endWeek` even at the week that the pool's open end now resolves to."""
     is_confirmed: bool = False
     """Accepts the consequences that a 409 `confirmation_required` stated."""
 

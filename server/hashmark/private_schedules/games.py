@@ -14,7 +14,7 @@ from hashmark.formats.types import GameStatus
 from hashmark.games.models import GameOverride
 from hashmark.games.service import load_pool_schedule
 from hashmark.leagues.models import Game
-from hashmark.leagues.service import list_games
+from hashmark.leagues.service import list_games, load_teams
 from hashmark.leagues.teams import resolve_teams
 from hashmark.private_schedules.dependencies import ScheduleAccess
 from hashmark.private_schedules.game_deletion import find_deletion_refusals
@@ -28,9 +28,10 @@ def format_matchup(game: Game) -> str:
 
 
 def format_game_details(game: Game) -> str:
+    """The kickoff is in ISO 8601, which the app shows in the reader's time zone."""
     kickoff = game.kickoff.astimezone(UTC)
     status = "" if game.status is GameStatus.SCHEDULED else f", {game.status}"
-    return f"{format_matchup(game)}, week {game.week}, {kickoff:%b %d %H:%M} UTC{status}"
+    return f"{format_matchup(game)}, week {game.week}, {kickoff:%Y-%m-%dT%H:%MZ}{status}"
 
 
 def build_box_game_error(access: ScheduleAccess) -> ConflictError:
@@ -61,12 +62,14 @@ async def resolve_matchup(
     return teams[away_name], teams[home_name]
 
 
-async def check_week_has_room(session: AsyncSession, *, access: ScheduleAccess, week: int) -> None:
+async def require_week_capacity(
+    session: AsyncSession, *, access: ScheduleAccess, week: int
+) -> None:
     games = await list_games(session, schedule_ids=[access.schedule.id], week=week)
     check_week_sizes([week] * (len(games) + 1))
 
 
-async def check_no_result_override(
+async def require_no_result_override(
     session: AsyncSession, *, access: ScheduleAccess, game: Game
 ) -> None:
     """An override beats the schedule, so a new status would have no effect."""
@@ -84,7 +87,7 @@ async def add_game(
 ) -> Game:
     if access.pool.box_game_id is not None:
         raise build_box_game_error(access)
-    await check_week_has_room(session, access=access, week=values.week)
+    await require_week_capacity(session, access=access, week=values.week)
     away_team, home_team = await resolve_matchup(
         session, access=access, away_name=values.away_team, home_name=values.home_team
     )
@@ -107,14 +110,16 @@ async def edit_game(
     session: AsyncSession, *, access: ScheduleAccess, game: Game, values: ScheduleGameUpdate
 ) -> None:
     if values.week is not None and values.week != game.week:
-        await check_week_has_room(session, access=access, week=values.week)
+        await require_week_capacity(session, access=access, week=values.week)
     if values.status is not None and values.status is not game.status:
-        await check_no_result_override(session, access=access, game=game)
+        await require_no_result_override(session, access=access, game=game)
+    # An omitted team is resolved by its name: its abbreviation can be another team's name.
+    teams = await load_teams(session, schedule_id=access.schedule.id)
     away_team, home_team = await resolve_matchup(
         session,
         access=access,
-        away_name=values.away_team or game.away_team,
-        home_name=values.home_team or game.home_team,
+        away_name=values.away_team or teams[game.away_team].name,
+        home_name=values.home_team or teams[game.home_team].name,
     )
     changes = values.model_dump(by_alias=False, exclude_none=True)
     changes |= {"away_team": away_team, "home_team": home_team}

@@ -71,7 +71,7 @@ async def get_schedule_player(
     return player
 
 
-async def check_player_has_no_picks(session: AsyncSession, *, player: Player) -> None:
+async def require_unpicked_player(session: AsyncSession, *, player: Player) -> None:
     """Picks name a player by team and name, so they would be left pointing at nobody."""
     statement = (
         select(Pick.player_name)
@@ -94,7 +94,7 @@ async def apply_player_values(
     teams = await resolve_teams(session, schedule=access.schedule, names=[values.team])
     team, name_key = teams[values.team], normalize_player_name(values.name)
     if (team, name_key) != (player.team, player.name_key):
-        await check_player_has_no_picks(session, player=player)
+        await require_unpicked_player(session, player=player)
         statement = select(Player).where(
             Player.schedule_id == access.schedule.id,
             Player.team == team,
@@ -143,7 +143,7 @@ async def edit_player(
 
 
 async def remove_player(session: AsyncSession, *, access: ScheduleAccess, player: Player) -> None:
-    await check_player_has_no_picks(session, player=player)
+    await require_unpicked_player(session, player=player)
     record_audit_event(session, access, AuditAction.PLAYER_DELETED, subject=format_player(player))
     await session.delete(player)
     await publish_pool_changes(session, pools=[access.pool])

@@ -1,16 +1,16 @@
 from collections.abc import Sequence
 
-from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from hashmark.games.schedule_builder import ScheduleBuilder
 from hashmark.games.service import load_pool_schedule
-from hashmark.leagues.models import Game, Player
+from hashmark.leagues.models import Game
 from hashmark.leagues.schemas import WeekPublic
 from hashmark.leagues.service import build_schedule_game, list_games, load_teams
 from hashmark.private_schedules.dependencies import ScheduleAccess
 from hashmark.private_schedules.game_deletion import find_deletion_refusals
 from hashmark.private_schedules.schemas import PrivateSchedulePublic, ScheduleGamePublic
+from hashmark.private_schedules.teams import list_used_abbreviations
 
 
 async def load_private_schedule(
@@ -22,11 +22,7 @@ async def load_private_schedule(
     weeks = ScheduleBuilder(games, access.now).build_league_schedule(schedule_id).weeks
     pool_schedule = await load_pool_schedule(session, pool=access.pool, now=access.now)
     current_week = pool_schedule.current_week
-
-    # A corrected name leaves its old team behind, unused.
-    roster_teams = select(Player.team).where(Player.schedule_id == schedule_id).distinct()
-    used_teams = {team for game in games for team in (game.away_team, game.home_team)}
-    used_teams.update(await session.exec(roster_teams))
+    used_teams = await list_used_abbreviations(session, access=access)
     teams = await load_teams(session, schedule_id=schedule_id)
     return PrivateSchedulePublic(
         weeks=[WeekPublic(week=week.number, label=week.label) for week in weeks],

@@ -10,8 +10,9 @@ from hashmark.feed.game_import import import_games
 from hashmark.feed.player_import import import_players
 from hashmark.feed.schemas import ImportReport
 from hashmark.feed.touchdown_import import import_touchdowns
+from hashmark.leagues.schemas import TeamPublic
 from hashmark.leagues.service import list_games
-from hashmark.private_schedules import games, players
+from hashmark.private_schedules import games, players, teams
 from hashmark.private_schedules.dependencies import ScheduleRead, ScheduleWrite
 from hashmark.private_schedules.imports import import_schedule_file
 from hashmark.private_schedules.reading import build_schedule_games, load_private_schedule
@@ -22,6 +23,7 @@ from hashmark.private_schedules.schemas import (
     ScheduleGameUpdate,
     SchedulePlayerCreate,
     SchedulePlayerPublic,
+    ScheduleTeamUpdate,
     ScheduleUpload,
 )
 
@@ -68,6 +70,15 @@ async def update_schedule_game(
 async def delete_schedule_game(game_id: GameId, access: ScheduleWrite, session: SessionDep) -> None:
     game = await games.get_schedule_game(session, access=access, game_id=game_id)
     await games.remove_game(session, access=access, game=game)
+
+
+@router.put("/teams/{abbreviation}")
+async def rename_schedule_team(
+    abbreviation: str, values: ScheduleTeamUpdate, access: ScheduleWrite, session: SessionDep
+) -> TeamPublic:
+    """The team keeps its games, players, scorers and picks."""
+    team = await teams.rename_team(session, access=access, abbreviation=abbreviation, values=values)
+    return TeamPublic.model_validate(team)
 
 
 @router.get("/players")

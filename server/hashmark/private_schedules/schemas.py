@@ -1,7 +1,7 @@
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import AfterValidator, Field
+from pydantic import AfterValidator, Field, StringConstraints
 
 from hashmark.core.schemas import ApiModel, Kickoff, LongName, ShortName, WeekNumber
 from hashmark.feed.schemas import ImportUpload
@@ -17,6 +17,7 @@ def validate_name(name: str) -> str:
 
 
 Name = Annotated[LongName, AfterValidator(validate_name)]
+Abbreviation = Annotated[str, StringConstraints(to_upper=True, pattern=r"^[\w&]{1,5}$")]
 
 
 class ScheduleUpload(ImportUpload):
@@ -52,6 +53,11 @@ class ScheduleGameUpdate(ApiModel):
     away_team: Name | None = None
     home_team: Name | None = None
     status: Literal[GameStatus.SCHEDULED, GameStatus.POSTPONED, GameStatus.CANCELLED] | None = None
+
+
+class ScheduleTeamUpdate(ApiModel):
+    name: Name
+    abbreviation: Abbreviation
 
 
 class SchedulePlayerPublic(ApiModel):

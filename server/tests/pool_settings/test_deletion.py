@@ -1,8 +1,6 @@
 import pytest
 
-from tests.support.administration import (
-    claim_squares,
-)
+from tests.support.administration import claim_squares
 from tests.support.pools import create_pool
 from tests.support.realtime import REFETCH_EVENT, open_socket
 

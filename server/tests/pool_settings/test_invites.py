@@ -1,8 +1,6 @@
 import pytest
 
-from tests.support.administration import (
-    read_last_change,
-)
+from tests.support.administration import read_last_change
 from tests.support.pools import create_pool
 
 

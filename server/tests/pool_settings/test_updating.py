@@ -124,6 +124,15 @@ def test_box_pool_takes_the_default_weeks_of_its_new_format(league, commissioner
     assert (body["boxGameId"], body["startWeek"], body["endWeek"]) == (None, 1, 3)
 
 
+def test_weeks_from_before_a_change_to_box_do_not_return(league, pool):
+    update_pool(pool, startWeek=2, endWeek=2)
+    update_pool(pool, format="box", boxGameId=league.get_game_id("KC"))
+
+    body = update_pool(pool, format="pickem")
+
+    assert (body["startWeek"], body["endWeek"]) == (1, 3)
+
+
 @pytest.mark.parametrize(
     "settings",
     [{"name": "Third Floor"}, {"format": "high5"}, {"lockRule": "weekStart"}, {"endWeek": 2}],

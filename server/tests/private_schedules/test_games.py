@@ -51,8 +51,8 @@ def test_edit_is_audited_with_old_and_new_values(server, pool):
 
     event = load_audit_events(server)[-1]
     assert (event.old_value, event.new_value) == (
-        "WIL @ TIG, week 1, Sep 08 17:00 UTC",
-        "WIL @ TIG, week 1, Sep 09 00:20 UTC",
+        "WIL @ TIG, week 1, 2030-09-08T17:00Z",
+        "WIL @ TIG, week 1, 2030-09-09T00:20Z",
     )
 
 
@@ -61,6 +61,13 @@ def test_corrected_team_name_leaves_no_unused_team(pool, commissioner):
 
     teams = commissioner.read(f"{pool.path}/schedule")["teams"]
     assert [team["name"] for team in teams] == ["Tigers", "Wildcats"]
+
+
+def test_omitted_team_stays_when_its_abbreviation_is_another_teams_name(pool):
+    game = add_game(pool, "Wildcats", "Tigers")
+    add_game(pool, "Hornets", "Tig")
+
+    assert edit_game(pool, game, week=2)["home"]["name"] == "Tigers"
 
 
 def test_picked_team_cannot_be_replaced(pool):

@@ -110,6 +110,9 @@ EXPECTATIONS = {
         COMMISSIONER, {"week": 3, "kickoff": KICKOFF, "awayTeam": "GB", "homeTeam": "PHI"}
     ),
     "updateScheduleGame": Expectation(COMMISSIONER, {"week": 3}),
+    "renameScheduleTeam": Expectation(
+        COMMISSIONER, {"name": "Owls", "abbreviation": "OWL"}, path_values={"abbreviation": "KC"}
+    ),
     "createSchedulePlayer": Expectation(COMMISSIONER, PLAYER),
     "updateSchedulePlayer": Expectation(COMMISSIONER, PLAYER),
     "importScheduleGames": Expectation(COMMISSIONER, file=GAMES_FILE),
