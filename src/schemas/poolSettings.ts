@@ -9,7 +9,7 @@ import { poolNameSchema, poolRulesSchema, selectFormatRules } from './poolRules'
 export const poolSettingsSchema = poolRulesSchema.safeExtend({
   name: poolNameSchema,
   format: z.enum(poolFormats),
-  /** A null week is the league's default. */
+  /** A null week is the league's default, or that end of a private schedule. */
   startWeek: z.int().nullable(),
   endWeek: z.int().nullable(),
   includesPlayoffs: z.boolean(),
@@ -56,9 +56,10 @@ export function findChangedSettings(
     ...(format === 'box' ? { boxGameId } : { startWeek, endWeek, includesPlayoffs }),
     ...selectFormatRules(format, settings),
   };
-  return Object.fromEntries(
+  const changes = Object.fromEntries(
     settingNames
       .filter((key) => key in applicableSettings && settings[key] !== saved[key])
       .map((key) => [key, settings[key]]),
   );
+  return typeof changes.endWeek === 'number' ? { ...changes, isEndWeekOpen: false } : changes;
 }

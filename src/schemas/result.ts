@@ -23,7 +23,7 @@ const fieldsSchema = z.object({
 });
 
 export type ResultValues = z.infer<typeof fieldsSchema>;
-export type ScoreText = ResultValues['score'];
+type ScoreText = ResultValues['score'];
 export type Scorer = NonNullable<ResultValues['scorers']>[number];
 export type ResultBody = RequestOptions<'put', '/pools/{poolId}/results/{gameId}'>['body'];
 
@@ -88,6 +88,14 @@ export function buildQuarters(scores: AdminGame['quarterScores']): ScoreText[] {
     away: String(scores?.[index]?.away ?? ''),
     home: String(scores?.[index]?.home ?? ''),
   }));
+}
+
+/** With `boxIncludesOvertime`, the final score decides the fourth quarter. */
+export function hasEveryBoxQuarter({ boxIncludesOvertime }: Pool, quarters: ScoreText[]): boolean {
+  const requiredQuarters = boxIncludesOvertime ? quarters.slice(0, -1) : quarters;
+  return requiredQuarters.every((quarter) =>
+    SIDES.every((side) => parseScore(quarter[side]) !== null),
+  );
 }
 
 export function buildScorers(

@@ -1,16 +1,14 @@
 import { z } from 'zod';
 
+import { buildTextSchema } from './text';
+
 export const MAX_WEEK = 99;
 
 const MAX_NAME_LENGTH = 60;
 const MAX_POSITION_LENGTH = 30;
 
 function buildNameSchema(emptyMessage: string) {
-  return z
-    .string()
-    .trim()
-    .regex(/[\p{L}\p{N}]/u, emptyMessage)
-    .max(MAX_NAME_LENGTH, `Use ${MAX_NAME_LENGTH} characters or fewer.`);
+  return buildTextSchema(MAX_NAME_LENGTH).regex(/[\p{L}\p{N}]/u, emptyMessage);
 }
 
 export const gameFormSchema = z
@@ -28,13 +26,19 @@ export const gameFormSchema = z
 
 export type GameFormValues = z.infer<typeof gameFormSchema>;
 
+export const teamFormSchema = z.object({
+  name: buildNameSchema('Enter the team’s name.'),
+  abbreviation: z
+    .string()
+    .trim()
+    .toUpperCase()
+    .regex(/^[\p{L}\p{N}&]{1,5}$/u, 'Use 1 to 5 letters or digits.'),
+});
+
 export const playerFormSchema = z.object({
   name: buildNameSchema('Enter the player’s name.'),
   team: buildNameSchema('Enter the player’s team.'),
-  position: z
-    .string()
-    .trim()
-    .max(MAX_POSITION_LENGTH, `Use ${MAX_POSITION_LENGTH} characters or fewer.`),
+  position: buildTextSchema(MAX_POSITION_LENGTH),
 });
 
 export type PlayerFormValues = z.infer<typeof playerFormSchema>;

@@ -19,12 +19,12 @@ const EVENT: Schema<'ActivityPublic'> = {
   createdAt: '2026-09-13T20:00:00Z',
 };
 
-function openActivity() {
+function openActivity(event = EVENT) {
   return openPoolRoute('activity', {
     pool: { isCommissioner: false },
     arrange: (server) =>
       server.on('get', '/pools/{poolId}/activity', ({ query }) =>
-        buildPage(query.category === 'members' ? [] : [EVENT]),
+        buildPage(query.category === 'members' ? [] : [event]),
       ),
   });
 }
@@ -44,4 +44,10 @@ it('offers the whole log when a filter matches nothing', async () => {
   expect(screen.getByText('Nothing logged')).toBeOnTheScreen();
   await pressButton('Show everything');
   expect(screen.getByText('Priya entered a result')).toBeOnTheScreen();
+});
+
+it('shows a game’s kickoff in the phone’s time zone', async () => {
+  const kickoff = new Date(2040, 8, 8, 19).toISOString().replace(':00.000', '');
+  await openActivity({ ...EVENT, category: 'schedule', subject: `WIL @ TIG, ${kickoff}` });
+  expect(screen.getByText(/^WIL @ TIG, Sep 8, 2040, 7:00\sPM$/)).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { RefreshControl } from 'react-native';
 
 import type { FakeServer } from '../fakeServer';
 import { createErrorResponse } from '../fakeServer/core';
@@ -45,11 +46,34 @@ it.each([
   [{}, []],
   [{ usesSpread: true }, ['Spreads']],
   [{ format: 'box' }, ['Box']],
-  [{ format: 'tdcalls', leagueId: null }, ['Games', 'Players', 'Import a file']],
+  [{ format: 'tdcalls', leagueId: null }, ['Games', 'Teams', 'Players', 'Import a file']],
 ] as const)('shows only the rows that apply to %j', async (pool, expectedTitles) => {
   await openPoolRoute('admin', { pool });
-  const optionalTitles = ['Spreads', 'Box', 'Games', 'Players', 'Import a file'];
+  const optionalTitles = ['Spreads', 'Box', 'Games', 'Teams', 'Players', 'Import a file'];
   expect(optionalTitles.filter((title) => screen.queryByText(title))).toEqual(expectedTitles);
+});
+
+it('offers an invite instead of a reminder to a commissioner who is alone', async () => {
+  const pool = { memberCount: 1, entryCount: 1 };
+  await openPoolRoute('admin', { pool, arrange: arrangeMissingEntries });
+  expect(screen.getByText('Just you so far')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Remind/ })).toBeNull();
+});
+
+it('opens the previous week’s results until a game of this week locks', async () => {
+  await openPoolRoute('admin', {
+    pool: { currentWeek: 2 },
+    arrange: ({ admin }) => (admin.summary.currentWeek = buildWeekSummary({ week: 2 })),
+  });
+  await pressButton(/Check or correct Week 1/);
+  expect(screen).toHavePathnameWithParams('/pools/pool-1/admin/results?week=1');
+});
+
+it('refreshes the member count on a pull', async () => {
+  const { pool } = await openPoolRoute('admin');
+  pool.memberCount = 13;
+  fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1)!, 'refresh');
+  expect(await screen.findByText('13 members · 12 entries')).toBeOnTheScreen();
 });
 
 it('opens an overdue result in its own week', async () => {

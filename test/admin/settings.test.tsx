@@ -106,6 +106,7 @@ it('keeps a Box pool’s game when it is not the first of its week', async () =>
     pool: { format: 'box', boxGame, boxGameId: boxGame.id },
     arrange: (server) => server.poolSetup.addLeague(buildLeague(), [buildGame(), boxGame]),
   });
+  await pressButton('Change the game');
   expect(await screen.findByRole('radio', { name: /Seahawks/ })).toBeChecked();
   expect(screen.getByRole('button', { name: 'Save changes' })).toBeDisabled();
 });

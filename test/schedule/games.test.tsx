@@ -107,3 +107,9 @@ it('explains why a game with picks cannot be deleted', async () => {
   expect(screen.getByText(/This game has picks. It can be cancelled/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Delete game' })).toBeNull();
 });
+
+it('says that members do not see a week outside the pool’s', async () => {
+  await renderAdminRoute('schedule', (server) => server.schedule.addGame({ week: 9 }));
+
+  expect(await screen.findByText(/The pool doesn’t play this week/)).toBeOnTheScreen();
+});

@@ -1,7 +1,9 @@
-import { screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
+import { BackHandler } from 'react-native';
 
 import { renderAdminRoute } from './support';
 import { createErrorResponse } from '../fakeServer/core';
+import { getTimeInHours } from '../fixtures/games';
 import { pressButton, pressControl } from '../support/controls';
 import { setOnline } from '../support/renderApp';
 
@@ -108,4 +110,26 @@ it('shares the template of the chosen kind', async () => {
   await pressButton('Get a template');
 
   expect(services.sharing.files[0]?.contents).toMatch(/^Team,Player,Position\r\n/);
+});
+
+it('returns from the preview to the first step on Android’s Back', async () => {
+  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+  await renderImport();
+  await pressButton('Choose file');
+
+  act(() => void addBackListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 }));
+
+  expect(await screen.findByRole('button', { name: 'Choose file' })).toBeOnTheScreen();
+});
+
+it.each([
+  [-1, 1],
+  [1, 0],
+])('warns that the rules lock only for a started game (kickoff in %i h)', async (hours, count) => {
+  const changes = [{ ...REPORT.changes[0], kickoff: getTimeInHours(hours) }];
+  await renderImport(() => ({ ...REPORT, changes }));
+
+  await pressButton('Choose file');
+
+  expect(screen.queryAllByText(/importing them locks its rules/)).toHaveLength(count);
 });

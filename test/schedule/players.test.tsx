@@ -4,6 +4,7 @@ import type { FakeServer } from '../fakeServer';
 import { renderAdminRoute } from './support';
 import { createErrorResponse } from '../fakeServer/core';
 import { enterText, pressButton } from '../support/controls';
+import { setOnline } from '../support/renderApp';
 
 function addPlayers(server: FakeServer) {
   server.schedule.addPlayer('Marcus Bell');
@@ -40,6 +41,16 @@ it('narrows the list to the search', async () => {
   await enterText('Search name, team or position', 'Eli');
 
   expect(await screen.findByText('1 player')).toBeOnTheScreen();
+  expect(screen.queryByText('Marcus Bell')).toBeNull();
+});
+
+it('does not show the previous rows as the results of an offline search', async () => {
+  await renderAdminRoute('players', addPlayers);
+  await setOnline(false);
+
+  await enterText('Search name, team or position', 'Eli');
+
+  expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
   expect(screen.queryByText('Marcus Bell')).toBeNull();
 });
 

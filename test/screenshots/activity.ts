@@ -14,6 +14,21 @@ captureScreens([
     prepare: (_, { user, pool }) =>
       user!.patch(`/pools/${pool!.id}`, { visibility: 'always', finalReminderHours: 2 }),
   },
+  {
+    ...log,
+    name: 'log-schedule',
+    user: 'ray',
+    pool: 'Valley Conference Calls',
+    prepare: async (_, { user, pool }) => {
+      const path = `/pools/${pool!.id}`;
+      const [game] = (await user!.get(`${path}/schedule/games?week=3`)).items;
+      await user!.patch(`${path}/games/${game.id}`, { status: 'postponed' });
+      await user!.put(`${path}/teams/OLOT`, {
+        name: 'Our Lady of the Valley Chargers',
+        abbreviation: 'OLV',
+      });
+    },
+  },
   { ...log, name: 'log-loading', hold: ['/pools/:poolId/activity'] },
   { ...log, name: 'log-error', fail: ['/pools/:poolId/activity'] },
   { ...log, name: 'log-offline', isOffline: true },

@@ -3,19 +3,14 @@ import dayjs from 'dayjs';
 
 import { captureScreens } from './support/capture';
 import { SEED_TIME } from './support/SeededServer';
+import { pressButtons } from './support/steps';
 
 const home = { pool: 'Third Floor Picks', route: '/pools/:poolId/admin' };
 const members = { ...home, route: '/pools/:poolId/admin/members' };
 const settings = { ...home, route: '/pools/:poolId/admin/settings' };
 const openSettings = { ...settings, pool: 'Second Half Showdown' };
+const privateSettings = { ...settings, pool: 'County League' };
 const LONG_NAMES_POOL = 'Westmoreland Warehouse Workers';
-
-/** Returns steps that press each button, in the topmost sheet once one is open. */
-function pressButtons(...names: (string | RegExp)[]) {
-  return async (page: Page) => {
-    for (const name of names) await page.getByRole('button', { name }).last().click();
-  };
-}
 
 function scrollTo(text: string) {
   return (page: Page) =>
@@ -40,18 +35,7 @@ captureScreens([
   { ...home, name: 'home-box', pool: 'Monday Night Squares' },
   { ...home, name: 'home-private', pool: 'County League' },
   { ...home, name: 'home-completed', pool: 'Opening Month Sprint' },
-  {
-    name: 'home-empty',
-    route: '/',
-    steps: async (page, { user }) => {
-      const fields = { name: 'Friday Nights', format: 'tdcalls', leagueId: null, season: null };
-      const pool = await user!.createPool(fields);
-      await page.goto(new URL(`/pools/${pool.id}/admin`, page.url()).href);
-    },
-    // Having a `prepare` restores the seed afterwards, which removes the pool created above.
-    prepare: async () => {},
-    waitFor: 'Needs attention',
-  },
+  { ...home, name: 'home-empty', user: 'ray', pool: 'Spring Scrimmages' },
   {
     ...home,
     name: 'home-attention',
@@ -80,7 +64,13 @@ captureScreens([
     steps: (page) => page.getByRole('radio', { name: 'Removed' }).click(),
   },
   { ...members, name: 'members-member', steps: (page) => openPriya(page) },
-  { ...members, name: 'members-entry', steps: (page) => openPriya(page, /Active$/) },
+  { ...members, name: 'members-entry', steps: (page) => openPriya(page, /Underdogs.*Active$/) },
+  {
+    ...members,
+    name: 'members-hand-over',
+    pool: LONG_NAMES_POOL,
+    steps: pressButtons(/^Bartholomew/, 'Make commissioner'),
+  },
   { ...members, name: 'members-remove', steps: (page) => openPriya(page, 'Remove from pool') },
   {
     ...members,
@@ -98,6 +88,8 @@ captureScreens([
   { ...settings, name: 'settings-loading', hold: ['/pools', '/pools/:poolId'] },
   { ...settings, name: 'settings-error', fail: ['/pools', '/pools/:poolId'] },
   { ...openSettings, name: 'settings-open' },
+  { ...privateSettings, name: 'settings-private' },
+  { ...privateSettings, name: 'settings-private-weeks', steps: pressButtons('Last week') },
   { ...openSettings, name: 'settings-offline', isOffline: true },
   { ...openSettings, name: 'settings-format', steps: pressButtons(/Rank your picks/) },
   {

@@ -1,5 +1,5 @@
 import { captureScreens, type Screen } from './support/capture';
-import { clickButton } from './support/steps';
+import { clickButton, pressButtons } from './support/steps';
 import { enterScores } from '../e2e/support/results';
 
 const GAMES_PATH = '/pools/:poolId/admin/games';
@@ -66,7 +66,7 @@ captureScreens([
   },
   {
     ...touchdownResults,
-    name: 'scorerSearch',
+    name: 'scorer-search',
     steps: (page) => clickButton(page, 'Eagles').then(() => clickButton(page, 'Add scorer')),
     waitFor: /Search to find/,
   },
@@ -80,10 +80,19 @@ captureScreens([
     },
     waitFor: 'Save anyway',
   },
+  { ...results, name: 'clear', steps: pressButtons('Eagles', 'Clear override') },
+  {
+    ...results,
+    name: 'editor-long-names',
+    user: 'ray',
+    pool: 'Valley Conference Calls',
+    route: `${results.route}?week=1`,
+    steps: pressButtons('Our Lady'),
+  },
   { ...standings, name: 'standings' },
   {
     ...standings,
-    name: 'entrySearch',
+    name: 'entry-search',
     steps: (page) => clickButton(page, 'Add adjustment'),
     waitFor: /Search to find/,
   },
@@ -97,16 +106,22 @@ captureScreens([
     },
     waitFor: 'Enter a reason.',
   },
-  { ...standings, name: 'standingsEmpty', pool: 'Sunday Dinner League' },
-  { ...spreads, name: 'spreadsPrivate', pool: 'County League' },
-  { ...spreads, name: 'spreadsLoading', hold: [GAMES_PATH] },
-  { ...spreads, name: 'spreadsError', fail: [GAMES_PATH] },
-  { ...spreads, name: 'spreadsEmpty', prepare: emptyWeek },
-  { ...results, name: 'listLoading', hold: [GAMES_PATH] },
-  { ...results, name: 'listError', fail: [GAMES_PATH] },
-  { ...results, name: 'listEmpty', prepare: emptyWeek },
-  { ...results, name: 'listOffline', isOffline: true, waitFor: /^Offline/ },
-  { ...results, name: 'editorNotFound', route: `${results.route}?gameId=deleted` },
-  { ...standings, name: 'standingsLoading', hold: [ADJUSTMENTS_PATH] },
-  { ...standings, name: 'standingsError', fail: [ADJUSTMENTS_PATH] },
+  { ...standings, name: 'standings-empty', pool: 'Sunday Dinner League' },
+  {
+    ...spreads,
+    name: 'spreads-private',
+    pool: 'County League',
+    prepare: (_, context) =>
+      context.user!.patch(`/pools/${context.pool!.id}`, { againstSpread: true }),
+  },
+  { ...spreads, name: 'spreads-loading', hold: [GAMES_PATH] },
+  { ...spreads, name: 'spreads-error', fail: [GAMES_PATH] },
+  { ...spreads, name: 'spreads-empty', prepare: emptyWeek },
+  { ...results, name: 'list-loading', hold: [GAMES_PATH] },
+  { ...results, name: 'list-error', fail: [GAMES_PATH] },
+  { ...results, name: 'list-empty', prepare: emptyWeek },
+  { ...results, name: 'list-offline', isOffline: true, waitFor: /^Offline/ },
+  { ...results, name: 'editor-not-found', route: `${results.route}?gameId=deleted` },
+  { ...standings, name: 'standings-loading', hold: [ADJUSTMENTS_PATH] },
+  { ...standings, name: 'standings-error', fail: [ADJUSTMENTS_PATH] },
 ]);

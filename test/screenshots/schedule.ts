@@ -5,6 +5,8 @@ import { chooseFile } from '../e2e/support/chooseFile';
 const pool = { user: 'ray', pool: 'Valley Conference Calls' };
 const games = { ...pool, route: '/pools/:poolId/admin/schedule' };
 const players = { ...pool, route: '/pools/:poolId/admin/players' };
+const teams = { ...pool, route: '/pools/:poolId/admin/teams' };
+const countyLeague = { user: 'dana', pool: 'County League' };
 const importRoute = { ...pool, route: '/pools/:poolId/admin/import' };
 const HEADER = 'Week,Date,Time,Visitor,Home,Stadium';
 
@@ -37,6 +39,25 @@ captureScreens([
   },
   { ...games, name: 'game-edit', steps: pressButtons(/postponed/i) },
   { ...games, name: 'game-delete', steps: pressButtons(/postponed/i, 'Delete game') },
+  {
+    ...games,
+    ...countyLeague,
+    name: 'games-excluded',
+    prepare: (_, context) => context.user!.patch(`/pools/${context.pool!.id}`, { startWeek: 2 }),
+    steps: (page) => page.getByRole('tab', { name: 'Week 1' }).click(),
+  },
+  { ...teams, name: 'teams' },
+  { ...teams, name: 'teams-empty', pool: 'Spring Scrimmages' },
+  { ...teams, name: 'teams-loading', hold: ['/pools/:poolId/schedule'] },
+  { ...teams, name: 'teams-error', fail: ['/pools/:poolId/schedule'] },
+  {
+    ...teams,
+    name: 'team-edit',
+    async steps(page) {
+      await pressButtons('Our Lady')(page);
+      await page.getByRole('textbox', { name: 'Abbreviation' }).fill('OLV');
+    },
+  },
   { ...players, name: 'players' },
   { ...players, name: 'players-empty', pool: 'Spring Scrimmages' },
   { ...players, name: 'players-loading', hold: ['/pools/:poolId/players'] },
@@ -70,6 +91,13 @@ captureScreens([
       await pressButtons('Continue')(page);
     },
     waitFor: 'Unchanged',
+  },
+  {
+    ...importRoute,
+    ...countyLeague,
+    name: 'import-started',
+    steps: uploadLines(HEADER, '1,2026-09-04,7:00 PM ET,Riverside,Eastwood'),
+    waitFor: 'Set the first week',
   },
   {
     ...importRoute,

@@ -1,17 +1,31 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { fonts, radii, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import type { Schema } from '@/services/api/types';
-import { formatTime } from '@/utils/formatTime';
+import { getServerNow } from '@/store/serverClock';
+import { formatDate, formatTime } from '@/utils/formatTime';
 
 import { activityCategories } from './categories';
 
+const VALUE_LABEL_WIDTH = 28;
+const KICKOFF_PATTERN = /\d{4}-\d\d-\d\dT\d\d:\d\dZ/;
+
+/** The server writes a game's kickoff in UTC, because it does not know the reader's time zone. */
+function localizeKickoff(text: string | null): string | undefined {
+  return text?.replace(
+    KICKOFF_PATTERN,
+    (kickoff) => `${formatDate(kickoff, getServerNow())}, ${formatTime(kickoff)}`,
+  );
+}
+
 export function ActivityRow({ event }: { event: Schema<'ActivityPublic'> }) {
   const styles = useStyles();
-  const { oldValue, newValue } = event;
+  const texts = [event.subject, event.oldValue, event.newValue];
+  const [subject, oldValue, newValue] =
+    event.category === 'schedule' ? texts.map(localizeKickoff) : texts;
 
   return (
     <View accessible style={styles.row}>
@@ -27,7 +41,7 @@ export function ActivityRow({ event }: { event: Schema<'ActivityPublic'> }) {
             {formatTime(event.createdAt)}
           </AppText>
         </View>
-        {event.subject ? <AppText color="textSecondary">{event.subject}</AppText> : null}
+        {subject ? <AppText color="textSecondary">{subject}</AppText> : null}
         {oldValue || newValue ? (
           <View style={styles.values}>
             {oldValue ? <ValueLine label="Was" value={oldValue} isOld /> : null}
@@ -41,10 +55,15 @@ export function ActivityRow({ event }: { event: Schema<'ActivityPublic'> }) {
 
 function ValueLine({ label, value, isOld }: { label?: string; value: string; isOld?: boolean }) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.line}>
       {label && (
-        <AppText variant="overline" color="textSecondary" style={styles.valueLabel}>
+        <AppText
+          variant="overline"
+          color="textSecondary"
+          style={{ minWidth: VALUE_LABEL_WIDTH * fontScale }}
+        >
           {label}
         </AppText>
       )}
@@ -85,6 +104,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
-  valueLabel: { minWidth: 28 },
   newValue: { fontFamily: fonts.medium },
 }));

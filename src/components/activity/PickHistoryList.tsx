@@ -11,6 +11,7 @@ import { radii, spacing } from '@/constants/theme';
 import { usePickHistory } from '@/hooks/activity/useActivity';
 import { useServerNow } from '@/hooks/useServerNow';
 import type { Pool } from '@/services/api/models';
+import { getWeekLabel } from '@/utils/weeks';
 
 import { PickChangeCard } from './PickChangeCard';
 
@@ -31,7 +32,6 @@ export function PickHistoryList({ pool, entryId }: { pool: Pool; entryId: string
   const historyQuery = usePickHistory(pool.id, entryId);
   const now = useServerNow(60_000);
   const isOwnEntry = pool.myEntries.some((entry) => entry.id === entryId);
-  const weekLabels = new Map(pool.weeks.map(({ week, label }) => [week, label]));
 
   return (
     <PagedList
@@ -54,10 +54,7 @@ export function PickHistoryList({ pool, entryId }: { pool: Pool; entryId: string
       renderItem={(change, previousChange) => (
         <>
           <LogDayHeading time={change.savedAt} previousTime={previousChange?.savedAt} now={now} />
-          <PickChangeCard
-            change={change}
-            weekLabel={weekLabels.get(change.week) ?? `Week ${change.week}`}
-          />
+          <PickChangeCard change={change} weekLabel={getWeekLabel(pool, change.week)} />
         </>
       )}
     />

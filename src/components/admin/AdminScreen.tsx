@@ -14,6 +14,7 @@ type AdminScreenProps = Omit<ComponentProps<typeof Screen>, 'header'> & {
   actions?: HeaderAction[];
   /** Pinned under the header, such as a week selector. */
   toolbar?: ReactNode;
+  onBack?: () => void;
 };
 
 /** A Screen with Admin's header, and the offline label pinned under it. */
@@ -22,15 +23,16 @@ export function AdminScreen({
   subtitle,
   actions,
   toolbar,
+  onBack = router.back,
   ...screenProps
 }: AdminScreenProps) {
   const { error, dataUpdatedAt } = usePool(useAdminPool().id);
   const isOutOfDate = useIsOutOfDate(error);
   const header = (
     <>
-      <ScreenHeader title={title} subtitle={subtitle} actions={actions} onBack={router.back} />
-      {toolbar}
+      <ScreenHeader title={title} subtitle={subtitle} actions={actions} onBack={onBack} />
       {isOutOfDate && <OfflineLabel updatedAt={dataUpdatedAt} />}
+      {toolbar}
     </>
   );
 

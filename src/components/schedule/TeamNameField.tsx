@@ -11,7 +11,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { spacing } from '@/constants/theme';
-import type { Team } from '@/utils/picks/types';
+import type { ScheduleTeam } from '@/hooks/schedule/usePrivateSchedule';
 
 const MAX_SUGGESTION_COUNT = 3;
 
@@ -19,10 +19,10 @@ type TeamNameFieldProps<Values extends FieldValues> = {
   control: Control<Values>;
   name: FieldPathByValue<Values, string>;
   label: string;
-  teams: Team[];
+  teams: ScheduleTeam[];
 };
 
-function listSuggestions(teams: Team[], text: string): Team[] {
+function listSuggestions(teams: ScheduleTeam[], text: string): ScheduleTeam[] {
   const search = text.trim().toLowerCase();
   if (!search || teams.some((team) => team.name.toLowerCase() === search)) return [];
   return teams

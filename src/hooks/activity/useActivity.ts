@@ -1,38 +1,28 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
-
 import { useApi } from '@/contexts/ApiContext';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
 import type { Schema } from '@/services/api/types';
-import { getNextOffset, PAGE_SIZE } from '@/services/query/pagination';
 import { queryKeys } from '@/services/query/queryKeys';
 
 export function useActivity(poolId: string, category: Schema<'ActivityCategory'> | undefined) {
   const api = useApi();
-  return useInfiniteQuery({
+  return usePagedQuery({
     queryKey: queryKeys.pool(poolId, 'activity', { category }),
-    queryFn: ({ pageParam, signal }) =>
+    fetchPage: (range, signal) =>
       api.get('/pools/{poolId}/activity', {
         path: { poolId },
-        query: { category, limit: PAGE_SIZE, offset: pageParam },
+        query: { category, ...range },
         signal,
       }),
-    initialPageParam: 0,
-    getNextPageParam: getNextOffset,
     meta: { isPersisted: true },
   });
 }
 
 export function usePickHistory(poolId: string, entryId: string) {
   const api = useApi();
-  return useInfiniteQuery({
+  return usePagedQuery({
     queryKey: queryKeys.pool(poolId, 'pickHistory', entryId),
-    queryFn: ({ pageParam, signal }) =>
-      api.get('/entries/{entryId}/pick-history', {
-        path: { entryId },
-        query: { limit: PAGE_SIZE, offset: pageParam },
-        signal,
-      }),
-    initialPageParam: 0,
-    getNextPageParam: getNextOffset,
+    fetchPage: (query, signal) =>
+      api.get('/entries/{entryId}/pick-history', { path: { entryId }, query, signal }),
     meta: { isPersisted: true },
   });
 }

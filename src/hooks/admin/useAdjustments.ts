@@ -1,44 +1,18 @@
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-
 import { useApi } from '@/contexts/ApiContext';
 import { useApiMutation } from '@/hooks/useApiMutation';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
 import type { Schema } from '@/services/api/types';
-import { getNextOffset, PAGE_SIZE } from '@/services/query/pagination';
 import { queryKeys } from '@/services/query/queryKeys';
 
 export type Adjustment = Schema<'AdjustmentPublic'>;
 
 export function useAdjustments(poolId: string) {
   const api = useApi();
-  return useInfiniteQuery({
+  return usePagedQuery({
     queryKey: queryKeys.pool(poolId, 'adjustments'),
-    queryFn: ({ pageParam, signal }) =>
-      api.get('/pools/{poolId}/adjustments', {
-        path: { poolId },
-        query: { limit: PAGE_SIZE, offset: pageParam },
-        signal,
-      }),
-    initialPageParam: 0,
-    getNextPageParam: getNextOffset,
+    fetchPage: (query, signal) =>
+      api.get('/pools/{poolId}/adjustments', { path: { poolId }, query, signal }),
     meta: { isPersisted: true },
-  });
-}
-
-/** The entries of the first members whose name, or an entry's, contains `search`. */
-export function useEntrySearch(poolId: string, search: string) {
-  const api = useApi();
-  return useQuery({
-    queryKey: queryKeys.pool(poolId, 'entrySearch', { search }),
-    queryFn: async ({ signal }) => {
-      const query = { search, isRemoved: false, limit: PAGE_SIZE };
-      const page = await api.get('/pools/{poolId}/members', { path: { poolId }, query, signal });
-      return page.items.flatMap((member) =>
-        member.entries
-          .filter(({ isRemoved }) => !isRemoved)
-          .map(({ id, name }) => ({ id, name, memberName: member.name })),
-      );
-    },
-    placeholderData: keepPreviousData,
   });
 }
 

@@ -32,7 +32,9 @@ export function useResultForm(pool: Pool, game: AdminGame, isShared: boolean) {
   const { isDirty } = form.formState;
   const { reset } = form;
   const status = useWatch({ control: form.control, name: 'status' });
-  const isEarly = isPlayed(status) && !isPlayed(game.status) && now < Date.parse(game.kickoff);
+  // The other pools follow the feed, so a result that this pool already has is still early there.
+  const isAlreadyPlayed = isPlayed(game.status) && (!isShared || isPlayed(game.feed.status));
+  const isEarly = isPlayed(status) && !isAlreadyPlayed && now < Date.parse(game.kickoff);
 
   // An untouched form follows the game, whose first values may have come from the cache.
   useEffect(() => {

@@ -7,6 +7,7 @@ import type { ResultBody } from '@/schemas/result';
 import type { AdminGame } from '@/services/api/models';
 import { invalidatePool } from '@/services/query/queryKeys';
 import { pluralize } from '@/utils/formatText';
+import { formatMatchup } from '@/utils/picks/games';
 
 /** Without `body` the override is cleared. `isShared` includes the commissioner's other pools. */
 type ResultChange = { body?: ResultBody; isShared: boolean };
@@ -35,7 +36,7 @@ export function useSaveResult(poolId: string, game: AdminGame) {
     isErrorShownInline: true,
     mutationFn: sendChange,
     onSuccess: (poolCount, { body }) => {
-      const outcome = `${game.awayTeam} @ ${game.homeTeam} ${body ? 'saved' : 'cleared'}`;
+      const outcome = `${formatMatchup(game)} ${body ? 'saved' : 'cleared'}`;
       toast.showSuccess(poolCount ? `${outcome} in ${pluralize(poolCount, 'pool')}` : outcome);
     },
   });

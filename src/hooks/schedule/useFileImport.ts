@@ -52,6 +52,7 @@ export function useFileImport(poolId: string, kind: ImportKind) {
   }
 
   return {
+    kind,
     upload,
     report: preview.data,
     previewError: preview.error,

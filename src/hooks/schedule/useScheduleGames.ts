@@ -1,31 +1,28 @@
-import { useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery } from '@tanstack/react-query';
 
 import { useApi } from '@/contexts/ApiContext';
 import { useApiMutation } from '@/hooks/useApiMutation';
+import { isPlayed } from '@/schemas/result';
 import type { GameFormValues } from '@/schemas/schedule';
 import { MAX_PAGE_SIZE } from '@/services/api/models';
 import type { Schema } from '@/services/api/types';
 import { queryKeys } from '@/services/query/queryKeys';
 
-export type PrivateSchedule = Schema<'PrivateSchedulePublic'>;
 export type ScheduleGame = Schema<'ScheduleGamePublic'>;
 
-export function usePrivateSchedule(poolId: string) {
-  const api = useApi();
-  return useQuery({
-    queryKey: queryKeys.pool(poolId, 'schedule'),
-    queryFn: ({ signal }) => api.get('/pools/{poolId}/schedule', { path: { poolId }, signal }),
-  });
-}
-
-export function useScheduleGames(poolId: string, week: number) {
+/** `week` is null while the schedule has no games. */
+export function useScheduleGames(poolId: string, week: number | null) {
   const api = useApi();
   return useQuery({
     queryKey: queryKeys.pool(poolId, 'schedule', 'games', { week }),
-    queryFn: async ({ signal }) => {
-      const options = { path: { poolId }, query: { week, limit: MAX_PAGE_SIZE }, signal };
-      return (await api.get('/pools/{poolId}/schedule/games', options)).items;
-    },
+    queryFn:
+      week === null
+        ? skipToken
+        : async ({ signal }) => {
+            const options = { path: { poolId }, query: { week, limit: MAX_PAGE_SIZE }, signal };
+            return (await api.get('/pools/{poolId}/schedule/games', options)).items;
+          },
+    meta: { isPersisted: true },
   });
 }
 
@@ -41,7 +38,8 @@ export function useSaveGame(poolId: string, game: ScheduleGame | undefined) {
       if (!game) return api.post('/pools/{poolId}/games', { path: { poolId }, body });
       return api.patch('/pools/{poolId}/games/{gameId}', {
         path: { poolId, gameId: game.id },
-        body: hasResult(game) || status === game.status ? body : { ...body, status },
+        // A live or final game changes its status in Results, not on the schedule.
+        body: isPlayed(game.status) || status === game.status ? body : { ...body, status },
       });
     },
   });
@@ -55,9 +53,4 @@ export function useDeleteGame(poolId: string, gameId: string) {
     isErrorShownInline: true,
     mutationFn: () => api.delete('/pools/{poolId}/games/{gameId}', { path: { poolId, gameId } }),
   });
-}
-
-/** A live or final game changes its status in Results, not on the schedule. */
-export function hasResult(game: ScheduleGame): boolean {
-  return game.status === 'live' || game.status === 'final';
 }

@@ -1,33 +1,24 @@
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
-
 import { useApi } from '@/contexts/ApiContext';
+import { useSearchQueryOptions } from '@/hooks/admin/useSearch';
 import { useApiMutation } from '@/hooks/useApiMutation';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
 import type { PlayerFormValues } from '@/schemas/schedule';
 import type { Schema } from '@/services/api/types';
-import { getNextOffset, PAGE_SIZE } from '@/services/query/pagination';
 import { queryKeys } from '@/services/query/queryKeys';
-
-const MAX_SEARCH_LENGTH = 60;
 
 export type SchedulePlayer = Schema<'SchedulePlayerPublic'>;
 
-export function useSchedulePlayers(poolId: string, searchText: string) {
+export function useSchedulePlayers(poolId: string, search: string) {
   const api = useApi();
-  const search = searchText.trim().slice(0, MAX_SEARCH_LENGTH);
-  return useInfiniteQuery({
+  return usePagedQuery({
     queryKey: queryKeys.pool(poolId, 'schedule', 'players', { search }),
-    queryFn: async ({ pageParam, signal }) => {
-      const page = await api.get('/pools/{poolId}/players', {
-        path: { poolId },
-        query: { search, limit: PAGE_SIZE, offset: pageParam },
-        signal,
-      });
+    fetchPage: async (range, signal) => {
+      const query = { search, ...range };
+      const page = await api.get('/pools/{poolId}/players', { path: { poolId }, query, signal });
       // The previous search's pages stay on screen while this one loads, so each names its search.
       return { ...page, search };
     },
-    initialPageParam: 0,
-    getNextPageParam: getNextOffset,
-    placeholderData: keepPreviousData,
+    ...useSearchQueryOptions(search),
   });
 }
 

@@ -40,10 +40,31 @@ function describeGrid(pool: Pool): string {
   return pool.isGridLocked ? 'Locked · digits not drawn' : 'Open for claims · digits not drawn';
 }
 
-function listGameRows(pool: Pool, week: WeekSummary): (AdminRow | false)[] {
+function buildResultsRow(pool: Pool, week: WeekSummary): AdminRow {
+  const row = { icon: 'american-football-outline', title: 'Results' } as const;
+  const href = `/pools/${pool.id}/admin/results` as const;
   const { overriddenGameCount } = week;
+  const previousWeek = pool.weeks.findLast((option) => option.week < week.week);
+  // Between weeks, the only scores to enter or correct are the previous week's.
+  if (previousWeek && week.lockedGameCount === 0 && overriddenGameCount === 0) {
+    return {
+      ...row,
+      subtitle: `Check or correct ${previousWeek.label}`,
+      href: `${href}?week=${previousWeek.week}`,
+    };
+  }
   // On a private schedule every result is the commissioner's, so none overrides anything.
   const hasOverrides = pool.leagueId !== null && overriddenGameCount > 0;
+  return {
+    ...row,
+    subtitle:
+      joinCounts({ final: week.finalGameCount, live: week.liveGameCount }) || 'No scores yet',
+    badge: hasOverrides ? pluralize(overriddenGameCount, 'override') : undefined,
+    href,
+  };
+}
+
+function listGameRows(pool: Pool, week: WeekSummary): (AdminRow | false)[] {
   return [
     pool.usesSpread && {
       icon: 'swap-vertical',
@@ -57,14 +78,7 @@ function listGameRows(pool: Pool, week: WeekSummary): (AdminRow | false)[] {
       subtitle: describeGrid(pool),
       href: `/pools/${pool.id}/admin/box`,
     },
-    {
-      icon: 'american-football-outline',
-      title: 'Results',
-      subtitle:
-        joinCounts({ final: week.finalGameCount, live: week.liveGameCount }) || 'No scores yet',
-      badge: hasOverrides ? pluralize(overriddenGameCount, 'override') : undefined,
-      href: `/pools/${pool.id}/admin/results`,
-    },
+    buildResultsRow(pool, week),
   ];
 }
 
@@ -93,6 +107,12 @@ export function listScheduleRows(pool: Pool, summary: AdminSummary): AdminRow[] 
       title: 'Games',
       subtitle: pluralize(summary.gameCount, 'game'),
       href: `/pools/${pool.id}/admin/schedule`,
+    },
+    {
+      icon: 'shield-outline',
+      title: 'Teams',
+      subtitle: 'Correct a name or an abbreviation',
+      href: `/pools/${pool.id}/admin/teams`,
     },
     hasPlayers && {
       icon: 'shirt-outline',

@@ -1,4 +1,4 @@
-import { buildScorers, isPlayed } from '@/schemas/result';
+import { buildQuarters, buildScorers, hasEveryBoxQuarter, isPlayed } from '@/schemas/result';
 import type { AdminGame, Pool } from '@/services/api/models';
 import { pluralize } from '@/utils/formatText';
 import { formatTimeAgo } from '@/utils/formatTime';
@@ -26,8 +26,13 @@ export function describeFeed(game: AdminGame, now: number): string {
 }
 
 /** Returns what keeps a played game from scoring correctly in the pool's format. */
-export function findResultProblem({ format }: Pool, game: AdminGame): string | undefined {
-  if (format !== 'tdcalls' || !isPlayed(game.status)) return;
+export function findResultProblem(pool: Pool, game: AdminGame): string | undefined {
+  if (pool.format === 'box' && game.status === 'final') {
+    return hasEveryBoxQuarter(pool, buildQuarters(game.quarterScores))
+      ? undefined
+      : 'Needs quarter scores';
+  }
+  if (pool.format !== 'tdcalls' || !isPlayed(game.status)) return;
   const scorers = buildScorers(game, game.touchdownScorers);
   if (!scorers) return game.status === 'final' ? 'Needs touchdown scorers' : undefined;
   const unmatchedCount = scorers.filter(({ isUnmatched }) => isUnmatched).length;

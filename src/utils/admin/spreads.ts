@@ -23,6 +23,12 @@ export function describeSpread(game: PoolGame, { favorite, points }: Spread): st
   return points === 0 ? 'Even' : `${game[favorite].nickname} by ${formatPoints(points)}`;
 }
 
+/** "Feed: Chiefs by 3.5" */
+export function describeFeedLine(game: AdminGame): string {
+  const { homeLine } = game.feed;
+  return `Feed: ${homeLine === null ? 'no line' : describeSpread(game, buildSpread(homeLine))}`;
+}
+
 /** Whether saving `draft` would change anything in the pool. */
 export function isSpreadChanged(game: AdminGame, draft: SpreadDraft): boolean {
   if (draft.isReset) return game.isLineOverridden;

@@ -55,6 +55,11 @@ export function installScheduleRoutes(server: FakeServerCore) {
   server.on('delete', '/pools/{poolId}/games/{gameId}', ({ path }) => {
     games.delete(path.gameId!);
   });
+  server.on('put', '/pools/{poolId}/teams/{abbreviation}', ({ path, body }) => {
+    const teams = [...games.values()].flatMap((game) => [game.away, game.home]);
+    const team = teams.find(({ abbreviation }) => abbreviation === path.abbreviation)!;
+    return Object.assign(team, body, { nickname: body.name });
+  });
 
   server.on('get', '/pools/{poolId}/players', ({ query }) =>
     buildPage([...players.values()].filter(({ name }) => name.includes(`${query.search}`))),

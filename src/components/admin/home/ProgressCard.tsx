@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -12,13 +13,19 @@ import type { Pool } from '@/services/api/models';
 import type { AdminSummary } from '@/utils/admin/adminRows';
 import { pluralize } from '@/utils/formatText';
 
+import { InviteAdminSheet } from './InviteAdminSheet';
+
 const SQUARE_COUNT = 100;
 
 type Progress = { headline: string; bar?: { label: string; value: number; max: number } };
 
+function isCommissionerAlone({ memberCount, entryCount, myEntries }: Pool): boolean {
+  return memberCount === 1 && entryCount === myEntries.length;
+}
+
 function describeProgress(pool: Pool, summary: AdminSummary): Progress {
   const { currentWeek: week, claimedSquareCount } = summary;
-  if (!week) return { headline: 'No games yet' };
+  if (!week) return { headline: 'Add your games' };
   if (pool.format === 'box') {
     return {
       headline: `${claimedSquareCount} of ${SQUARE_COUNT} claimed`,
@@ -26,6 +33,7 @@ function describeProgress(pool: Pool, summary: AdminSummary): Progress {
     };
   }
   if (pool.status === 'completed') return { headline: 'Every game is played' };
+  if (isCommissionerAlone(pool)) return { headline: 'Just you so far' };
   const { completeEntryCount, entryCount } = week;
   if (entryCount === 0) return { headline: 'No active entries' };
   return {
@@ -37,6 +45,8 @@ function describeProgress(pool: Pool, summary: AdminSummary): Progress {
 
 export function ProgressCard({ pool, summary }: { pool: Pool; summary: AdminSummary }) {
   const sendReminder = useSendReminder(pool.id);
+  const [isInviting, setIsInviting] = useState(false);
+  const isAlone = isCommissionerAlone(pool);
   const { headline, bar } = describeProgress(pool, summary);
   const dueMemberCount = summary.currentWeek?.dueMemberCount ?? 0;
   // After a long pool name, the week wraps as a whole.
@@ -54,7 +64,16 @@ export function ProgressCard({ pool, summary }: { pool: Pool; summary: AdminSumm
             {headline}
           </AppText>
         </View>
-        {dueMemberCount > 0 && (
+        {isAlone && pool.status !== 'completed' && (
+          <Button
+            label="Invite"
+            icon="person-add"
+            variant="onColor"
+            isCompact
+            onPress={() => setIsInviting(true)}
+          />
+        )}
+        {!isAlone && dueMemberCount > 0 && (
           <Button
             label={`Remind ${dueMemberCount}`}
             accessibilityLabel={`Remind ${pluralize(dueMemberCount, 'member')}`}
@@ -67,6 +86,7 @@ export function ProgressCard({ pool, summary }: { pool: Pool; summary: AdminSumm
         )}
       </View>
       {bar && <ProgressBar color="textOnColor" {...bar} />}
+      {isInviting && <InviteAdminSheet pool={pool} onClose={() => setIsInviting(false)} />}
     </Card>
   );
 }

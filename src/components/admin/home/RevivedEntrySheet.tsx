@@ -1,7 +1,7 @@
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
-import { useMemberAction } from '@/hooks/admin/useMembers';
+import { useMemberAction } from '@/hooks/admin/useMemberAction';
 import { getErrorMessage } from '@/services/api/errors';
 import type { Pool } from '@/services/api/models';
 import type { Schema } from '@/services/api/types';

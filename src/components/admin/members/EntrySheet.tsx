@@ -23,7 +23,7 @@ export function EntrySheet(props: EntrySheetProps) {
   const sheetProps = {
     isOpen: true,
     title: entry.name,
-    subtitle: `Entry · ${describeEntryState(entry)}`,
+    subtitle: `${entry.isManaged ? 'Managed entry' : 'Entry'} · ${describeEntryState(entry)}`,
     onClose,
   };
 

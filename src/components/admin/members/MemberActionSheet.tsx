@@ -1,5 +1,5 @@
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { useMemberAction } from '@/hooks/admin/useMembers';
+import { useMemberAction } from '@/hooks/admin/useMemberAction';
 import { getErrorMessage } from '@/services/api/errors';
 import type { Pool } from '@/services/api/models';
 import { buildConfirmation, type MemberAction } from '@/utils/admin/memberActions';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { PillSwitch } from '@/components/ui/PillSwitch';
 import { SearchField } from '@/components/ui/SearchField';
 import { spacing } from '@/constants/theme';
-import { useMemberSearch } from '@/hooks/admin/useMembers';
+import { useSearchText } from '@/hooks/admin/useSearch';
 import type { Pool } from '@/services/api/models';
 import { describeMembership } from '@/utils/admin/adminRows';
 import { describeOutcome, findUndoAction, type MemberAction } from '@/utils/admin/memberActions';
@@ -22,7 +22,7 @@ const LIST_OPTIONS = [
 ] as const;
 
 export function MembersScreen({ pool }: { pool: Pool }) {
-  const { searchText, setSearchText, search } = useMemberSearch();
+  const { searchText, setSearchText, search } = useSearchText();
   const [list, setList] = useState<'current' | 'removed'>('current');
   const [member, setMember] = useState<Member>();
   const [lastAction, setLastAction] = useState<MemberAction>();

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { IconButton } from '@/components/ui/IconButton';
 import { spacing } from '@/constants/theme';
-import { useMemberAction } from '@/hooks/admin/useMembers';
+import { useMemberAction } from '@/hooks/admin/useMemberAction';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { getErrorMessage } from '@/services/api/errors';
 import type { MemberAction } from '@/utils/admin/memberActions';

@@ -4,16 +4,18 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { palette, spacing } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/picks/useIsNarrow';
 import type { Pool } from '@/services/api/models';
 
 import { openOwnPicks } from './proxyNavigation';
 
 export function ProxyBanner({ pool, entryName }: { pool: Pool; entryName: string }) {
+  const isNarrow = useIsNarrow();
   return (
     <View style={styles.banner}>
-      <Icon name="people" color="textOnHighlight" />
+      {!isNarrow && <Icon name="people" color="textOnHighlight" />}
       <View style={styles.texts}>
-        <AppText role="heading" variant="subheading" color="textOnHighlight">
+        <AppText role="heading" variant="label" color="textOnHighlight">
           {pool.format === 'box' ? 'Claiming' : 'Picking'} for {entryName}
         </AppText>
         <AppText variant="caption" color="textOnHighlight">
@@ -35,6 +37,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
+    marginTop: spacing.xs,
     paddingVertical: spacing.sm,
     paddingHorizontal: spacing.gutter,
     backgroundColor: palette.highlight,

@@ -3,11 +3,18 @@ import { StyleSheet, View } from 'react-native';
 
 import { TeamBadge } from '@/components/teams/TeamBadge';
 import { AppText } from '@/components/ui/AppText';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { spacing } from '@/constants/theme';
-import { buildQuarters, QUARTER_INDEXES, SIDES, type ResultValues } from '@/schemas/result';
+import {
+  buildQuarters,
+  hasEveryBoxQuarter,
+  QUARTER_INDEXES,
+  SIDES,
+  type ResultValues,
+} from '@/schemas/result';
 import type { AdminGame, Pool } from '@/services/api/models';
 import type { Side } from '@/utils/admin/spreads';
 import { formatOrdinal } from '@/utils/formatNumber';
@@ -21,6 +28,8 @@ export function QuarterFields({ pool, game }: { pool: Pool; game: AdminGame }) {
   const { errors, isSubmitted } = useFormState<ResultValues>();
   const enteredQuarters = useWatch<ResultValues, 'quarters'>({ name: 'quarters' });
   const quarters = enteredQuarters ?? buildQuarters(game.feed.quarterScores);
+  const status = useWatch<ResultValues, 'status'>({ name: 'status' });
+  const isIncomplete = status === 'final' && !hasEveryBoxQuarter(pool, quarters);
   const hasFeed = pool.leagueId !== null;
   const getError = (index: number, side: Side) => errors.quarters?.[index]?.[side]?.message;
   const messages = QUARTER_INDEXES.flatMap((index) => SIDES.map((side) => getError(index, side)));
@@ -68,6 +77,9 @@ export function QuarterFields({ pool, game }: { pool: Pool; game: AdminGame }) {
       <AppText variant="caption" color="textSecondary">
         The running total at the end of each quarter. The 4th is before any overtime.
       </AppText>
+      {isIncomplete && (
+        <Banner tone="warning" message="A quarter has no winner until it has both scores." />
+      )}
       {hasFeed && enteredQuarters && (
         <Button
           label="Use the feed’s quarters"

@@ -10,7 +10,7 @@ import { usePoolSelection } from '@/hooks/pools/usePoolSelection';
 import { getWeekLabel } from '@/utils/weeks';
 
 import { AdminScreen } from '../AdminScreen';
-import { GameCardsSkeleton } from '../WeekGames';
+import { GameCardsSkeleton } from '../GameCards';
 import { ResultForm } from './ResultForm';
 
 export function ResultEditorScreen({ gameId }: { gameId: string }) {

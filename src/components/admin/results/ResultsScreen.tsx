@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { NoGamesState } from '@/components/pool/NoGamesState';
 import { WeekSelector } from '@/components/ui/WeekSelector';
 import { useAdminPool } from '@/contexts/AdminPoolContext';
 import { useAdminGames } from '@/hooks/admin/useAdminGames';
@@ -8,7 +9,7 @@ import { useRefreshPool } from '@/hooks/pools/useRefreshPool';
 import type { AdminGame } from '@/services/api/models';
 
 import { AdminScreen } from '../AdminScreen';
-import { WeekGames } from '../WeekGames';
+import { GameCards } from '../GameCards';
 import { ResultCard } from './ResultCard';
 
 export function ResultsScreen() {
@@ -18,6 +19,8 @@ export function ResultsScreen() {
   const gamesQuery = useAdminGames(pool.id, week);
 
   function openEditor(game: AdminGame) {
+    // Saving the week's last final advances the current week, which the list must not follow.
+    selectWeek(game.week);
     router.push({
       pathname: '/pools/[poolId]/admin/results',
       params: { poolId: pool.id, week: game.week, gameId: game.id },
@@ -36,12 +39,16 @@ export function ResultsScreen() {
       }
       onRefresh={refreshPool}
     >
-      <WeekGames
-        gamesQuery={gamesQuery}
-        renderGame={(game) => (
-          <ResultCard pool={pool} game={game} onPress={() => openEditor(game)} />
-        )}
-      />
+      {week === null ? (
+        <NoGamesState pool={pool} />
+      ) : (
+        <GameCards
+          gamesQuery={gamesQuery}
+          renderGame={(game) => (
+            <ResultCard pool={pool} game={game} onPress={() => openEditor(game)} />
+          )}
+        />
+      )}
     </AdminScreen>
   );
 }

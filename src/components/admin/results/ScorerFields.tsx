@@ -2,26 +2,26 @@ import { useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { TeamBadge } from '@/components/teams/TeamBadge';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
-import { useRowStyles } from '@/components/ui/RowContent';
 import { SectionHeading } from '@/components/ui/SectionHeading';
-import { StatusLabel } from '@/components/ui/StatusLabel';
 import { spacing } from '@/constants/theme';
 import { buildScorers, MAX_SCORER_COUNT, type ResultValues, type Scorer } from '@/schemas/result';
 import type { AdminGame, Pool } from '@/services/api/models';
-import { getTeam } from '@/utils/picks/games';
 
+import { ScorerRow } from './ScorerRow';
 import { ScorerSheet } from './ScorerSheet';
 
 function isSameScorer(first: Scorer, second?: Scorer): boolean {
   return first.team === second?.team && first.playerName === second.playerName;
 }
 
+function getResetLabel(hasFeed: boolean, game: AdminGame): string {
+  if (hasFeed) return 'Use the feed’s scorers';
+  return game.feed.touchdownScorers ? 'Use the imported scorers' : 'Mark as not recorded';
+}
+
 export function ScorerFields({ pool, game }: { pool: Pool; game: AdminGame }) {
-  const rowStyles = useRowStyles();
   const { setValue } = useFormContext<ResultValues>();
   const enteredScorers = useWatch<ResultValues, 'scorers'>({ name: 'scorers' });
   const [search, setSearch] = useState<{ replacedScorer?: Scorer }>();
@@ -46,30 +46,13 @@ export function ScorerFields({ pool, game }: { pool: Pool; game: AdminGame }) {
           detail={hasFeed && !enteredScorers ? 'From the feed' : undefined}
         />
         {scorers.map((scorer, index) => (
-          <View key={index} style={[rowStyles.row, styles.row]}>
-            <TeamBadge team={getTeam(game, scorer.team)} size={34} />
-            <View style={styles.fill}>
-              <AppText variant="label">{scorer.playerName}</AppText>
-              {scorer.isUnmatched && (
-                <StatusLabel icon="warning" color="warning" label="Not on the roster" />
-              )}
-            </View>
-            {scorer.isUnmatched && (
-              <Button
-                label="Choose"
-                accessibilityLabel={`Choose the player for ${scorer.playerName}`}
-                variant="outlined"
-                isCompact
-                onPress={() => setSearch({ replacedScorer: scorer })}
-              />
-            )}
-            <IconButton
-              icon="close"
-              label={`Remove ${scorer.playerName}`}
-              color="textSecondary"
-              onPress={() => setScorers(scorers.filter((item) => item !== scorer))}
-            />
-          </View>
+          <ScorerRow
+            key={index}
+            game={game}
+            scorer={scorer}
+            onReplace={() => setSearch({ replacedScorer: scorer })}
+            onRemove={() => setScorers(scorers.filter((item) => item !== scorer))}
+          />
         ))}
       </View>
       {scorers.length === 0 && (
@@ -99,9 +82,9 @@ export function ScorerFields({ pool, game }: { pool: Pool; game: AdminGame }) {
           />
         )}
       </View>
-      {hasFeed && enteredScorers && (
+      {enteredScorers && (
         <Button
-          label="Use the feed’s scorers"
+          label={getResetLabel(hasFeed, game)}
           variant="text"
           icon="arrow-undo-outline"
           isCompact
@@ -123,7 +106,6 @@ export function ScorerFields({ pool, game }: { pool: Pool; game: AdminGame }) {
 
 const styles = StyleSheet.create({
   section: { gap: spacing.sm, paddingBottom: spacing.sm },
-  row: { gap: spacing.sm },
   actions: { flexDirection: 'row', gap: spacing.sm },
   fill: { flex: 1 },
 });

@@ -67,7 +67,7 @@ export function ScorerSheet({ poolId, game, replacedScorer, onSelect, onClose }:
           />
         ))}
         {(players.length === 0 || players.length > MAX_ROW_COUNT) && (
-          <AppText variant="caption" color="textSecondary" style={styles.note}>
+          <AppText variant="caption" color="textSecondary" align="center" style={styles.note}>
             {players.length === 0
               ? 'No one on either roster matches. Type the full name to add it anyway.'
               : `Search to find the other ${players.length - MAX_ROW_COUNT}.`}
@@ -103,4 +103,4 @@ export function ScorerSheet({ poolId, game, replacedScorer, onSelect, onClose }:
   );
 }
 
-const styles = StyleSheet.create({ note: { paddingTop: spacing.sm } });
+const styles = StyleSheet.create({ note: { paddingTop: spacing.md } });

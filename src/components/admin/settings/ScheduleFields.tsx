@@ -1,9 +1,12 @@
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { BoxGamePicker } from '@/components/createPool/BoxGamePicker';
 import { WeekFields } from '@/components/createPool/WeekFields';
 import { QueryView } from '@/components/QueryView';
+import { Button } from '@/components/ui/Button';
+import { ListRow } from '@/components/ui/ListRow';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { OptionList } from '@/components/ui/OptionList';
 import { SectionHeading } from '@/components/ui/SectionHeading';
@@ -12,19 +15,45 @@ import { useLeagues } from '@/hooks/leagues/useLeagues';
 import { usePoolGames } from '@/hooks/pools/usePoolGames';
 import type { PoolSettings } from '@/schemas/poolSettings';
 import type { Pool } from '@/services/api/models';
+import { getServerNow } from '@/store/serverClock';
+import { formatKickoff } from '@/utils/formatTime';
 import { formatMatchup } from '@/utils/picks/games';
+
+import { PrivateWeekFields } from './PrivateWeekFields';
 
 type ScheduleFieldsProps = { pool: Pool; format: PoolFormat };
 
-/** A private schedule plays all of its games, so it offers a choice only on becoming a Box pool. */
+/** The weeks that the pool plays, or its one game in a Box pool. */
 export function ScheduleFields({ pool, format }: ScheduleFieldsProps) {
   if (pool.leagueId !== null) return <LeagueFields pool={pool} format={format} />;
-  const isBecomingBox = format === 'box' && pool.format !== 'box';
-  return isBecomingBox && pool.weeks.length > 0 ? <PrivateGamePicker pool={pool} /> : null;
+  if (format !== 'box') return <PrivateWeekFields poolId={pool.id} />;
+  return pool.format !== 'box' && pool.weeks.length > 0 ? <PrivateGamePicker pool={pool} /> : null;
 }
 
 function LeagueFields({ pool, format }: ScheduleFieldsProps) {
   const leaguesQuery = useLeagues();
+  const [isChangingGame, setIsChangingGame] = useState(false);
+
+  if (format === 'box' && pool.boxGame && !isChangingGame) {
+    return (
+      <View>
+        <SectionHeading title="Game" />
+        <ListRow
+          title={formatMatchup(pool.boxGame)}
+          subtitle={formatKickoff(pool.boxGame.kickoff, getServerNow())}
+          trailing={
+            <Button
+              label="Change"
+              accessibilityLabel="Change the game"
+              variant="outlined"
+              isCompact
+              onPress={() => setIsChangingGame(true)}
+            />
+          }
+        />
+      </View>
+    );
+  }
   return (
     <QueryView query={leaguesQuery} skeleton={<ListSkeleton rowCount={2} label="Loading weeks" />}>
       {(leagues) => {

@@ -10,7 +10,8 @@ import { useSettingsForm } from '@/hooks/admin/useSettingsForm';
 import type { Pool } from '@/services/api/models';
 import { describeFreeze } from '@/utils/admin/adminRows';
 
-import { FrozenBasics, PoolBasics } from './PoolBasics';
+import { FrozenBasics } from './FrozenBasics';
+import { PoolBasics } from './PoolBasics';
 import { RuleSections } from './RuleSections';
 import { AdminScreen } from '../AdminScreen';
 

@@ -13,6 +13,7 @@ import { createThemedStyles } from '@/contexts/ThemeContext';
 import type { AdminGame } from '@/services/api/models';
 import {
   buildSpread,
+  describeFeedLine,
   describeSpread,
   isSpreadChanged,
   SPREAD_RANGE,
@@ -20,7 +21,7 @@ import {
   type SpreadDraft,
 } from '@/utils/admin/spreads';
 import { formatTime } from '@/utils/formatTime';
-import { formatMatchup, getVoidLabel, isGameOpen } from '@/utils/picks/games';
+import { formatMatchup } from '@/utils/picks/games';
 
 type SpreadCardProps = {
   game: AdminGame;
@@ -30,33 +31,7 @@ type SpreadCardProps = {
   onValidityChange: (isValid: boolean) => void;
 };
 
-export function SpreadCard(props: SpreadCardProps) {
-  const { game, hasFeed } = props;
-  const styles = useStyles();
-  if (isGameOpen(game)) return <OpenSpreadCard {...props} />;
-
-  const line = game.hasLine ? describeSpread(game, buildSpread(game.homeLine)) : 'No spread';
-  const feedNote = hasFeed && game.isLineOverridden ? ` · ${describeFeedLine(game)}` : '';
-  return (
-    <Card style={styles.closedCard}>
-      <View style={styles.texts}>
-        <AppText variant="label">{formatMatchup(game)}</AppText>
-        <AppText variant="caption" color="textSecondary">
-          {line}
-          {feedNote}
-        </AppText>
-      </View>
-      <StatusLabel icon="lock-closed" label={getVoidLabel(game) ?? 'Locked'} />
-    </Card>
-  );
-}
-
-function describeFeedLine(game: AdminGame): string {
-  const { homeLine } = game.feed;
-  return `Feed: ${homeLine === null ? 'no line' : describeSpread(game, buildSpread(homeLine))}`;
-}
-
-function OpenSpreadCard({ game, draft, hasFeed, onChange, onValidityChange }: SpreadCardProps) {
+export function SpreadCard({ game, draft, hasFeed, onChange, onValidityChange }: SpreadCardProps) {
   const styles = useStyles();
   // As the Stepper's key, it discards typed text on a reset.
   const [resetCount, setResetCount] = useState(0);
@@ -139,14 +114,18 @@ function OpenSpreadCard({ game, draft, hasFeed, onChange, onValidityChange }: Sp
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  closedCard: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   sides: {
     flexDirection: 'row',
     minHeight: 58,
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
-  center: { alignItems: 'center', justifyContent: 'center', minWidth: 64 },
+  center: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: 64,
+    paddingHorizontal: spacing.xs,
+  },
   controls: { padding: spacing.sm, paddingLeft: spacing.md },
   texts: { flex: 1 },
 }));

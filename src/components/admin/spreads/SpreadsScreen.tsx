@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { DiscardGuard } from '@/components/navigation/DiscardGuard';
+import { NoGamesState } from '@/components/pool/NoGamesState';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -13,11 +14,13 @@ import { useSpreadDrafts } from '@/hooks/admin/useSpreadDrafts';
 import { usePoolSelection } from '@/hooks/pools/usePoolSelection';
 import { useRefreshPool } from '@/hooks/pools/useRefreshPool';
 import { getErrorMessage } from '@/services/api/errors';
+import type { AdminGame } from '@/services/api/models';
 import { pluralize } from '@/utils/formatText';
 import { formatMatchup, isGameOpen } from '@/utils/picks/games';
 
 import { AdminScreen } from '../AdminScreen';
-import { WeekGames } from '../WeekGames';
+import { GameCards } from '../GameCards';
+import { LockedSpreadCard } from './LockedSpreadCard';
 import { SpreadCard } from './SpreadCard';
 
 export function SpreadsScreen() {
@@ -38,6 +41,22 @@ export function SpreadsScreen() {
   function handleSelectWeek(newWeek: number) {
     if (invalidMessage) toast.showError(invalidMessage);
     else selectWeek(newWeek);
+  }
+
+  function renderGame(game: AdminGame) {
+    const hasFeed = pool.leagueId !== null;
+    if (!isGameOpen(game)) return <LockedSpreadCard game={game} hasFeed={hasFeed} />;
+    return (
+      <SpreadCard
+        game={game}
+        draft={drafts.getDraft(game)}
+        hasFeed={hasFeed}
+        onChange={(draft) => drafts.setDraft(game, draft)}
+        onValidityChange={(isValid) =>
+          setValidityById((current) => ({ ...current, [game.id]: isValid }))
+        }
+      />
+    );
   }
 
   const footer = (hasChanges || drafts.error) && (
@@ -81,20 +100,11 @@ export function SpreadsScreen() {
           are notified.
         </AppText>
       )}
-      <WeekGames
-        gamesQuery={gamesQuery}
-        renderGame={(game) => (
-          <SpreadCard
-            game={game}
-            draft={drafts.getDraft(game)}
-            hasFeed={pool.leagueId !== null}
-            onChange={(draft) => drafts.setDraft(game, draft)}
-            onValidityChange={(isValid) =>
-              setValidityById((current) => ({ ...current, [game.id]: isValid }))
-            }
-          />
-        )}
-      />
+      {week === null ? (
+        <NoGamesState pool={pool} />
+      ) : (
+        <GameCards gamesQuery={gamesQuery} renderGame={renderGame} />
+      )}
       <DiscardGuard hasUnsavedChanges={hasChanges} />
     </AdminScreen>
   );

@@ -18,13 +18,24 @@ import {
   type AdjustmentValues,
 } from '@/schemas/adjustment';
 import { getErrorMessage } from '@/services/api/errors';
+import type { Member } from '@/utils/admin/memberText';
 import { formatSignedPoints } from '@/utils/formatNumber';
 
-import { EntrySearch, type FoundEntry } from './EntrySearch';
+import { MemberSearch, type SearchMatch } from '../MemberSearch';
+
+function listEntryMatches(member: Member): SearchMatch[] {
+  return member.entries
+    .filter(({ isRemoved }) => !isRemoved)
+    .map(({ id, name }) => ({
+      id,
+      name,
+      description: name === member.name ? undefined : member.name,
+    }));
+}
 
 export function AddAdjustmentSheet({ poolId, onClose }: { poolId: string; onClose: () => void }) {
   const addition = useAddAdjustment(poolId);
-  const [entry, setEntry] = useState<FoundEntry>();
+  const [entry, setEntry] = useState<SearchMatch>();
   const [arePointsValid, setArePointsValid] = useState(true);
   const { control, handleSubmit, formState } = useForm<AdjustmentValues>({
     resolver: zodResolver(adjustmentSchema),
@@ -32,7 +43,7 @@ export function AddAdjustmentSheet({ poolId, onClose }: { poolId: string; onClos
   });
   const points = useController({ control, name: 'points' });
 
-  function selectEntry(newEntry: FoundEntry) {
+  function selectEntry(newEntry: SearchMatch) {
     setEntry(newEntry);
     setArePointsValid(true);
   }
@@ -83,7 +94,13 @@ export function AddAdjustmentSheet({ poolId, onClose }: { poolId: string; onClos
           />
         </>
       ) : (
-        <EntrySearch poolId={poolId} onSelect={selectEntry} />
+        <MemberSearch
+          poolId={poolId}
+          label="Search entries or members"
+          listMatches={listEntryMatches}
+          endNote="Not here? Check the spelling, or look under Removed in Members."
+          onSelect={selectEntry}
+        />
       )}
     </Sheet>
   );

@@ -93,6 +93,7 @@ function AdjustmentRow({ item, onRemove }: { item: Adjustment; onRemove: () => v
           size={20}
           color="textSecondary"
           onPress={onRemove}
+          style={styles.remove}
         />
       }
     />
@@ -117,4 +118,8 @@ function RemoveAdjustmentSheet({ poolId, adjustment, onClose }: RemoveAdjustment
   );
 }
 
-const styles = StyleSheet.create({ action: { paddingTop: spacing.md }, points: { minWidth: 40 } });
+const styles = StyleSheet.create({
+  action: { paddingTop: spacing.md },
+  points: { minWidth: 40 },
+  remove: { marginRight: -spacing.md },
+});

@@ -1,7 +1,6 @@
+import { DestructiveButton } from '@/components/admin/DestructiveButton';
 import { AppText } from '@/components/ui/AppText';
 import { useDeleteGame, type ScheduleGame } from '@/hooks/schedule/useScheduleGames';
-
-import { DeleteButton } from '../DeleteButton';
 
 type DeleteGameButtonProps = { poolId: string; game: ScheduleGame; onDeleted: () => void };
 
@@ -16,12 +15,14 @@ export function DeleteGameButton({ poolId, game, onDeleted }: DeleteGameButtonPr
     );
   }
   return (
-    <DeleteButton
+    <DestructiveButton
       label="Delete game"
-      question="Delete this game?"
+      title="Delete this game?"
       consequence={`${game.away.name} @ ${game.home.name} leaves the schedule, with its spread and result. This can’t be undone.`}
-      deletion={deletion}
-      onDeleted={onDeleted}
+      confirmLabel="Delete"
+      cancelLabel="Don’t delete"
+      mutation={deletion}
+      onConfirm={() => deletion.mutate(undefined, { onSuccess: onDeleted })}
     />
   );
 }

@@ -1,50 +1,51 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import dayjs from 'dayjs';
 import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
+import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Stepper } from '@/components/ui/Stepper';
 import { NFL_TEAM_HINT } from '@/constants/teams';
-import {
-  hasResult,
-  useSaveGame,
-  type PrivateSchedule,
-  type ScheduleGame,
-} from '@/hooks/schedule/useScheduleGames';
+import type { ScheduleTeam } from '@/hooks/schedule/usePrivateSchedule';
+import { useSaveGame, type ScheduleGame } from '@/hooks/schedule/useScheduleGames';
+import { isPlayed } from '@/schemas/result';
 import { gameFormSchema, MAX_WEEK, type GameFormValues } from '@/schemas/schedule';
 import { getErrorMessage } from '@/services/api/errors';
 import { getServerNow } from '@/store/serverClock';
+import { getGameDefaults, type ShownWeek } from '@/utils/admin/gameDefaults';
 
 import { TeamNameField } from '../TeamNameField';
 import { DeleteGameButton } from './DeleteGameButton';
 import { GameStatusField } from './GameStatusField';
 import { KickoffField } from './KickoffField';
 
-const DEFAULT_KICKOFF_HOUR = 19;
-
 type GameSheetProps = {
   poolId: string;
   /** Undefined to add a game. */
   game: ScheduleGame | undefined;
-  teams: PrivateSchedule['teams'];
-  defaultWeek: number;
-  defaultKickoff: string | undefined;
+  teams: ScheduleTeam[];
+  shownWeek: ShownWeek;
   onSaved: (game: ScheduleGame) => void;
   onClose: () => void;
 };
 
-function buildFormValues({ game, defaultWeek, defaultKickoff }: GameSheetProps): GameFormValues {
-  const tomorrowEvening = dayjs(getServerNow()).add(1, 'day').hour(DEFAULT_KICKOFF_HOUR);
+function buildFormValues({ game, shownWeek }: GameSheetProps): GameFormValues {
+  if (!game) {
+    return {
+      awayTeam: '',
+      homeTeam: '',
+      status: 'scheduled',
+      ...getGameDefaults(shownWeek, getServerNow()),
+    };
+  }
   return {
-    awayTeam: game?.away.name ?? '',
-    homeTeam: game?.home.name ?? '',
-    week: game?.week ?? defaultWeek,
-    kickoff: dayjs(game?.kickoff ?? defaultKickoff ?? tomorrowEvening.startOf('hour')).toDate(),
-    status:
-      game?.status === 'postponed' || game?.status === 'cancelled' ? game.status : 'scheduled',
+    awayTeam: game.away.name,
+    homeTeam: game.home.name,
+    week: game.week,
+    kickoff: new Date(game.kickoff),
+    status: isPlayed(game.status) ? 'scheduled' : game.status,
   };
 }
 
@@ -57,7 +58,7 @@ export function GameSheet(props: GameSheetProps) {
     defaultValues: buildFormValues(props),
   });
   const submitGame = handleSubmit((values) => saveGame.mutate(values, { onSuccess: onSaved }));
-  const isMovingGame = game !== undefined && formState.dirtyFields.week;
+  const editedFields = game && formState.dirtyFields;
 
   return (
     <Sheet
@@ -70,6 +71,11 @@ export function GameSheet(props: GameSheetProps) {
     >
       <TeamNameField control={control} name="awayTeam" label="Away team" teams={teams} />
       <TeamNameField control={control} name="homeTeam" label="Home team" teams={teams} />
+      {(editedFields?.awayTeam || editedFields?.homeTeam) && (
+        <AppText variant="caption" color="textSecondary">
+          This changes who plays. To correct a team’s name everywhere, use Teams in Admin.
+        </AppText>
+      )}
       <KickoffField control={control} />
       <Controller
         control={control}
@@ -77,7 +83,9 @@ export function GameSheet(props: GameSheetProps) {
         render={({ field }) => (
           <Stepper
             label="Week"
-            description={isMovingGame ? 'Picks don’t follow a game to another week.' : undefined}
+            description={
+              editedFields?.week ? 'Picks don’t follow a game to another week.' : undefined
+            }
             min={0}
             max={MAX_WEEK}
             value={field.value}
@@ -86,7 +94,7 @@ export function GameSheet(props: GameSheetProps) {
           />
         )}
       />
-      {game && !hasResult(game) && <GameStatusField control={control} />}
+      {game && !isPlayed(game.status) && <GameStatusField control={control} />}
       {saveGame.error && <Banner tone="error" message={getErrorMessage(saveGame.error)} />}
       <Button
         label="Save game"

@@ -1,68 +1,64 @@
-import { useQueryClient } from '@tanstack/react-query';
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { AdminScreen } from '@/components/admin/AdminScreen';
+import { GameCards, GameCardsSkeleton } from '@/components/admin/GameCards';
 import { QueryView } from '@/components/QueryView';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { WeekSelector } from '@/components/ui/WeekSelector';
-import { spacing } from '@/constants/theme';
 import { useAdminPool } from '@/contexts/AdminPoolContext';
-import { usePrivateSchedule, type ScheduleGame } from '@/hooks/schedule/useScheduleGames';
-import { useListBottomPadding } from '@/hooks/useListBottomPadding';
-import { invalidatePool } from '@/services/query/queryKeys';
+import { useRefreshPool } from '@/hooks/pools/useRefreshPool';
+import { usePrivateSchedule } from '@/hooks/schedule/usePrivateSchedule';
+import { useScheduleGames, type ScheduleGame } from '@/hooks/schedule/useScheduleGames';
 
+import { ExcludedWeekBanner } from './ExcludedWeekBanner';
 import { GameSheet } from './GameSheet';
-import { ScheduleSkeleton } from './ScheduleSkeleton';
-import { WeekGames } from './WeekGames';
+import { ScheduleGameCard } from './ScheduleGameCard';
 
 export function ScheduleScreen() {
   const pool = useAdminPool();
-  const router = useRouter();
-  const queryClient = useQueryClient();
-  const paddingBottom = useListBottomPadding();
+  const refreshPool = useRefreshPool(pool.id);
   const scheduleQuery = usePrivateSchedule(pool.id);
   const [chosenWeek, setChosenWeek] = useState<number>();
   const [editedGame, setEditedGame] = useState<ScheduleGame | 'new'>();
-  const [lastSavedGame, setLastSavedGame] = useState<ScheduleGame>();
 
   const { weeks = [], teams = [], currentWeek, canAddGames } = scheduleQuery.data ?? {};
-  const week = [chosenWeek, currentWeek, weeks[0]?.week].find((number) =>
-    weeks.some((option) => option.week === number),
-  );
+  const week =
+    [chosenWeek, currentWeek, weeks[0]?.week].find((number) =>
+      weeks.some((option) => option.week === number),
+    ) ?? null;
+  const gamesQuery = useScheduleGames(pool.id, week);
   const openImport = () => router.push(`/pools/${pool.id}/admin/import`);
   const addButton = <Button label="Add game" icon="add" onPress={() => setEditedGame('new')} />;
 
   function showSavedGame(game: ScheduleGame) {
     setEditedGame(undefined);
-    setLastSavedGame(game);
     setChosenWeek(game.week);
   }
 
   return (
     <AdminScreen
-      isScrollable={false}
       title="Schedule"
       subtitle={pool.name}
       actions={[{ icon: 'cloud-upload-outline', label: 'Import games', onPress: openImport }]}
+      toolbar={
+        week !== null && <WeekSelector weeks={weeks} selectedWeek={week} onSelect={setChosenWeek} />
+      }
       footer={canAddGames && weeks.length > 0 && addButton}
+      onRefresh={refreshPool}
     >
-      <QueryView query={scheduleQuery} skeleton={<ScheduleSkeleton hasWeeks />}>
+      <QueryView query={scheduleQuery} skeleton={<GameCardsSkeleton />}>
         {() =>
-          typeof week === 'number' ? (
+          week !== null ? (
             <>
-              <WeekSelector weeks={weeks} selectedWeek={week} onSelect={setChosenWeek} />
-              <ScrollView
-                refreshControl={
-                  <PullToRefresh onRefresh={() => invalidatePool(queryClient, pool.id)} />
-                }
-                contentContainerStyle={[styles.games, { paddingBottom }]}
-              >
-                <WeekGames poolId={pool.id} week={week} onEdit={setEditedGame} />
-              </ScrollView>
+              <ExcludedWeekBanner pool={pool} week={week} />
+              <GameCards
+                gamesQuery={gamesQuery}
+                renderGame={(game) => (
+                  <ScheduleGameCard game={game} onPress={() => setEditedGame(game)} />
+                )}
+              />
             </>
           ) : (
             <EmptyState
@@ -81,8 +77,11 @@ export function ScheduleScreen() {
           poolId={pool.id}
           game={editedGame === 'new' ? undefined : editedGame}
           teams={teams}
-          defaultWeek={week ?? 1}
-          defaultKickoff={lastSavedGame?.week === week ? lastSavedGame?.kickoff : undefined}
+          shownWeek={{
+            week: week ?? pool.startWeek ?? 1,
+            isLastWeek: week === weeks.at(-1)?.week,
+            lastKickoff: gamesQuery.data?.at(-1)?.kickoff,
+          }}
           onSaved={showSavedGame}
           onClose={() => setEditedGame(undefined)}
         />
@@ -90,5 +89,3 @@ export function ScheduleScreen() {
     </AdminScreen>
   );
 }
-
-const styles = StyleSheet.create({ games: { flexGrow: 1, gap: spacing.sm } });

@@ -2,37 +2,27 @@ import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { PillSwitch } from '@/components/ui/PillSwitch';
-import { Screen } from '@/components/ui/Screen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { useToast } from '@/components/ui/Toast';
 import { importFiles, type ImportKind } from '@/constants/importFiles';
+import { useAdminPool } from '@/contexts/AdminPoolContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { usePool } from '@/hooks/pools/usePool';
 
 import { ExampleTable } from './ExampleTable';
-import type { ImportStepProps } from './types';
+import { ImportStep, type ImportStepProps } from './ImportStep';
 
 const KIND_OPTIONS = (['games', 'players', 'touchdowns'] as const).map((value) => ({
   value,
   label: importFiles[value].label,
 }));
 
-type ChooseFileStepProps = ImportStepProps & {
-  poolId: string;
-  kind: ImportKind;
-  onKindChange: (kind: ImportKind) => void;
-};
+type ChooseFileStepProps = ImportStepProps & { onKindChange: (kind: ImportKind) => void };
 
-export function ChooseFileStep({
-  header,
-  fileImport,
-  poolId,
-  kind,
-  onKindChange,
-}: ChooseFileStepProps) {
+export function ChooseFileStep({ fileImport, onKindChange }: ChooseFileStepProps) {
+  const { kind } = fileImport;
   const toast = useToast();
   const { sharing } = useServices();
-  const hasPlayers = usePool(poolId).data?.format === 'tdcalls';
+  const hasPlayers = useAdminPool().format === 'tdcalls';
   const { label, summary, rows, optionalColumns } = importFiles[kind];
 
   function shareTemplate() {
@@ -43,8 +33,8 @@ export function ChooseFileStep({
   }
 
   return (
-    <Screen
-      header={header}
+    <ImportStep
+      fileImport={fileImport}
       footer={
         <>
           <Button label="Choose file" icon="document-outline" onPress={fileImport.chooseFile} />
@@ -74,6 +64,6 @@ export function ChooseFileStep({
         icon="eye-outline"
         message="You’ll see a preview first. Nothing changes until you confirm."
       />
-    </Screen>
+    </ImportStep>
   );
 }

@@ -5,14 +5,13 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { ListRow } from '@/components/ui/ListRow';
-import { Screen } from '@/components/ui/Screen';
 import { spacing } from '@/constants/theme';
 import { rowErrorsSchema } from '@/schemas/schedule';
 import { ApiError, getErrorMessage, isTransientError } from '@/services/api/errors';
 
-import type { ImportStepProps } from './types';
+import { ImportStep, type ImportStepProps } from './ImportStep';
 
-export function FileErrorStep({ header, fileImport, error }: ImportStepProps & { error: Error }) {
+export function FileErrorStep({ fileImport, error }: ImportStepProps & { error: Error }) {
   const message = getErrorMessage(error);
   const rowErrors =
     error instanceof ApiError && rowErrorsSchema.safeParse(error.extra.rowErrors).data;
@@ -22,22 +21,22 @@ export function FileErrorStep({ header, fileImport, error }: ImportStepProps & {
     const retryPreview = async () =>
       fileImport.previewWithAnswers(fileImport.upload?.answers ?? {});
     return (
-      <Screen header={header}>
+      <ImportStep fileImport={fileImport}>
         <ErrorState title="The file wasn’t sent" message={message} onRetry={retryPreview} />
-      </Screen>
+      </ImportStep>
     );
   }
   if (!rowErrors) {
     return (
-      <Screen header={header}>
+      <ImportStep fileImport={fileImport}>
         <EmptyState icon="document-text-outline" title="Can’t import this file" message={message}>
           {chooseButton}
         </EmptyState>
-      </Screen>
+      </ImportStep>
     );
   }
   return (
-    <Screen header={header} footer={chooseButton} isScrollable={false}>
+    <ImportStep fileImport={fileImport} footer={chooseButton} isScrollable={false}>
       <FlatList
         data={rowErrors}
         renderItem={({ item: { row, column, cause } }) => (
@@ -46,7 +45,7 @@ export function FileErrorStep({ header, fileImport, error }: ImportStepProps & {
         ListHeaderComponent={<Banner tone="error" message={message} />}
         contentContainerStyle={styles.content}
       />
-    </Screen>
+    </ImportStep>
   );
 }
 

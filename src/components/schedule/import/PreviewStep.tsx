@@ -5,8 +5,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
-import { Screen } from '@/components/ui/Screen';
-import { importFiles, type ImportKind } from '@/constants/importFiles';
+import { importFiles } from '@/constants/importFiles';
 import { spacing } from '@/constants/theme';
 import type { ImportReport } from '@/hooks/schedule/useFileImport';
 import { getErrorMessage } from '@/services/api/errors';
@@ -14,11 +13,10 @@ import { getServerNow } from '@/store/serverClock';
 import { pluralize } from '@/utils/formatText';
 import { formatDate, formatTime } from '@/utils/formatTime';
 
+import { ImportStep, type ImportStepProps } from './ImportStep';
 import { PreviewSummary } from './PreviewSummary';
-import type { ImportStepProps } from './types';
 
 type PreviewStepProps = ImportStepProps & {
-  kind: ImportKind;
   report: ImportReport;
   onImported: () => void;
 };
@@ -28,7 +26,7 @@ function describeChange({ description, kickoff }: ImportReport['changes'][number
   return `${formatDate(kickoff, getServerNow())}, ${formatTime(kickoff)} · ${description}`;
 }
 
-export function PreviewStep({ header, fileImport, kind, report, onImported }: PreviewStepProps) {
+export function PreviewStep({ fileImport, report, onImported }: PreviewStepProps) {
   const changeCount = report.createdCount + report.updatedCount;
   const unlistedCount = changeCount - report.changes.length;
   const footer = (
@@ -38,7 +36,7 @@ export function PreviewStep({ header, fileImport, kind, report, onImported }: Pr
       )}
       {changeCount > 0 ? (
         <Button
-          label={`Import ${pluralize(changeCount, importFiles[kind].itemName)}`}
+          label={`Import ${pluralize(changeCount, importFiles[fileImport.kind].itemName)}`}
           isLoading={fileImport.isApplying}
           onPress={() => fileImport.applyFile(onImported)}
         />
@@ -49,7 +47,7 @@ export function PreviewStep({ header, fileImport, kind, report, onImported }: Pr
   );
 
   return (
-    <Screen header={header} footer={footer} isScrollable={false}>
+    <ImportStep fileImport={fileImport} footer={footer} isScrollable={false}>
       <FlatList
         data={report.changes}
         renderItem={({ item: change }) => (
@@ -77,7 +75,7 @@ export function PreviewStep({ header, fileImport, kind, report, onImported }: Pr
         }
         contentContainerStyle={styles.content}
       />
-    </Screen>
+    </ImportStep>
   );
 }
 

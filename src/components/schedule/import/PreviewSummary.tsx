@@ -9,6 +9,8 @@ import type { FileImport, ImportAnswers, ImportReport } from '@/hooks/schedule/u
 import { pluralize } from '@/utils/formatText';
 import { getTimeZoneLabel } from '@/utils/timeZones';
 
+import { FreezeWarning } from './FreezeWarning';
+
 const MAX_NAMED_COLUMN_COUNT = 6;
 
 function describeAnswers({ season, isDayFirst, timezone }: ImportAnswers = {}): string {
@@ -58,6 +60,7 @@ export function PreviewSummary({ report, fileImport }: PreviewSummaryProps) {
           action={{ label: 'Change', onPress: () => fileImport.previewWithAnswers({}) }}
         />
       ) : null}
+      <FreezeWarning report={report} />
       {report.ignoredLineCount > 0 && (
         <Banner
           tone="warning"

@@ -3,14 +3,13 @@ import { useState } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { OptionList } from '@/components/ui/OptionList';
-import { Screen } from '@/components/ui/Screen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { TextField } from '@/components/ui/TextField';
 import type { ImportAnswers } from '@/hooks/schedule/useFileImport';
 import { ApiError } from '@/services/api/errors';
 import { listTimeZoneOptions } from '@/utils/timeZones';
 
-import type { ImportStepProps } from './types';
+import { ImportStep, type ImportStepProps } from './ImportStep';
 
 const QUESTION_TITLES: Record<string, string> = {
   timezone_required: 'Time zone',
@@ -29,19 +28,15 @@ export function findQuestion(error: Error | null): ApiError | undefined {
   return error instanceof ApiError && error.code in QUESTION_TITLES ? error : undefined;
 }
 
-export function QuestionStep({
-  header,
-  fileImport,
-  question,
-}: ImportStepProps & { question: ApiError }) {
+export function QuestionStep({ fileImport, question }: ImportStepProps & { question: ApiError }) {
   // Nothing is preselected, so that a quick tap cannot shift every kickoff.
   const [answer, setAnswer] = useState<ImportAnswers>();
   const submitAnswer = () =>
     fileImport.previewWithAnswers({ ...fileImport.upload?.answers, ...answer });
 
   return (
-    <Screen
-      header={header}
+    <ImportStep
+      fileImport={fileImport}
       footer={<Button label="Continue" isDisabled={!answer} onPress={submitAnswer} />}
     >
       <SectionHeading title={QUESTION_TITLES[question.code] ?? ''} detail="For the whole file" />
@@ -73,6 +68,6 @@ export function QuestionStep({
           onChangeText={(season) => setAnswer(season.trim() ? { season } : undefined)}
         />
       )}
-    </Screen>
+    </ImportStep>
   );
 }

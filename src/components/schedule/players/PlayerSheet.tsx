@@ -1,11 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
+import { DestructiveButton } from '@/components/admin/DestructiveButton';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Sheet } from '@/components/ui/Sheet';
-import type { PrivateSchedule } from '@/hooks/schedule/useScheduleGames';
+import type { ScheduleTeam } from '@/hooks/schedule/usePrivateSchedule';
 import {
   useDeletePlayer,
   useSavePlayer,
@@ -14,14 +15,13 @@ import {
 import { playerFormSchema } from '@/schemas/schedule';
 import { getErrorMessage } from '@/services/api/errors';
 
-import { DeleteButton } from '../DeleteButton';
 import { TeamNameField } from '../TeamNameField';
 
 type PlayerSheetProps = {
   poolId: string;
   /** Undefined to add a player. */
   player: SchedulePlayer | undefined;
-  teams: PrivateSchedule['teams'];
+  teams: ScheduleTeam[];
   defaultTeamName: string;
   onSaved: (player: SchedulePlayer) => void;
   onClose: () => void;
@@ -79,13 +79,16 @@ export function PlayerSheet({
 type DeletePlayerButtonProps = { poolId: string; player: SchedulePlayer; onDeleted: () => void };
 
 function DeletePlayerButton({ poolId, player, onDeleted }: DeletePlayerButtonProps) {
+  const deletion = useDeletePlayer(poolId, player.id);
   return (
-    <DeleteButton
+    <DestructiveButton
       label="Delete player"
-      question={`Delete ${player.name}?`}
+      title={`Delete ${player.name}?`}
       consequence="Nobody will be able to call this player. You can add them again later."
-      deletion={useDeletePlayer(poolId, player.id)}
-      onDeleted={onDeleted}
+      confirmLabel="Delete"
+      cancelLabel="Don’t delete"
+      mutation={deletion}
+      onConfirm={() => deletion.mutate(undefined, { onSuccess: onDeleted })}
     />
   );
 }

@@ -8,7 +8,8 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/SearchField';
 import { spacing } from '@/constants/theme';
 import { useAdminPool } from '@/contexts/AdminPoolContext';
-import { usePrivateSchedule } from '@/hooks/schedule/useScheduleGames';
+import { useSearchText } from '@/hooks/admin/useSearch';
+import { usePrivateSchedule } from '@/hooks/schedule/usePrivateSchedule';
 import { useSchedulePlayers, type SchedulePlayer } from '@/hooks/schedule/useSchedulePlayers';
 
 import { PlayerList } from './PlayerList';
@@ -17,7 +18,7 @@ import { PlayerSheet } from './PlayerSheet';
 export function PlayersScreen() {
   const pool = useAdminPool();
   const router = useRouter();
-  const [search, setSearch] = useState('');
+  const { searchText, setSearchText, search } = useSearchText();
   const [editedPlayer, setEditedPlayer] = useState<SchedulePlayer | 'new'>();
   const [lastTeamName, setLastTeamName] = useState('');
   const playersQuery = useSchedulePlayers(pool.id, search);
@@ -30,7 +31,7 @@ export function PlayersScreen() {
 
   function showSavedPlayer(player: SchedulePlayer) {
     // A search could hide the new player.
-    if (editedPlayer === 'new') setSearch('');
+    if (editedPlayer === 'new') setSearchText('');
     setEditedPlayer(undefined);
     setLastTeamName(player.team.name);
   }
@@ -47,8 +48,8 @@ export function PlayersScreen() {
         <View style={styles.gutter}>
           <SearchField
             label="Search name, team or position"
-            value={search}
-            onChangeText={setSearch}
+            value={searchText}
+            onChangeText={setSearchText}
           />
         </View>
       )}
@@ -67,7 +68,7 @@ export function PlayersScreen() {
             </EmptyState>
           ) : (
             <EmptyState
-              icon="search"
+              icon="search-outline"
               title="No player matches"
               message="Check the spelling, or add the player."
             />

@@ -1,65 +1,8 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import { View } from 'react-native';
+import { useLocalSearchParams } from 'expo-router';
 
-import { PickHistoryList, PickHistorySkeleton } from '@/components/activity/PickHistoryList';
-import { EntrySwitcher } from '@/components/entries/EntrySwitcher';
-import { QueryView } from '@/components/QueryView';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { spacing } from '@/constants/theme';
-import { usePool } from '@/hooks/pools/usePool';
-
-/** `entryName` accompanies another member's `entryId`, which only the commissioner can open. */
-type HistoryParams = { poolId: string; entryId?: string; entryName?: string };
+import { PickHistoryScreen, type PickHistoryParams } from '@/components/activity/PickHistoryScreen';
 
 export default function HistoryRoute() {
-  const params = useLocalSearchParams<HistoryParams>();
-  const poolQuery = usePool(params.poolId);
-  const myEntries = poolQuery.data?.myEntries ?? [];
-  const entryId = params.entryId ?? myEntries[0]?.id;
-  const myEntry = myEntries.find((entry) => entry.id === entryId);
-
-  return (
-    <Screen
-      isScrollable={false}
-      header={
-        <ScreenHeader
-          title="Pick history"
-          subtitle={myEntry?.name ?? params.entryName}
-          onBack={router.back}
-        />
-      }
-    >
-      <QueryView
-        query={poolQuery}
-        skeleton={
-          <View style={{ paddingHorizontal: spacing.gutter }}>
-            <PickHistorySkeleton />
-          </View>
-        }
-      >
-        {(pool) => (
-          <>
-            {myEntry && myEntries.length > 1 && (
-              <EntrySwitcher
-                entries={myEntries}
-                selectedEntryId={myEntry.id}
-                onSelect={(id) => router.setParams({ entryId: id })}
-              />
-            )}
-            {entryId ? (
-              <PickHistoryList key={entryId} pool={pool} entryId={entryId} />
-            ) : (
-              <EmptyState
-                icon="receipt-outline"
-                title="You have no entry"
-                message="Add one on the pool’s Rules tab, and its picks will be listed here."
-              />
-            )}
-          </>
-        )}
-      </QueryView>
-    </Screen>
-  );
+  const { poolId, entryId, entryName } = useLocalSearchParams<PickHistoryParams>();
+  return <PickHistoryScreen poolId={poolId} entryId={entryId} entryName={entryName} />;
 }

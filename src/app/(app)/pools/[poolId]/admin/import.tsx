@@ -4,6 +4,6 @@ import { ImportScreen } from '@/components/schedule/import/ImportScreen';
 import { isImportKind } from '@/constants/importFiles';
 
 export default function ImportRoute() {
-  const { poolId, kind } = useLocalSearchParams<{ poolId: string; kind?: string }>();
-  return <ImportScreen poolId={poolId} initialKind={isImportKind(kind) ? kind : 'games'} />;
+  const { kind } = useLocalSearchParams<{ kind?: string }>();
+  return <ImportScreen initialKind={isImportKind(kind) ? kind : 'games'} />;
 }

@@ -1,30 +1,29 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DayHeading } from '@/components/picks/DayHeading';
-import { NoGamesState } from '@/components/pool/NoGamesState';
 import { QueryView } from '@/components/QueryView';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { SkeletonBlock } from '@/components/ui/SkeletonBlock';
 import { radii, spacing } from '@/constants/theme';
-import { useAdminPool } from '@/contexts/AdminPoolContext';
-import type { useAdminGames } from '@/hooks/admin/useAdminGames';
-import type { AdminGame } from '@/services/api/models';
 
-const SKELETON_CARD_COUNT = 5;
+const SKELETON_CARD_COUNT = 4;
 
-type WeekGamesProps = {
-  gamesQuery: ReturnType<typeof useAdminGames>;
-  renderGame: (game: AdminGame) => ReactNode;
+type ListedGame = { id: string; kickoff: string };
+
+type GameCardsProps<Game> = {
+  gamesQuery: UseQueryResult<Game[]>;
+  renderGame: (game: Game) => ReactNode;
 };
 
 /** A week's game cards under their days, with the loading, error and empty states. */
-export function WeekGames({ gamesQuery, renderGame }: WeekGamesProps) {
-  const pool = useAdminPool();
-  if (pool.weeks.length === 0) return <NoGamesState pool={pool} />;
-
+export function GameCards<Game extends ListedGame>({
+  gamesQuery,
+  renderGame,
+}: GameCardsProps<Game>) {
   return (
     <QueryView query={gamesQuery} skeleton={<GameCardsSkeleton />}>
       {(games) =>
@@ -49,7 +48,7 @@ export function WeekGames({ gamesQuery, renderGame }: WeekGamesProps) {
   );
 }
 
-function isFirstOfDay(game: AdminGame, previousGame?: AdminGame): boolean {
+function isFirstOfDay(game: ListedGame, previousGame?: ListedGame): boolean {
   return !previousGame || !dayjs(game.kickoff).isSame(previousGame.kickoff, 'day');
 }
 
@@ -58,7 +57,7 @@ export function GameCardsSkeleton() {
     <Skeleton label="Loading games" style={styles.cards}>
       <SkeletonBlock width={110} />
       {Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (
-        <SkeletonBlock key={index} height={112} radius={radii.card} />
+        <SkeletonBlock key={index} height={100} radius={radii.card} />
       ))}
     </Skeleton>
   );
