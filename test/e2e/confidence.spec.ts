@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { clickButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import type { League } from './support/League';
 import { getRejectedPicks, getSavedStatus, getTeamButton } from './support/picks';
@@ -12,7 +13,7 @@ async function getSavedWeights(user: User, pool: Pool) {
   return Object.fromEntries(picks.map(({ team, confidence }) => [team, confidence]));
 }
 
-async function createRankedPool(user: User, league: League, weights: Record<string, number>) {
+async function createPoolWithWeights(user: User, league: League, weights: Record<string, number>) {
   const pool = await user.createPool({ format: 'confidence' });
   const [firstPick, ...otherPicks] = Object.entries(weights).map(([team, confidence]) => {
     return { game: league.getGame(team), team, confidence };
@@ -25,7 +26,7 @@ async function submitWeights(page: Page, weights: number[]) {
   for (const [index, nickname] of NICKNAMES.entries()) {
     await page.getByRole('textbox', { name: `${nickname} weight` }).fill(String(weights[index]));
   }
-  await page.getByRole('button', { name: 'Save weights' }).click();
+  await clickButton(page, 'Save weights');
 }
 
 test('acceptance check 4: weights 4, 4, 2, 1 are blocked and 4, 3, 2, 1 save', async ({
@@ -33,9 +34,9 @@ test('acceptance check 4: weights 4, 4, 2, 1 are blocked and 4, 3, 2, 1 save', a
   league,
   openApp,
 }) => {
-  const pool = await createRankedPool(commissioner, league, { KC: 1, PHI: 2, SF: 3, MIN: 4 });
+  const pool = await createPoolWithWeights(commissioner, league, { KC: 1, PHI: 2, SF: 3, MIN: 4 });
   const page = await openApp({ user: commissioner, route: `/pools/${pool.id}` });
-  await page.getByRole('button', { name: 'Type weights' }).click();
+  await clickButton(page, 'Type weights');
 
   await submitWeights(page, [4, 4, 2, 1]);
 
@@ -58,7 +59,7 @@ test('dragging a game to the top reweights the open games around a locked one', 
   server,
   openApp,
 }) => {
-  const pool = await createRankedPool(commissioner, league, { PHI: 4, KC: 3, SF: 2, MIN: 1 });
+  const pool = await createPoolWithWeights(commissioner, league, { PHI: 4, KC: 3, SF: 2, MIN: 1 });
   await server.setTime(league.getGame('KC').kickoff);
   const page = await openApp({ user: commissioner, route: `/pools/${pool.id}` });
   const topHandle = await page.getByRole('button', { name: 'Reorder Eagles' }).boundingBox();
@@ -83,11 +84,11 @@ test('an offline order is reweighted around a pick that locked meanwhile', async
   openApp,
 }) => {
   errors.allowStatus(409);
-  const pool = await createRankedPool(commissioner, league, { PHI: 4, KC: 3, SF: 2, MIN: 1 });
+  const pool = await createPoolWithWeights(commissioner, league, { PHI: 4, KC: 3, SF: 2, MIN: 1 });
   const page = await openApp({ user: commissioner, route: `/pools/${pool.id}` });
   await getTeamButton(page, 'Chiefs').waitFor();
   await network.goOffline(page);
-  await page.getByRole('button', { name: 'Weight 1 for Vikings' }).click();
+  await clickButton(page, 'Weight 1 for Vikings');
   await page.getByRole('radio', { name: '4', exact: true }).click();
   await server.setTime(league.getGame('KC').kickoff);
 

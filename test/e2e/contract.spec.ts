@@ -1,10 +1,10 @@
 import { create as createHttpClient, type AxiosInstance } from 'axios';
 
 import { createFakeServer } from '../fakeServer';
-import { expect, test as baseTest } from './support/fixtures';
-import { LEAGUE_SEASON } from './support/League';
 import { SIGN_IN_CODE } from '../fakeServer/routes/auth';
 import { buildGame } from '../fixtures/games';
+import { expect, test as baseTest } from './support/fixtures';
+import { LEAGUE_SEASON } from './support/League';
 
 /** What the tests need from either server, besides HTTP. Both have the game KC at BUF. */
 interface Target {
@@ -57,7 +57,7 @@ async function createPool(target: Target) {
   return (await target.http.post('/pools', settings)).data;
 }
 
-// The Jest tests are only as true as the fake server, so both servers pass the same tests.
+// The Jest tests depend on the fake server matching the real one, so both run the same tests.
 for (const [serverName, test] of Object.entries({ real: realTest, fake: fakeTest })) {
   test.describe(`the ${serverName} server`, () => {
     test('signs a new user in without a display name', async ({ target }) => {
@@ -99,9 +99,7 @@ for (const [serverName, test] of Object.entries({ real: realTest, fake: fakeTest
       await target.advanceToKickoff();
       const { status, data } = await target.http.put(
         `/entries/${pool.myEntries[0].id}/weeks/1/picks`,
-        {
-          picks: [{ gameId, team: 'KC' }],
-        },
+        { picks: [{ gameId, team: 'KC' }] },
       );
       expect(status).toBe(409);
       expect(data).toMatchObject({

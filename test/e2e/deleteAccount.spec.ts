@@ -1,3 +1,4 @@
+import { clickButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 test('a member deletes their account and leaves the pool', async ({
@@ -12,10 +13,10 @@ test('a member deletes their account and leaves the pool', async ({
   const pool = await member.joinPool(await commissioner.createPool());
   const page = await openApp({ user: member, route: '/profile' });
 
-  await page.getByRole('button', { name: 'Delete account' }).click();
+  await clickButton(page, 'Delete account');
   await expect(page.getByText('Your entries are removed')).toBeVisible();
-  await page.getByRole('button', { name: 'Delete my account' }).click();
-  await page.getByRole('button', { name: 'Delete forever' }).click();
+  await clickButton(page, 'Delete my account');
+  await clickButton(page, 'Delete forever');
 
   await expect(page.getByRole('button', { name: 'Send code' })).toBeVisible();
   expect(await commissioner.get(`/pools/${pool.id}`)).toMatchObject({ entryCount: 1 });

@@ -1,16 +1,17 @@
 import type { Page } from '@playwright/test';
 
-import { expect, test as base } from './support/fixtures';
+import { clickButton } from './support/controls';
+import { expect, test as baseTest } from './support/fixtures';
 
-const WIDTH = 390;
-const TABS_Y = 85;
+const VIEWPORT_WIDTH = 390;
+const POOL_TABS_Y = 85;
 
-/** The Field, opened from My Pools, after going back from an entry's breakdown. */
-const test = base.extend<{ fieldPage: Page }>({
+/** The Field, after going back from an entry's breakdown. */
+const test = baseTest.extend<{ fieldPage: Page }>({
   fieldPage: async ({ commissioner, league: _league, openApp }, provide) => {
     const pool = await commissioner.createPool({ format: 'margin' });
     const page = await openApp({ user: commissioner, route: `/pools/${pool.id}?tab=field` });
-    await page.getByRole('button', { name: /^Dana \(you\)/ }).click();
+    await clickButton(page, /^Dana \(you\)/);
     await expect(page).toHaveURL(/entries/);
     await dragHorizontally(page, { fromX: 5, toX: 160, y: 400 });
     await expect(page).toHaveURL(/tab=field/);
@@ -31,18 +32,18 @@ async function dragHorizontally(
 test('a swipe from the right edge reopens the screen that a back swipe closed', async ({
   fieldPage,
 }) => {
-  await fieldPage.mouse.move(WIDTH - 2, TABS_Y);
+  await fieldPage.mouse.move(VIEWPORT_WIDTH - 2, POOL_TABS_Y);
   await fieldPage.mouse.down();
-  await fieldPage.mouse.move(WIDTH - 160, TABS_Y, { steps: 20 });
+  await fieldPage.mouse.move(VIEWPORT_WIDTH - 160, POOL_TABS_Y, { steps: 20 });
   await expect(fieldPage.getByTestId('right-edge-indicator')).toBeInViewport({ ratio: 0.1 });
   await fieldPage.mouse.up();
   await expect(fieldPage).toHaveURL(/entries/);
 });
 
 test('a drag on the Field or the week selector does not navigate', async ({ fieldPage }) => {
-  const weeks = await fieldPage.getByRole('tablist', { name: 'Weeks' }).boundingBox();
-  for (const y of [weeks!.y + 20, 500]) {
-    await dragHorizontally(fieldPage, { fromX: WIDTH - 20, toX: WIDTH - 180, y });
+  const weeksBox = await fieldPage.getByRole('tablist', { name: 'Weeks' }).boundingBox();
+  for (const y of [weeksBox!.y + 20, 500]) {
+    await dragHorizontally(fieldPage, { fromX: VIEWPORT_WIDTH - 20, toX: VIEWPORT_WIDTH - 180, y });
   }
   await fieldPage.getByRole('tab', { name: 'Standings' }).click();
   await expect(fieldPage).toHaveURL(/tab=standings/);

@@ -1,4 +1,6 @@
+import { clickButton } from './support/controls';
 import { expect, test } from './support/fixtures';
+import { getDigits, lockGridAndDrawDigits } from './support/grid';
 
 const DIGITS = [...'0123456789'];
 
@@ -12,17 +14,15 @@ test('acceptance check 8: the draw gives each digit once and ends claiming', asy
   await member.joinPool(pool);
   const memberPage = await openApp({ user: member, route: `/pools/${pool.id}` });
   for (const index of [1, 2, 3]) {
-    await memberPage.getByRole('button', { name: `Row ${index}, column ${index}: open` }).click();
+    await clickButton(memberPage, `Row ${index}, column ${index}: open`);
   }
   await expect(memberPage.getByRole('button', { name: /: Wen \(you\)/ })).toHaveCount(3);
 
   const commissionerPage = await openApp({ user: commissioner, route: `/pools/${pool.id}` });
-  for (const name of ['Lock grid', 'Lock', 'Draw digits', 'Draw']) {
-    await commissionerPage.getByRole('button', { name, exact: true }).click();
-  }
+  await lockGridAndDrawDigits(commissionerPage);
 
-  for (const team of ['Bills', 'Chiefs']) {
-    const digits = memberPage.getByRole('img', { name: new RegExp(`${team} digit \\d`) });
+  for (const nickname of ['Bills', 'Chiefs']) {
+    const digits = getDigits(memberPage, nickname);
     await expect(digits).toHaveCount(10);
     expect((await digits.allTextContents()).sort()).toEqual(DIGITS);
   }

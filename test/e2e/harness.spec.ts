@@ -1,6 +1,7 @@
 import { ApiClient } from './support/ApiClient';
 import { ErrorMonitor } from './support/ErrorMonitor';
 import { expect, test } from './support/fixtures';
+import { PRIVATE_SCHEDULE } from './support/League';
 
 test('scores a result that the league sends to the feed', async ({ league, commissioner }) => {
   const pool = await commissioner.createPool();
@@ -26,7 +27,7 @@ test('moves the clock of every worker', async ({ server, league, commissioner })
 });
 
 test('lists the pushes that the server sent', async ({ server, commissioner, member }) => {
-  const pool = await commissioner.createPool({ leagueId: null, season: null });
+  const pool = await commissioner.createPool(PRIVATE_SCHEDULE);
   await member.joinPool(pool);
   await member.put('/me/devices', { token: 'device-1', platform: 'ios' });
 

@@ -1,3 +1,4 @@
+import { clickButton } from './support/controls';
 import { enlargeTable } from './support/enlargeTable';
 import { expect, test } from './support/fixtures';
 
@@ -18,7 +19,7 @@ test('Standings jumps to the member’s row on page 40 without loading the pages
     },
   });
 
-  await page.getByRole('button', { name: 'Go to your row, 3950th' }).click();
+  await clickButton(page, 'Go to your row, 3950th');
 
   await expect(page.getByRole('button', { name: /^3950th, Dana/ })).toBeInViewport();
   expect([...new Set(offsets)]).toEqual([0, 3900]);

@@ -1,4 +1,20 @@
+import type { OpenApp } from './support/browserFixtures';
+import { clickButton } from './support/controls';
 import { expect, test } from './support/fixtures';
+import type { User } from './support/User';
+
+async function openAppAndRegisterDevice(openApp: OpenApp, user: User) {
+  let registration: Promise<unknown> | undefined;
+  const page = await openApp({
+    user,
+    // The response can arrive before `openApp` returns.
+    prepare: async (newPage) => {
+      registration = newPage.waitForResponse('**/me/devices');
+    },
+  });
+  await registration;
+  return page;
+}
 
 test('acceptance check 11: a member with an open pick 1 h before lock gets a push naming the pool', async ({
   server,
@@ -7,21 +23,38 @@ test('acceptance check 11: a member with an open pick 1 h before lock gets a pus
   member,
   openApp,
 }) => {
-  const pool = await member.joinPool(await commissioner.createPool({ name: 'Family Pool' }));
-  const page = await openApp({ user: member });
-  await page.waitForResponse((response) => response.url().endsWith('/me/devices'));
+  await member.joinPool(await commissioner.createPool({ name: 'Family Pool' }));
+  await openAppAndRegisterDevice(openApp, member);
 
   await server.setTimeBefore(league.getGame('KC').kickoff, { minutes: 60 });
   await server.runJobs();
 
+  await expect
+    .poll(() => server.listPushes())
+    .toMatchObject([
+      {
+        deviceToken: 'fake-push-token',
+        title: 'Family Pool',
+        body: 'Week 1: 4 picks due. Next lock in 1 hour.',
+      },
+    ]);
+});
+
+test('opening a reminder shows the picks of its week', async ({
+  server,
+  league,
+  commissioner,
+  openApp,
+}) => {
+  const pool = await commissioner.createPool();
+  const page = await openAppAndRegisterDevice(openApp, commissioner);
+  await server.setTimeBefore(league.getGame('KC').kickoff, { minutes: 60 });
+  await server.runJobs();
   await expect.poll(() => server.listPushes()).toHaveLength(1);
   const [push] = await server.listPushes();
-  expect(push).toMatchObject({
-    deviceToken: 'fake-push-token',
-    title: 'Family Pool',
-    body: 'Week 1: 4 picks due. Next lock in 1 hour.',
-  });
+
   await page.evaluate(`window.hashmark.pushGateway.emitOpen(${JSON.stringify(push)})`);
+
   await expect(page).toHaveURL(`/pools/${pool.id}?tab=picks&week=1`);
 });
 
@@ -35,7 +68,7 @@ test('a muted reminder sends no push but appears in the tab', async ({
   const page = await openApp({ user: commissioner, route: '/notification-settings' });
   await page.getByRole('switch', { name: '1 hour before lock' }).click();
   await expect.poll(() => commissioner.get('/me')).toMatchObject({ isFinalReminderEnabled: false });
-  await page.getByRole('button', { name: 'Back' }).click();
+  await clickButton(page, 'Back');
 
   await server.setTimeBefore(league.getGame('KC').kickoff, { minutes: 60 });
   await server.runJobs();
@@ -68,11 +101,11 @@ test('a commissioner’s message reaches a member on another device', async ({
   await expect(memberPage.getByText('Nothing yet')).toBeVisible();
   const page = await openApp({ user: commissioner, route: `/pools/${pool.id}/messages` });
 
-  await page.getByRole('button', { name: 'Write a message' }).click();
+  await clickButton(page, 'Write a message');
   await page.getByRole('textbox', { name: 'Message' }).fill('Bagels on <b>Monday</b>');
-  await page.getByRole('button', { name: 'Send' }).click();
+  await clickButton(page, /^Send$/);
 
-  await memberPage.getByRole('button', { name: /Bagels/ }).click();
+  await clickButton(memberPage, /Bagels/);
   await expect(memberPage).toHaveURL(`/pools/${pool.id}/messages`);
   await expect(memberPage.getByText('Bagels on <b>Monday</b>').last()).toBeVisible();
 });

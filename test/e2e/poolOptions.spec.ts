@@ -1,11 +1,6 @@
-import type { Page } from '@playwright/test';
-
+import { clickButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { getSavedStatus, getTeamButton } from './support/picks';
-
-function clickButton(page: Page, name: string) {
-  return page.getByRole('button', { name }).last().click();
-}
+import { getPendingStatus, getSavedStatus, getTeamButton } from './support/picks';
 
 test('the commissioner adds a managed entry and picks for it', async ({
   commissioner,
@@ -18,7 +13,7 @@ test('the commissioner adds a managed entry and picks for it', async ({
   await page.getByLabel('Entry name').fill('Grandpa');
   await clickButton(page, 'Add entry');
   await expect(page.getByRole('dialog')).toBeHidden();
-  await clickButton(page, 'Grandpa');
+  await clickButton(page, /^Grandpa/);
   await clickButton(page, 'Enter picks');
   await expect(page.getByText('Picking for Grandpa')).toBeVisible();
 
@@ -28,9 +23,23 @@ test('the commissioner adds a managed entry and picks for it', async ({
   const { items } = await commissioner.get(`/pools/${pool.id}/members?search=Grandpa`);
   const { picks } = await commissioner.get(`/entries/${items[0].id}/weeks/1/picks`);
   expect(picks).toMatchObject([{ team: 'KC', source: 'commissioner' }]);
+});
+
+test('“My entry” leaves a member’s picks for the commissioner’s own', async ({
+  commissioner,
+  member,
+  league,
+  openApp,
+}) => {
+  const pool = await member.joinPool(await commissioner.createPool({ allowsProxyPicks: true }));
+  await member.savePicks(pool, [{ game: league.getGame('KC'), team: 'KC' }]);
+  const route = `/pools/${pool.id}/admin/entries/${await member.getEntryId(pool)}`;
+  const page = await openApp({ user: commissioner, route });
+  await expect(page.getByText('Picking for Wen')).toBeVisible();
 
   await clickButton(page, 'My entry');
-  await expect(page.getByText('Picking for Grandpa')).toBeHidden();
+
+  await expect(page.getByText('Picking for Wen')).toBeHidden();
   await expect(page.getByText('0 of 4 picked')).toBeVisible();
 });
 
@@ -47,7 +56,7 @@ test('a tiebreak entered offline is saved, and survives a later pick', async ({
   await network.goOffline(page);
   await page.getByRole('textbox', { name: 'Total points' }).fill('38');
   await clickButton(page, 'Save tiebreak');
-  await expect(page.getByText('Pending – sends when you’re back online')).toBeVisible();
+  await expect(getPendingStatus(page)).toBeVisible();
 
   await network.goOnline(page);
   await expect(getSavedStatus(page)).toBeVisible();
@@ -69,9 +78,9 @@ test('a member joins a renewed pool from its notification', async ({
   const page = await openApp({ user: commissioner, route: `/pools/${pool.id}/admin` });
   await clickButton(page, 'Renew pool');
   await page.getByRole('radio', { name: 'Survivor' }).click();
-  await page.getByRole('button', { name: 'Next', exact: true }).click();
+  await clickButton(page, 'Next');
   await page.getByLabel('Pool name').fill('Office Survivor');
-  await page.getByRole('button', { name: 'Next', exact: true }).click();
+  await clickButton(page, 'Next');
   await clickButton(page, 'Create pool');
   await expect(page.getByText('Your pool is ready')).toBeVisible();
 

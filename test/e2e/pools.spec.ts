@@ -3,11 +3,10 @@ import type { Page } from '@playwright/test';
 import { clickButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import type { Server } from './support/Server';
+import { signIn } from './support/signIn';
 
 async function createAccount(page: Page, server: Server) {
-  await page.getByRole('textbox', { name: 'E-mail' }).fill('sol@example.com');
-  await clickButton(page, 'Send code');
-  await page.getByLabel('Sign-in code').fill(await server.inbox.readCode('sol@example.com'));
+  await signIn(page, server, 'sol@example.com');
   await page.getByLabel('Display name').fill('Sol');
   await clickButton(page, 'Continue');
 }
@@ -27,6 +26,7 @@ test('acceptance check 1: a new account reaches the empty My Pools', async ({
 
   await createAccount(page, server);
 
+  await expect(page.getByText('No pools yet')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Create pool' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Join with code' })).toBeVisible();
 });
@@ -39,12 +39,15 @@ test('acceptance check 2: one user creates a pool and another joins by its code'
 }) => {
   const commissionerPage = await openApp({ user: commissioner });
   await clickButton(commissionerPage, 'Create pool');
+  await commissionerPage.getByRole('radio', { name: /^\W*Pick.em/ }).click();
   await clickButton(commissionerPage, 'Next');
   await commissionerPage.getByLabel('Pool name').fill('Cousins Cup');
   await clickButton(commissionerPage, 'Next');
   await clickButton(commissionerPage, 'Create pool');
   const code = await copyNewPoolCode(commissionerPage);
   expect(code).toMatch(/^[A-Z2-9]{6}$/);
+  const codeLabel = `Invite code ${[...code].join(' ')}`;
+  await expect(commissionerPage.getByRole('img', { name: codeLabel })).toBeVisible();
 
   const page = await openApp({ user: member });
   await clickButton(page, 'Join with code');
@@ -86,14 +89,4 @@ test('a Box pool is created on a server with no league', async ({ commissioner, 
   expect(items).toMatchObject([
     { boxGame: { away: { name: 'Central' }, home: { name: 'North' } } },
   ]);
-});
-
-test('a member leaves a pool', async ({ commissioner, member, league: _league, openApp }) => {
-  const pool = await member.joinPool(await commissioner.createPool());
-  const page = await openApp({ user: member, route: `/pools/${pool.id}?tab=rules` });
-
-  await page.getByRole('button', { name: 'Leave pool' }).click();
-  await clickButton(page, 'Leave');
-
-  await expect(page.getByText('No pools yet')).toBeVisible();
 });

@@ -1,9 +1,10 @@
 import { importFiles } from '@/constants/importFiles';
 
 import { chooseFile } from './support/chooseFile';
+import { clickButton, clickButtons } from './support/controls';
 import { expect, test } from './support/fixtures';
-
-const PRIVATE_SCHEDULE = { leagueId: null, season: null };
+import { PRIVATE_SCHEDULE } from './support/League';
+import { addGame } from './support/schedule';
 
 test('imports games after two questions and a preview', async ({
   commissioner,
@@ -14,36 +15,31 @@ test('imports games after two questions and a preview', async ({
   const pool = await commissioner.createPool(PRIVATE_SCHEDULE);
   const page = await openApp({ user: commissioner, route: `/pools/${pool.id}/admin/schedule` });
 
-  await page.getByRole('button', { name: 'Import a file' }).click();
+  await clickButton(page, 'Import a file');
   await chooseFile(page, [
     'Fall league',
     'Wk;Date;Time;Visitor;Home',
     '1;04/09/2099;7:00 PM;Wildcats;Tigers',
   ]);
   await page.getByRole('radio', { name: /Day first/ }).click();
-  await page.getByRole('button', { name: 'Continue' }).click();
+  await clickButton(page, 'Continue');
   await page.getByRole('radio', { name: /Central Time/ }).click();
-  await page.getByRole('button', { name: 'Continue' }).click();
+  await clickButton(page, 'Continue');
   await expect(page.getByText('Wildcats @ Tigers')).toBeVisible();
   expect((await commissioner.get(`/pools/${pool.id}/games`)).totalCount).toBe(0);
-  await page.getByRole('button', { name: 'Import 1 game' }).click();
+  await clickButton(page, 'Import 1 game');
 
   await expect(page.getByRole('button', { name: /Wildcats.*@ Tigers/ })).toBeVisible();
   const { items } = await commissioner.get(`/pools/${pool.id}/games`);
   expect(items[0].kickoff).toBe('2099-09-05T00:00:00Z');
 });
 
-test('adds a game by form, then deletes it', async ({ commissioner, openApp }) => {
+test('deletes a game that was added by form', async ({ commissioner, openApp }) => {
   const pool = await commissioner.createPool(PRIVATE_SCHEDULE);
   const page = await openApp({ user: commissioner, route: `/pools/${pool.id}/admin/schedule` });
+  await addGame(page, 'Wildcats', 'Tigers');
 
-  await page.getByRole('button', { name: 'Add game' }).click();
-  await page.getByRole('textbox', { name: 'Away team' }).fill('Wildcats');
-  await page.getByRole('textbox', { name: 'Home team' }).fill('Tigers');
-  await page.getByRole('button', { name: 'Save game' }).click();
-  await page.getByRole('button', { name: /Wildcats.*@ Tigers/ }).click();
-  await page.getByRole('button', { name: 'Delete game' }).click();
-  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await clickButtons(page, /Wildcats.*@ Tigers/, 'Delete game', /^Delete$/);
 
   await expect(page.getByRole('heading', { name: 'No games yet' })).toBeVisible();
   await expect(page.getByRole('dialog')).toHaveCount(0);

@@ -4,6 +4,7 @@ import { clickButton, closeSheet } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { getSavedStatus, getTeamButton } from './support/picks';
 import { enterScores } from './support/results';
+import { addGame } from './support/schedule';
 
 async function createPrivatePool(page: Page) {
   await page.getByRole('radio', { name: /^\W*Pick/ }).click();
@@ -13,14 +14,6 @@ async function createPrivatePool(page: Page) {
   await clickButton(page, 'Next');
   await clickButton(page, 'Create pool');
   await closeSheet(page);
-}
-
-async function addGame(page: Page, awayTeam: string, homeTeam: string) {
-  await clickButton(page, 'Add game');
-  await page.getByRole('textbox', { name: 'Away team' }).fill(awayTeam);
-  await page.getByRole('textbox', { name: 'Home team' }).fill(homeTeam);
-  await clickButton(page, 'Save game');
-  await expect(page.getByRole('dialog')).toHaveCount(0);
 }
 
 async function pickTeams(page: Page, nicknames: string[]) {
@@ -47,17 +40,17 @@ test('runs a pool on a private schedule from creation to final standings', async
 
   const [pool] = (await commissioner.get('/pools')).items;
   const memberPage = await openApp({ user: member, route: `/join/${pool.inviteCode}` });
-  await memberPage.getByRole('dialog').getByRole('button', { name: /^Join/ }).click();
+  await clickButton(memberPage, 'Join pool');
   await pickTeams(memberPage, ['Hornets', 'Tigers']);
 
   const games = (await commissioner.get(`/pools/${pool.id}/games`)).items;
   await server.setTime(games.at(-1).kickoff);
   const adminPage = await openApp({ user: commissioner, route: `/pools/${pool.id}/admin/results` });
-  await adminPage.getByRole('button', { name: 'Wildcats' }).click();
+  await clickButton(adminPage, 'Wildcats');
   await enterScores(adminPage, { Wildcats: 14, Hornets: 17 });
   await clickButton(adminPage, 'Save and next game');
   await enterScores(adminPage, { Owls: 6, Tigers: 28 });
-  await clickButton(adminPage, 'Save');
+  await clickButton(adminPage, /^Save$/);
   await expect(adminPage.getByRole('button', { name: 'Owls 6 Tigers 28 Final' })).toBeVisible();
 
   await memberPage.getByRole('tab', { name: 'Standings' }).click();

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { clickButton, closeSheet } from './support/controls';
+import { clickButton, clickButtons, closeSheet } from './support/controls';
 import { expect, test } from './support/fixtures';
+import { getDigits, lockGridAndDrawDigits } from './support/grid';
 import { DEFAULT_GAMES, type League } from './support/League';
 import { getSavedStatus, getTeamButton } from './support/picks';
 import type { Server } from './support/Server';
@@ -18,7 +19,7 @@ async function pickChiefsByMargin(page: Page) {
   await clickButton(page, 'Save pick');
 }
 
-function callPlayer(page: Page) {
+function pickPlayer(page: Page) {
   return page.getByRole('checkbox', { name: PLAYER.player_name }).click();
 }
 
@@ -29,7 +30,7 @@ const PICK_FORMATS = [
   { label: 'Confidence', makePick: pickChiefs, expectedPoints: 4 },
   { label: 'Margin', makePick: pickChiefsByMargin, expectedPoints: 17 },
   { label: 'Survivor', makePick: pickChiefs, expectedPoints: 1, heading: 'Sole survivor' },
-  { label: 'Touchdown Calls', makePick: callPlayer, expectedPoints: 1 },
+  { label: 'Touchdown Calls', makePick: pickPlayer, expectedPoints: 1 },
 ];
 
 async function createPoolWithDefaults(page: Page, commissioner: User, formatLabel: string) {
@@ -37,13 +38,13 @@ async function createPoolWithDefaults(page: Page, commissioner: User, formatLabe
     .getByRole('radio', { name: formatLabel.replace(/'.*/, '') })
     .first()
     .click();
-  for (const name of ['Next', 'Next', 'Create pool']) await clickButton(page, name);
+  await clickButtons(page, 'Next', 'Next', 'Create pool');
   await closeSheet(page);
   return (await commissioner.get('/pools')).items[0];
 }
 
 /** Every away team wins 27–10. */
-async function playSeason(server: Server, league: League) {
+async function finishAllGames(server: Server, league: League) {
   const games = DEFAULT_GAMES.map(({ awayTeam, week }) => league.getGame(awayTeam, week));
   await server.setTime(games.at(-1)!.kickoff);
   for (const game of games) await league.finishGame(game, { awayScore: 27, homeScore: 10 });
@@ -67,7 +68,7 @@ for (const { label, makePick, expectedPoints, heading = 'Final standings' } of P
     await makePick(page);
     await expect(getSavedStatus(page)).toBeVisible();
 
-    await playSeason(server, league);
+    await finishAllGames(server, league);
 
     await page.getByRole('tab', { name: 'Standings' }).click();
     await expect(page.getByText(heading)).toBeVisible();
@@ -86,12 +87,10 @@ test('runs a Box pool from its defaults to the final standings', async ({
   const pool = await createPoolWithDefaults(commissionerPage, commissioner, 'Box');
   const page = await openApp({ user: member, route: `/join/${pool.inviteCode}` });
   await clickButton(page, 'Join pool');
-  await page.getByRole('button', { name: 'Row 1, column 1' }).first().click();
+  await clickButton(page, 'Row 1, column 1');
   await expect(page.getByRole('button', { name: /Wen \(you\)/ })).toHaveCount(1);
-  for (const name of ['Lock grid', 'Lock', 'Draw digits', 'Draw']) {
-    await clickButton(commissionerPage, name);
-  }
-  await expect(page.getByRole('img', { name: /Bills digit \d/ })).toHaveCount(10);
+  await lockGridAndDrawDigits(commissionerPage);
+  await expect(getDigits(page, 'Bills')).toHaveCount(10);
   const { rowDigits, colDigits } = await member.get(`/pools/${pool.id}/box`);
 
   await league.updateGame(league.getGame('KC'), {

@@ -1,11 +1,10 @@
 import { expect, test } from './support/fixtures';
+import { signIn } from './support/signIn';
 
 test('signs a returning user in with the mailed code', async ({ server, member, openApp }) => {
   const page = await openApp();
 
-  await page.getByRole('textbox', { name: 'E-mail' }).fill(member.email);
-  await page.getByRole('button', { name: 'Send code' }).click();
-  await page.getByLabel('Sign-in code').fill(await server.inbox.readCode(member.email));
+  await signIn(page, server, member.email);
 
   await expect(page.getByRole('tab', { name: 'My Pools' })).toBeVisible();
 });

@@ -1,16 +1,18 @@
 import type { Page } from '@playwright/test';
 
+import { clickButton } from './support/controls';
 import { expect, test } from './support/fixtures';
+import { PRIVATE_SCHEDULE } from './support/League';
 import type { Server } from './support/Server';
 import type { User } from './support/User';
 
 async function submitDeletion(page: Page, server: Server, user: User) {
   await page.goto(`${server.url}/delete-account`);
   await page.getByLabel('E-mail address').fill(user.email);
-  await page.getByRole('button', { name: 'Send code' }).click();
+  await clickButton(page, 'Send code');
   await page.getByLabel('6-digit code').fill(await server.inbox.readCode(user.email));
-  await page.getByRole('button', { name: 'Continue' }).click();
-  await page.getByRole('button', { name: 'Delete my account' }).click();
+  await clickButton(page, 'Continue');
+  await clickButton(page, 'Delete my account');
 }
 
 test('deletes an account from the web page', async ({ page, server, member }) => {
@@ -21,7 +23,7 @@ test('deletes an account from the web page', async ({ page, server, member }) =>
 });
 
 test('names the pool to reassign first', async ({ page, server, commissioner, member }) => {
-  await member.joinPool(await commissioner.createPool({ leagueId: null, season: null }));
+  await member.joinPool(await commissioner.createPool(PRIVATE_SCHEDULE));
 
   await submitDeletion(page, server, commissioner);
 
@@ -31,7 +33,7 @@ test('names the pool to reassign first', async ({ page, server, commissioner, me
 test('copies the code from the invite page', async ({ page, server }) => {
   await page.goto(`${server.url}/join/k7pm4q`);
 
-  await page.getByRole('button', { name: 'Copy code' }).click();
+  await clickButton(page, 'Copy code');
 
   await expect(page.getByRole('button', { name: 'Copied' })).toBeVisible();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('K7PM4Q');

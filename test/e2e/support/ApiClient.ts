@@ -6,32 +6,32 @@ export class ApiClient {
   ) {}
 
   get(path: string) {
-    return this.request('GET', path);
+    return this.sendRequest('GET', path);
   }
 
   post(path: string, body?: object) {
-    return this.request('POST', path, body);
+    return this.sendRequest('POST', path, body);
   }
 
   put(path: string, body?: object) {
-    return this.request('PUT', path, body);
+    return this.sendRequest('PUT', path, body);
   }
 
   patch(path: string, body?: object) {
-    return this.request('PATCH', path, body);
+    return this.sendRequest('PATCH', path, body);
   }
 
   delete(path: string) {
-    return this.request('DELETE', path);
+    return this.sendRequest('DELETE', path);
   }
 
   uploadCsv(path: string, content: string) {
     const form = new FormData();
     form.append('file', new Blob([content], { type: 'text/csv' }), 'upload.csv');
-    return this.request('POST', path, form);
+    return this.sendRequest('POST', path, form);
   }
 
-  private async request(method: string, path: string, body?: object) {
+  private async sendRequest(method: string, path: string, body?: object) {
     const isForm = body instanceof FormData;
     const response = await fetch(`${this.url}${path}`, {
       method,

@@ -40,12 +40,14 @@ export class Inbox {
   /** Waits for an unread message to `email` and returns the sign-in code in its body. */
   async readCode(email: string): Promise<string> {
     await expect
-      .poll(() => this.messagesByRecipient.has(email), { message: `No mail to ${email}` })
+      .poll(() => this.messagesByRecipient.has(email), {
+        message: `No message received for email=${email}`,
+      })
       .toBe(true);
     const message = this.messagesByRecipient.get(email) ?? '';
     this.messagesByRecipient.delete(email);
     const [code] = message.slice(message.indexOf('\r\n\r\n')).match(/\b\d{6}\b/) ?? [];
-    if (!code) throw new Error(`The mail to ${email} has no six-digit code:\n${message}`);
+    if (!code) throw new Error(`The message for email=${email} has no six-digit code:\n${message}`);
     return code;
   }
 }

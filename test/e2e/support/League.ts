@@ -1,6 +1,7 @@
 import type { ApiClient } from './ApiClient';
 
 export const LEAGUE_SEASON = { leagueId: 'nfl', season: '2030' };
+export const PRIVATE_SCHEDULE = { leagueId: null, season: null };
 
 const SEASON_PATH = `/${LEAGUE_SEASON.leagueId}/${LEAGUE_SEASON.season}`;
 const MILLISECONDS_PER_HOUR = 3_600_000;

@@ -29,10 +29,10 @@ export class Network {
   /** Leaves matching requests unanswered. Returns a function that releases them. */
   async holdRequests(page: Page, pattern: RequestPattern) {
     let releaseRequests = () => {};
-    const release = new Promise<void>((resolve) => (releaseRequests = resolve));
-    await this.intercept(page, pattern, async (route) => {
+    const released = new Promise<void>((resolve) => (releaseRequests = resolve));
+    await this.interceptRequests(page, pattern, async (route) => {
       this.heldRequests.add(route.request());
-      await release;
+      await released;
       this.heldRequests.delete(route.request());
       await route.fallback();
     });
@@ -43,7 +43,7 @@ export class Network {
   async failRequests(page: Page, pattern: RequestPattern, status = 500, body = SERVER_ERROR) {
     this.errors.allowStatus(status);
     let isFailing = true;
-    await this.intercept(page, pattern, (route) =>
+    await this.interceptRequests(page, pattern, (route) =>
       isFailing ? route.fulfill({ status, json: body }) : route.fallback(),
     );
     return () => {
@@ -51,7 +51,7 @@ export class Network {
     };
   }
 
-  /** Airplane mode. The page can still be reloaded, as an installed app can be restarted. */
+  /** Disconnects the page from the API. The page can still be reloaded, as an installed app can be restarted. */
   async goOffline(page: Page) {
     this.errors.allowOutage();
     await page.route(`${this.appUrl}/**`, async (route) =>
@@ -72,13 +72,17 @@ export class Network {
     await page.routeWebSocket(/.*/, (socket) => socket.close());
   }
 
-  private async intercept(page: Page, pattern: RequestPattern, handle: (route: Route) => unknown) {
+  private async interceptRequests(
+    page: Page,
+    pattern: RequestPattern,
+    handleRoute: (route: Route) => unknown,
+  ) {
     const [path = '', method] = pattern.split(' ').reverse();
     const pathPattern = new RegExp(`^${path.replace(/:\w+/g, '[^/]+')}$`);
     await page.route(
       (url) => url.origin !== this.appUrl && pathPattern.test(url.pathname),
       (route) =>
-        !method || route.request().method() === method ? handle(route) : route.fallback(),
+        !method || route.request().method() === method ? handleRoute(route) : route.fallback(),
     );
   }
 }

@@ -8,7 +8,7 @@ import { startWebServer } from './webServer';
 
 const SERVER_START_TIMEOUT_MILLISECONDS = 300_000;
 
-export interface OpenOptions {
+interface OpenOptions {
   /** Omit it to open the app signed out. */
   user?: User;
   route?: string;
@@ -18,11 +18,13 @@ export interface OpenOptions {
   prepare?: (page: Page) => Promise<unknown>;
 }
 
+export type OpenApp = (options?: OpenOptions) => Promise<Page>;
+
 interface TestFixtures {
   errors: ErrorMonitor;
   network: Network;
   /** Opens the app on a new device: each call has its own browser context and storage. */
-  openApp: (options?: OpenOptions) => Promise<Page>;
+  openApp: OpenApp;
 }
 
 interface WorkerFixtures {

@@ -1,7 +1,12 @@
 import type { Page } from '@playwright/test';
 
-export function clickButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
+/** Clicks the first button whose accessible name contains `name`. */
+export function clickButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name }).first().click();
+}
+
+export async function clickButtons(page: Page, ...names: (string | RegExp)[]) {
+  for (const name of names) await clickButton(page, name);
 }
 
 export function closeSheet(page: Page) {

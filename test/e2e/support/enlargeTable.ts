@@ -23,8 +23,8 @@ export async function enlargeTable(page: Page, user: User, path: string, size: T
     (route) => {
       const { searchParams } = new URL(route.request().url());
       const offset = Number(searchParams.get('offset'));
-      const length = Math.min(Number(searchParams.get('limit')), size.entryCount - offset);
-      const items = Array.from({ length }, (_, index) => buildRow(offset + index + 1));
+      const rowCount = Math.min(Number(searchParams.get('limit')), size.entryCount - offset);
+      const items = Array.from({ length: rowCount }, (_, index) => buildRow(offset + index + 1));
       offsets.push(offset);
       return route.fulfill({
         headers: { 'Access-Control-Allow-Origin': '*' },
