@@ -7,8 +7,10 @@ from hashmark.core.errors import ApiError, ConflictError, ForbiddenError, NotFou
 from hashmark.core.rate_limits import RateLimit, commit_failed_attempt, enforce_rate_limit
 from hashmark.games.entry_deadline import find_new_entry_error
 from hashmark.games.pool_schedule import PoolSchedule
+from hashmark.games.schemas import PoolGamePublic, build_game_public
 from hashmark.games.service import load_pool_schedule
 from hashmark.leagues.models import Schedule
+from hashmark.leagues.service import load_teams
 from hashmark.pool_setup.schemas import InvitePreviewPublic
 from hashmark.pools.access import PoolAccess
 from hashmark.pools.invite_codes import find_pool_by_code, normalize_invite_code
@@ -76,6 +78,15 @@ def find_join_error(
     return find_capacity_error(pool) if membership else find_new_entry_error(pool, schedule)
 
 
+async def describe_box_game(
+    session: AsyncSession, *, pool: Pool, schedule: PoolSchedule
+) -> PoolGamePublic | None:
+    if pool.box_game_id is None:
+        return None
+    teams = await load_teams(session, schedule_id=pool.schedule_id)
+    return build_game_public(schedule.get_game(pool.box_game_id), teams)
+
+
 async def preview_invite(
     session: AsyncSession, *, code: str, user: User, runtime: Runtime
 ) -> InvitePreviewPublic:
@@ -94,6 +105,7 @@ async def preview_invite(
         lock_rule=pool.lock_rule,
         uses_spread=pool.rules.uses_spread(pool),
         summary=pool.rules.build_rules_text(pool).picking[0],
+        box_game=await describe_box_game(session, pool=pool, schedule=schedule),
         joined_pool_id=pool.id if is_active(membership) else None,
         refusal_message=error.message if error else None,
     )

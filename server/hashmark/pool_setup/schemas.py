@@ -6,6 +6,7 @@ from pydantic import Field
 from hashmark.core.schemas import ApiModel, Kickoff, LongName, ShortName, SingleLineText
 from hashmark.formats.types import FormatKey
 from hashmark.games.pool_schedule import PoolStatus
+from hashmark.games.schemas import PoolGamePublic
 from hashmark.pools.models import LockRule
 from hashmark.pools.schemas import PoolName, PoolSettings
 
@@ -47,6 +48,7 @@ class InvitePreviewPublic(ApiModel):
     uses_spread: bool
     summary: str
     """How the format is played, in one sentence."""
+    box_game: PoolGamePublic | None
     joined_pool_id: UUID | None
     """Set when the caller is already a member."""
     refusal_message: str | None

@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.administration import create_box_pool
 from tests.support.pools import create_pool
 
 
@@ -16,6 +17,14 @@ def test_preview_describes_the_pool_without_joining(pool, member):
     preview = post_code(member, "preview", pool.body["inviteCode"])
     assert (preview["name"], preview["commissionerName"]) == ("Office Pool", "Dana")
     assert member.read("/pools")["items"] == []
+
+
+def test_preview_of_a_box_pool_names_its_game(league, commissioner, member):
+    code = create_box_pool(league, commissioner).body["inviteCode"]
+
+    game = post_code(member, "preview", code)["boxGame"]
+
+    assert (game["awayTeam"], game["homeTeam"]) == ("BAL", "KC")
 
 
 def test_joining_creates_one_entry(pool, member):
