@@ -1,6 +1,7 @@
 """The data of the Admin home."""
 
 from collections import Counter
+from uuid import UUID
 
 from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -13,39 +14,47 @@ from hashmark.formats.types import GameStatus
 from hashmark.games.pool_schedule import PoolWeek
 from hashmark.games.service import load_pool_schedule
 from hashmark.leagues.models import Player, Schedule
-from hashmark.picks.progress import EntryProgress, list_entry_progress
 from hashmark.pools.access import PoolAccess
 from hashmark.pools.models import Entry, Pool
+from hashmark.reminders.progress_groups import GroupedEntry, ProgressGroup, list_progress_groups
 from hashmark.standings.models import Adjustment
 
 
-def is_complete(progress: EntryProgress) -> bool:
-    """An entry that let the whole week lock has nothing due, but is not in."""
-    return progress.due_pick_count == 0 and progress.pick_count > 0
+def is_complete(group: ProgressGroup) -> bool:
+    """An entry with no pick in a fully locked week has nothing due, but is not complete."""
+    return group.due_pick_count == 0 and group.pick_count > 0
+
+
+def get_missing_sort_key(item: tuple[GroupedEntry, ProgressGroup]) -> tuple[int, str, UUID]:
+    entry, group = item
+    return group.pick_count, entry.name.casefold(), entry.id
 
 
 async def summarize_week(session: AsyncSession, *, pool: Pool, week: PoolWeek) -> WeekSummaryPublic:
-    has_picks = pool.rules.has_picks
-    progress = await list_entry_progress(session, pool=pool, week=week) if has_picks else []
-    missing = sorted(
-        (item for item in progress if not is_complete(item)),
-        key=lambda item: (item.pick_count, item.entry.name.casefold()),
-    )
+    groups = await list_progress_groups(session, pool_weeks=[(pool, week)])
+    entry_count = sum(len(group.entries) for group in groups)
+    missing = [
+        (entry, group) for group in groups if not is_complete(group) for entry in group.entries
+    ]
+    missing.sort(key=get_missing_sort_key)
     status_counts = Counter(game.result.status for game in week.games)
     return WeekSummaryPublic(
         week=week.number,
         label=week.label,
         next_lock_at=week.next_lock_time,
-        entry_count=len(progress),
-        complete_entry_count=len(progress) - len(missing),
+        entry_count=entry_count,
+        complete_entry_count=entry_count - len(missing),
         missing_entries=[
             MissingEntryPublic(
-                id=entry.id, name=entry.name, pick_count=pick_count, due_pick_count=due_pick_count
+                id=entry.id,
+                name=entry.name,
+                pick_count=group.pick_count,
+                due_pick_count=group.due_pick_count,
             )
-            for entry, pick_count, due_pick_count, _ in missing[:MAX_PAGE_SIZE]
+            for entry, group in missing[:MAX_PAGE_SIZE]
         ],
         due_member_count=len(
-            {item.entry.user_id for item in missing if item.due_pick_count and item.entry.user_id}
+            {entry.user_id for entry, group in missing if group.due_pick_count and entry.user_id}
         ),
         open_game_count=len(week.open_games),
         locked_game_count=len(week.playable_games) - len(week.open_games),

@@ -6,15 +6,14 @@ from dataclasses import dataclass, field
 from datetime import datetime
 from uuid import UUID
 
-from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from hashmark.core.text import format_count
 from hashmark.games.pool_schedule import PoolWeek
 from hashmark.notifications.models import NotificationKind
 from hashmark.notifications.outbox import NotificationDraft
-from hashmark.picks.progress import build_progress, load_selections
-from hashmark.pools.models import Entry, Pool
+from hashmark.pools.models import Pool
+from hashmark.reminders.progress_groups import list_progress_groups
 from hashmark.reminders.timing import format_duration
 
 
@@ -32,22 +31,16 @@ async def list_due_members(
     session: AsyncSession, *, pools: Sequence[Pool], weeks: Mapping[UUID, Sequence[PoolWeek]]
 ) -> list[DueMember]:
     """Return the members who have picks due in `weeks`, which is keyed by pool id."""
-    pools_by_id = {pool.id: pool for pool in pools}
-    entry_filter = col(Entry.pool_id).in_(pools_by_id) & ~col(Entry.is_removed)
-    week_numbers = {week.number for pool in pools for week in weeks[pool.id]}
-    selections = await load_selections(session, entry_filter=entry_filter, weeks=week_numbers)
+    pool_weeks = [(pool, week) for pool in pools for week in weeks[pool.id]]
     members: dict[tuple[UUID, UUID], DueMember] = {}
-    for entry in await session.exec(select(Entry).where(entry_filter)):
-        if entry.user_id is None:
+    for group in await list_progress_groups(session, pool_weeks=pool_weeks):
+        if not group.due_games:
             continue
-        pool = pools_by_id[entry.pool_id]
-        for week in weeks[pool.id]:
-            progress = build_progress(pool, entry, week, selections[entry.id, week.number])
-            if not progress.due_games:
-                continue
-            member = members.setdefault((pool.id, entry.user_id), DueMember(pool, entry.user_id))
-            member.weeks_by_lock_time |= {game.lock_time: week for game in progress.due_games}
-            member.pick_counts_by_week[week.number] += progress.due_pick_count
+        weeks_by_lock_time = {game.lock_time: group.week for game in group.due_games}
+        for user_id in filter(None, (entry.user_id for entry in group.entries)):
+            member = members.setdefault((group.pool.id, user_id), DueMember(group.pool, user_id))
+            member.weeks_by_lock_time |= weeks_by_lock_time
+            member.pick_counts_by_week[group.week.number] += group.due_pick_count
     return list(members.values())
 
 

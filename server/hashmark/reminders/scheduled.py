@@ -21,6 +21,7 @@ from hashmark.reminders.checks import (
     build_check,
     list_near_weeks,
     list_unchecked_pool_ids,
+    load_entry_digests,
     load_last_checks,
 )
 from hashmark.reminders.due_picks import build_reminder_drafts, list_due_members
@@ -78,9 +79,10 @@ async def check_pools(session: AsyncSession, pool_ids: Collection[UUID], *, now:
     rows = await load_last_checks(session, pool_ids=pool_ids)
     schedules = await load_pool_schedules(session, pools=[pool for pool, _ in rows], now=now)
     weeks = {pool.id: list_near_weeks(pool, schedules[pool.id]) for pool, _ in rows}
+    digests = await load_entry_digests(session, pool_ids=pool_ids)
     changed_pools = []
     for pool, last_check in rows:
-        check = build_check(pool, weeks[pool.id], now)
+        check = build_check(pool, weeks=weeks[pool.id], entry_digest=digests.get(pool.id), now=now)
         if last_check is None or last_check.fingerprint != check.fingerprint:
             changed_pools.append(pool)
         session.add(last_check.sqlmodel_update(check) if last_check else check)

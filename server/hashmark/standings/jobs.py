@@ -1,11 +1,12 @@
 """Scoring that no request does: after a feed import, and when the clock passes a lock."""
 
-from collections.abc import Collection
-from datetime import timedelta
+from collections.abc import Collection, Sequence
+from datetime import datetime, timedelta
 from functools import partial
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import text
+from sqlalchemy import Row, text
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -14,6 +15,7 @@ from hashmark.core.dependencies import DatabaseRuntime, Runtime
 from hashmark.pools.batches import process_pool_batch
 from hashmark.pools.locking import lock_pools
 from hashmark.pools.models import Pool
+from hashmark.standings.batch_limit import limit_batch
 from hashmark.standings.models import ScoringJob
 from hashmark.standings.scoring import score_pools
 
@@ -25,20 +27,26 @@ INSERT_JOBS = text("""
     INSERT INTO scoring_jobs (pool_id, game_ids)
     SELECT id, CAST(:game_ids AS uuid[]) FROM pools WHERE schedule_id = :schedule_id
 """)
-CLAIM_JOBS = text("""
-    DELETE FROM scoring_jobs
-    WHERE id = ANY(ARRAY(
-        SELECT id FROM scoring_jobs WHERE retry_at IS NULL OR retry_at <= :now
-        ORDER BY id LIMIT :batch_size FOR UPDATE SKIP LOCKED
-    ))
-    RETURNING pool_id, game_ids
+LOCK_FREE_JOBS = text("""
+    SELECT id, coalesce((SELECT entry_count FROM pools WHERE pools.id = pool_id), 0)
+    FROM scoring_jobs WHERE retry_at IS NULL OR retry_at <= :now
+    ORDER BY id LIMIT :batch_size FOR UPDATE SKIP LOCKED
 """)
+DELETE_JOBS = text("DELETE FROM scoring_jobs WHERE id = ANY(:job_ids) RETURNING pool_id, game_ids")
 
 
 async def enqueue_scoring_jobs(
     session: AsyncSession, *, schedule_id: UUID, game_ids: Collection[UUID]
 ) -> None:
     await execute_sql(session, INSERT_JOBS, schedule_id=schedule_id, game_ids=list(game_ids))
+
+
+async def claim_jobs(session: AsyncSession, *, now: datetime) -> Sequence[Row[Any]]:
+    rows = await execute_sql(session, LOCK_FREE_JOBS, now=now, batch_size=BATCH_SIZE)
+    job_ids = limit_batch([(job_id, entry_count) for job_id, entry_count in rows])
+    if not job_ids:
+        return []
+    return (await execute_sql(session, DELETE_JOBS, job_ids=job_ids)).all()
 
 
 async def score_games(
@@ -56,7 +64,7 @@ async def drain_scoring_jobs(runtime: DatabaseRuntime) -> None:
     while True:
         async with open_transaction(runtime.engine) as session:
             now = runtime.get_time()
-            jobs = (await execute_sql(session, CLAIM_JOBS, now=now, batch_size=BATCH_SIZE)).all()
+            jobs = await claim_jobs(session, now=now)
             if not jobs:
                 return
             game_ids = list({game_id for job in jobs for game_id in job.game_ids})
@@ -93,7 +101,8 @@ async def process_due_locks(runtime: Runtime) -> None:
     while True:
         async with open_transaction(runtime.engine) as session:
             is_due = col(Pool.next_lock_at) <= runtime.get_time()
-            pool_ids = (await session.exec(select(Pool.id).where(is_due).limit(BATCH_SIZE))).all()
+            statement = select(Pool.id, Pool.entry_count).where(is_due).limit(BATCH_SIZE)
+            pool_ids = limit_batch((await session.exec(statement)).all())
             if not pool_ids:
                 return
             failed_ids = await process_pool_batch(

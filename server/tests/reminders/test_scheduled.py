@@ -85,7 +85,7 @@ def test_unsent_push_expires_at_its_lock(server, league, commissioner):
     assert run_delivery(server) == []
 
 
-def test_only_the_living_entry_with_a_pick_due_is_reminded(server, league, commissioner, member):
+def test_only_the_active_entry_with_a_pick_due_is_reminded(server, league, commissioner, member):
     due_member = server.sign_in("Sol")
     pool = create_pool(league, commissioner, "survivor")
     pool.commissioner_entry.pick_teams("GB")
@@ -133,6 +133,37 @@ def test_member_who_joins_inside_a_window_is_reminded(server, pool, commissioner
     run_reminders(server)
 
     assert [read_kinds(user) for user in (commissioner, member)] == [[FINAL], [FINAL]]
+
+
+def test_member_who_joins_as_another_leaves_is_reminded(server, pool, member):
+    pool.join(member)
+    remind_before(pool.league, "KC", minutes=50)
+    member.post(f"{pool.path}/leave", expect=204)
+    new_member = pool.join(server.sign_in("Sol")).user
+
+    run_reminders(server)
+
+    assert read_kinds(new_member) == [FINAL]
+
+
+def test_member_who_is_handed_an_entry_inside_a_window_is_reminded(server, league, commissioner):
+    pool = create_pool(league, commissioner, allowsProxyPicks=True, shouldCreateEntry=False)
+    entry = commissioner.post(f"{pool.path}/managed-entries", json={"name": "Pop"}, expect=201)
+    remind_before(league, "KC", minutes=50)
+    commissioner.put(f"/entries/{entry['id']}/owner", json={"userId": commissioner.id}, expect=204)
+
+    run_reminders(server)
+
+    assert read_kinds(commissioner) == [FINAL]
+
+
+def test_pools_past_the_entry_limit_of_a_batch_are_reminded(league, commissioner, monkeypatch):
+    monkeypatch.setattr("hashmark.standings.batch_limit.MAX_BATCH_ENTRY_COUNT", 2)
+    pool_ids = [create_pool(league, commissioner).id for _ in range(5)]
+
+    remind_before(league, "KC", hours=1)
+
+    assert sorted(read_notifications(commissioner, "poolId")) == sorted(pool_ids)
 
 
 @pytest.mark.parametrize("day_offset", [-1, 2], ids=["Wednesday", "Saturday"])
