@@ -4,6 +4,7 @@ import csv
 import re
 from collections.abc import AsyncIterator, Iterator, Sequence
 from contextlib import ExitStack
+from functools import lru_cache
 from tempfile import SpooledTemporaryFile
 from typing import IO
 from urllib.parse import quote
@@ -15,6 +16,7 @@ Rows = AsyncIterator[Sequence[Cell]]
 
 MAX_MEMORY_SIZE = 1024 * 1024
 CHUNK_SIZE = 64 * 1024
+CELL_CACHE_SIZE = 1024
 # Excel reads a CSV file as UTF-8 only if it starts with a byte order mark.
 BYTE_ORDER_MARK = "\ufeff"
 # The escapes are the four signs' full-width forms, which East Asian versions of Excel accept.
@@ -49,8 +51,10 @@ async def build_csv_response(rows: Rows, *, file_name: str) -> CsvResponse:
         )
         file.write(BYTE_ORDER_MARK)
         writer = csv.writer(file)
+        # Nearly every name, team and number repeats a recent one.
+        format_cached_cell = lru_cache(CELL_CACHE_SIZE)(format_cell)
         async for row in rows:
-            writer.writerow(map(format_cell, row))
+            writer.writerow(map(format_cached_cell, row))
         # From here on, read_chunks closes the file.
         stack.pop_all()
     encoded_name = quote(UNSAFE_FILE_NAME_CHARACTERS.sub("-", file_name))
