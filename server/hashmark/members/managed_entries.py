@@ -16,7 +16,7 @@ from hashmark.pools.access import EntryAccess, PoolAccess
 from hashmark.pools.models import Entry
 from hashmark.pools.roster import count_member_entries, insert_entry, require_entry_allowance
 from hashmark.realtime.publisher import publish_pool_changes
-from hashmark.standings.scoring import refresh_pools
+from hashmark.standings.new_entries import rank_new_entry
 
 
 async def add_managed_entry(session: AsyncSession, *, access: PoolAccess, name: str) -> Entry:
@@ -27,7 +27,7 @@ async def add_managed_entry(session: AsyncSession, *, access: PoolAccess, name: 
     if error := find_new_entry_error(pool, await load_pool_schedule(session, pool=pool, now=now)):
         raise error
     entry = await insert_entry(session, pool=pool, user_id=None, name=name, now=now)
-    await refresh_pools(session, pools=[pool], now=now)
+    await rank_new_entry(session, pool=pool, entry=entry, now=now)
     record_audit_event(session, access, AuditAction.ENTRY_ADDED, entry_id=entry.id)
     return entry
 

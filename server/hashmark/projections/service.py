@@ -14,7 +14,7 @@ from hashmark.picks.visibility import can_view_picks
 from hashmark.pools.access import PoolAccess
 from hashmark.projections.schemas import ProjectionPage
 from hashmark.standings import tables
-from hashmark.standings.ranking import TOTAL_COLUMNS, WEEK_ORDER, build_score_sums
+from hashmark.standings.ranking_sql import TOTAL_COLUMNS, WEEK_ORDER, build_score_sums
 
 SELECT_PICK_GROUPS = text("""
     SELECT game_id, week, team, confidence, margin, player_name,

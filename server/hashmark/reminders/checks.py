@@ -54,7 +54,9 @@ async def load_last_checks(
     return (await session.exec(statement.where(col(Pool.id).in_(pool_ids)))).all()
 
 
-async def load_entry_digests(session: AsyncSession, *, pool_ids: Collection[UUID]) -> dict[UUID, str]:
+async def load_entry_digests(
+    session: AsyncSession, *, pool_ids: Collection[UUID]
+) -> dict[UUID, str]:
     """Return, by pool id, a hash of the entries that can pick and of their owners."""
     rows = await execute_sql(session, SELECT_ENTRY_DIGESTS, pool_ids=list(pool_ids))
     return {row.pool_id: row.digest for row in rows}

@@ -1,4 +1,4 @@
-"""The progress of whole pools: the format's rule runs once for each distinct set of picked games."""
+"""Due picks of whole pools. The format's rule runs once for each distinct set of games."""
 
 from collections.abc import Iterable
 from typing import NamedTuple

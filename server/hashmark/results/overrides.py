@@ -113,8 +113,3 @@ async def override_result(
     result = build_result(update, game) if update else None
     if await replace_override(session, access=access, game=game, result=result):
         await score_pools(session, pools=[access.pool], game_ids=[game.id], now=access.now)
-
-
-async def recalculate_standings(session: AsyncSession, *, access: PoolAccess) -> None:
-    record_audit_event(session, access, AuditAction.STANDINGS_RECALCULATED)
-    await score_pools(session, pools=[access.pool], game_ids=None, now=access.now)

@@ -16,6 +16,7 @@ from hashmark.pools.dependencies import (
 )
 from hashmark.results import adjustments, overrides
 from hashmark.results.listing import describe_admin_games
+from hashmark.results.recalculation import recalculate_pool
 from hashmark.results.schemas import (
     AdjustmentCreate,
     AdminGamePublic,
@@ -105,8 +106,10 @@ async def clear_shared_result(
 
 
 @router.post("/pools/{poolId}/standings/recalculate", status_code=HTTPStatus.NO_CONTENT)
-async def recalculate_standings(access: CommissionerWrite, session: SessionDep) -> None:
-    await overrides.recalculate_standings(session, access=access)
+async def recalculate_standings(
+    access: CommissionerRead, session: SessionDep, runtime: RuntimeDep
+) -> None:
+    await recalculate_pool(session, access=access, runtime=runtime)
 
 
 @router.post("/entries/{entryId}/adjustments", status_code=HTTPStatus.CREATED)

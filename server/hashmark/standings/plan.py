@@ -1,15 +1,23 @@
 """What one scoring run has to redo in one pool."""
 
-from collections.abc import Collection
+import sys
+from collections.abc import Collection, Sequence
 from dataclasses import dataclass, field
+from datetime import datetime
 from uuid import UUID
 
-from hashmark.box.state import BoxState
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from hashmark.box.state import BoxState, load_box_states
 from hashmark.games.pool_game import PoolGame
 from hashmark.games.pool_schedule import PoolSchedule, PoolWeek
+from hashmark.games.service import load_pool_schedules
 from hashmark.picks.saving import get_prediction_game
 from hashmark.pools.models import Pool
-from hashmark.standings.ranking import RankedWeek
+from hashmark.standings.week_ranking import RankedWeek, WeekChange
+
+AFTER_LAST_WEEK = sys.maxsize
+"""Ranking from this week on ranks the season table alone."""
 
 
 @dataclass
@@ -21,6 +29,8 @@ class ScoringPlan:
     """By week: the games whose picks are graded again."""
     first_ranked_week: int | None = None
     """Ranks are redone from this week on. None leaves every table as it is."""
+    unscored_weeks: set[int] = field(default_factory=set)
+    """The weeks that lose their table in this run."""
 
     def rank_from(self, week: int) -> None:
         if self.first_ranked_week is None or week < self.first_ranked_week:
@@ -46,8 +56,8 @@ class ScoringPlan:
             if week.number > first_week and week.has_final_game:
                 self.add_games(week, week.games)
 
-    def update_scored_weeks(self) -> set[int]:
-        """Store which weeks have a table, and return the ones that no longer do."""
+    def update_scored_weeks(self) -> None:
+        """Store which weeks have a table."""
         old_weeks = set(self.pool.scored_weeks)
         weeks = [
             week
@@ -58,14 +68,20 @@ class ScoringPlan:
             if week.number not in old_weeks:
                 self.add_games(week, week.games)
         self.pool.scored_weeks = [week.number for week in weeks]
-        unscored_weeks = old_weeks.difference(self.pool.scored_weeks)
-        for week_number in unscored_weeks:
+        self.unscored_weeks = old_weeks.difference(self.pool.scored_weeks)
+        for week_number in self.unscored_weeks:
             self.rank_from(week_number)
-        return unscored_weeks
 
-    def should_rank(self, week: int) -> bool:
+    def find_week_change(self, week: int) -> WeekChange | None:
+        """Return None for a week whose table stays as it is, or that has none."""
         first_week = self.first_ranked_week
-        return first_week is not None and week >= first_week and week in self.pool.scored_weeks
+        if first_week is None or week < first_week or week not in self.pool.scored_weeks:
+            return None
+        if week in self.changed_games:
+            return WeekChange.PICK_SCORES
+        if any(other_week < week for other_week in (*self.changed_games, *self.unscored_weeks)):
+            return WeekChange.EARLIER_WEEK
+        return WeekChange.ORDER
 
     def is_week_complete(self, week: PoolWeek) -> bool:
         can_score = self.pool.rules.can_score
@@ -93,3 +109,14 @@ class ScoringPlan:
             self.find_total_points(week),
             self.list_quarter_winner_ids(),
         )
+
+
+async def load_plans(
+    session: AsyncSession, *, pools: Sequence[Pool], now: datetime
+) -> list[ScoringPlan]:
+    """Return an empty plan for each pool."""
+    schedules = await load_pool_schedules(session, pools=pools, now=now)
+    boxes = await load_box_states(
+        session, pools=pools, schedules=schedules, should_load_all_claims=False
+    )
+    return [ScoringPlan(pool, schedules[pool.id], boxes.get(pool.id)) for pool in pools]

@@ -9,9 +9,9 @@ from hashmark.core.errors import ConflictError
 from hashmark.pools.access import PoolAccess
 from hashmark.pools.models import Pool
 from hashmark.standings.history import list_week_winners
-from hashmark.standings.ranking import find_scored_week_before
 from hashmark.standings.schemas import RankChangePublic, WeekRecapPublic
 from hashmark.standings.tables import load_standings_page
+from hashmark.standings.week_ranking import find_scored_week_before
 
 TOP_FIVE = Pagination(limit=5, offset=0)
 

@@ -12,9 +12,7 @@ from sqlalchemy import text
 from sqlmodel import col, delete, tuple_
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from hashmark.box.state import load_box_states
 from hashmark.core.database import execute_sql
-from hashmark.games.service import load_pool_schedules
 from hashmark.notifications.outbox import enqueue_notifications
 from hashmark.picks.automatic import add_automatic_picks
 from hashmark.pools.models import Pool
@@ -23,8 +21,9 @@ from hashmark.standings.announcements import draft_announcements
 from hashmark.standings.eliminations import update_eliminations
 from hashmark.standings.grading import GradedGame, grade_picks
 from hashmark.standings.models import WeekTotal
-from hashmark.standings.plan import ScoringPlan
-from hashmark.standings.ranking import rank_season, rank_week
+from hashmark.standings.plan import ScoringPlan, load_plans
+from hashmark.standings.season_ranking import rank_season
+from hashmark.standings.week_ranking import WeekChange, rank_week
 
 SELECT_COUNTS = text("""
     SELECT pool_id,
@@ -54,17 +53,17 @@ async def score_week(session: AsyncSession, plans: Sequence[ScoringPlan], week: 
     }
     if games:
         await grade_picks(session, week=week, games=games)
-    for should_sum_picks in (True, False):
+    for change in WeekChange:
         items = [
-            plan.build_ranked_week(week)
-            for plan in plans
-            if plan.should_rank(week) and (week in plan.changed_games) == should_sum_picks
+            plan.build_ranked_week(week) for plan in plans if plan.find_week_change(week) is change
         ]
-        await rank_week(session, week=week, items=items, should_sum_picks=should_sum_picks)
+        await rank_week(session, week=week, items=items, change=change)
 
 
 async def update_tables(session: AsyncSession, plans: Sequence[ScoringPlan]) -> None:
-    unscored_weeks = [(plan.pool.id, week) for plan in plans for week in plan.update_scored_weeks()]
+    for plan in plans:
+        plan.update_scored_weeks()
+    unscored_weeks = [(plan.pool.id, week) for plan in plans for week in plan.unscored_weeks]
     if unscored_weeks:
         row_key = tuple_(col(WeekTotal.pool_id), col(WeekTotal.week))
         await session.exec(delete(WeekTotal).where(row_key.in_(unscored_weeks)))
@@ -89,11 +88,8 @@ async def score_pools(
 
     With `first_ranked_week`, the tables are ranked again from that week on, whatever changed.
     """
-    schedules = await load_pool_schedules(session, pools=pools, now=now)
-    boxes = await load_box_states(
-        session, pools=pools, schedules=schedules, should_load_all_claims=False
-    )
-    plans = [ScoringPlan(pool, schedules[pool.id], boxes.get(pool.id)) for pool in pools]
+    plans = await load_plans(session, pools=pools, now=now)
+    schedules = {plan.pool.id: plan.schedule for plan in plans}
     if game_ids is None:
         first_ranked_week = 0
 

@@ -1,4 +1,4 @@
-"""Any order of results and corrections ends in the standings of one recalculation."""
+"""Any order of results and entry changes ends in the standings of one recalculation."""
 
 import pytest
 from hypothesis import HealthCheck, given, seed, settings
@@ -22,6 +22,13 @@ results = st.fixed_dictionaries(
         "scorer": st.sampled_from(PLAYER_NAMES),
     }
 )
+entry_changes = st.fixed_dictionaries(
+    {
+        "action": st.sampled_from(["add", "add", "remove", "restore", "eliminate", "adjust"]),
+        "entry_index": st.integers(0, 3),
+        "points": st.sampled_from([-3, -1, 2]),
+    }
+)
 
 
 def build_picks(league, rules_format, entry_index, week):
@@ -42,6 +49,7 @@ def build_picks(league, rules_format, entry_index, week):
 
 def create_played_pool(league, users, format_key):
     options = {"tdPicksPerWeek": 4, "boxSquaresPerMember": 100, "shouldCreateEntry": False}
+    options["allowsProxyPicks"] = True
     if format_key == "box":
         options["boxGameId"] = league.get_game_id("KC")
     pool = create_pool(league, users[0], format_key, **options)
@@ -82,6 +90,19 @@ def apply_result(pool, *, source, week, team, status, home, away, scorer):
         pool.commissioner.delete(path, expect=200)
 
 
+def apply_entry_change(pool, entry_ids, *, action, entry_index, points):
+    """A change that the pool's state refuses, such as removing a removed entry, does nothing."""
+    entry_path = f"/entries/{entry_ids[entry_index]}"
+    method, path, body = {
+        "add": ("POST", f"{pool.path}/managed-entries", {"name": "Late"}),
+        "remove": ("DELETE", entry_path, None),
+        "restore": ("POST", f"{pool.path}{entry_path}/restore", None),
+        "eliminate": ("POST", f"{entry_path}/mark-eliminated", None),
+        "adjust": ("POST", f"{entry_path}/adjustments", {"points": points, "reason": "Ruling"}),
+    }[action]
+    assert pool.commissioner.request(method, path, json=body).status_code in {201, 204, 404, 409}
+
+
 def read_tables(pool):
     season = pool.read_standings()
     histories = [pool.commissioner.read(f"/entries/{row['entryId']}/breakdown") for row in season]
@@ -96,26 +117,53 @@ ERASE_SCORES = [
 ]
 
 
-@pytest.mark.parametrize("format_key", list(FormatKey))
-@seed(2030)
-@settings(max_examples=8, deadline=None, database=None, suppress_health_check=list(HealthCheck))
-@given(events=st.lists(results, min_size=8, max_size=20), is_week_1_closed=st.booleans())
-def test_incremental_scoring_equals_scoring_from_nothing(
-    server, format_key, events, is_week_1_closed
-):
+def create_season(server, format_key):
     server.reset()
     league = create_league(server)
     for team in (team for matchup in MATCHUPS for team in matchup):
         league.add_players(team, *PLAYER_NAMES)
         league.update_game(team, home_line=-3)
-    pool = create_played_pool(league, [server.sign_in(f"User {n}") for n in range(5)], format_key)
+    return create_played_pool(league, [server.sign_in(f"User {n}") for n in range(5)], format_key)
+
+
+def read_recalculated_tables(pool):
+    pool.league.server.execute_sql(*ERASE_SCORES)
+    pool.recalculate()
+    return read_tables(pool)
+
+
+SLOW_EXAMPLES = settings(deadline=None, database=None, suppress_health_check=list(HealthCheck))
+
+
+@pytest.mark.parametrize("format_key", list(FormatKey))
+@seed(2030)
+@settings(SLOW_EXAMPLES, max_examples=8)
+@given(events=st.lists(results, min_size=8, max_size=20), is_week_1_closed=st.booleans())
+def test_incremental_scoring_equals_scoring_from_nothing(
+    server, format_key, events, is_week_1_closed
+):
+    pool = create_season(server, format_key)
     if is_week_1_closed:
-        league.advance_to_kickoff("SF")
+        pool.league.advance_to_kickoff("SF")
     for event in events:
         apply_result(pool, **event)
-    incremental_tables = read_tables(pool)
 
-    server.execute_sql(*ERASE_SCORES)
-    pool.recalculate()
+    assert read_tables(pool) == read_recalculated_tables(pool)
 
-    assert read_tables(pool) == incremental_tables
+
+@pytest.mark.parametrize("format_key", list(FormatKey))
+@seed(2030)
+@settings(SLOW_EXAMPLES, max_examples=4)
+@given(
+    events=st.lists(results, min_size=8, max_size=12),
+    changes=st.lists(entry_changes, min_size=4, max_size=8),
+)
+def test_entry_changes_equal_scoring_from_nothing(server, format_key, events, changes):
+    pool = create_season(server, format_key)
+    entry_ids = [row["entryId"] for row in pool.read_standings()]
+    for event in events:
+        apply_result(pool, **event)
+    for change in changes:
+        apply_entry_change(pool, entry_ids, **change)
+
+    assert read_tables(pool) == read_recalculated_tables(pool)
