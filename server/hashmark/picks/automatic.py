@@ -16,7 +16,7 @@ from hashmark.pools.models import Entry, Pool
 async def list_eligible_entries(
     session: AsyncSession, *, pool: Pool, week: PoolWeek, games: Sequence[PoolGame]
 ) -> Sequence[Entry]:
-    """Return the entries in play that left one of `games` empty and have an auto-pick week left."""
+    """Return the active entries that left one of `games` empty and have an auto-pick week left."""
     other_automatic_week_count = select(func.count(col(Pick.week).distinct())).where(
         Pick.entry_id == Entry.id, Pick.source == PickSource.AUTOMATIC, Pick.week != week.number
     )
@@ -54,7 +54,11 @@ async def add_automatic_picks(session: AsyncSession, *, pool: Pool, schedule: Po
     if pool.is_being_created:
         return
     for week in schedule.weeks:
-        games = [g for g in week.playable_games if g.is_locked and g.id not in processed_game_ids]
+        games = [
+            game
+            for game in week.playable_games
+            if game.is_locked and game.id not in processed_game_ids
+        ]
         if not games:
             continue
         entries = await list_eligible_entries(session, pool=pool, week=week, games=games)

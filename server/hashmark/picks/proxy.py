@@ -13,7 +13,7 @@ from hashmark.notifications.outbox import NotificationDraft, enqueue_notificatio
 from hashmark.picks.models import PickSetChange, PickSource
 from hashmark.pools.access import EntryAccess
 
-# The app saves on every tap, so one sitting is many saves.
+# The app saves on every tap, so one week's picks arrive as many saves.
 NOTIFICATION_INTERVAL = timedelta(minutes=10)
 
 

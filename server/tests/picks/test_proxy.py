@@ -46,7 +46,7 @@ def test_several_saves_are_logged_once(pool, proxy_entry, member):
 
 
 @pytest.mark.parametrize(("minutes", "expected_count"), [(1, 1), (11, 2)])
-def test_member_is_notified_once_a_sitting(server, proxy_entry, member, minutes, expected_count):
+def test_member_is_notified_once_per_interval(server, proxy_entry, member, minutes, expected_count):
     proxy_entry.pick_teams("KC")
     server.clock.advance(minutes=minutes)
     proxy_entry.pick_teams("BAL")
