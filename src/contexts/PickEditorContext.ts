@@ -12,6 +12,8 @@ export type PickEditor = {
   pickLimit: number;
   usesSpread: boolean;
   isEliminated: boolean;
+  /** The name of the entry, when a commissioner picks for someone else. */
+  proxyEntryName: string | undefined;
   /** Returns whether `update` is allowed, and shows the reason if it is not. */
   validateChange: (update: PickUpdate, gameId?: string) => boolean;
   /** Records an allowed `update` as a pending edit. Returns whether it was allowed. */

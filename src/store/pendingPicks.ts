@@ -53,7 +53,8 @@ registerUserStore(usePendingPicksStore);
 export async function restorePendingPicks(): Promise<void> {
   await usePendingPicksStore.persist.rehydrate();
   // Hydration does not write, and an edit made during it has overwritten the stored value.
-  usePendingPicksStore.setState({});
+  // After a failed read, a write would erase the stored edits.
+  if (usePendingPicksStore.persist.hasHydrated()) usePendingPicksStore.setState({});
 }
 
 export function getRejectionKey(rejection: Rejection): string {
@@ -66,8 +67,19 @@ function appendRejection(rejections: Rejection[], rejection: Rejection): Rejecti
   return [...rejections.filter((other) => getRejectionKey(other) !== key), rejection];
 }
 
-export function recordEdit(edit: PendingEdit): void {
-  usePendingPicksStore.setState(({ edits }) => ({ edits: appendEdit(edits, edit) }));
+/** `onWriteError` is called if the edit is in memory but could not be written to storage. */
+export function recordEdit(edit: PendingEdit, onWriteError?: (error: unknown) => void): void {
+  const write = usePendingPicksStore.setState(({ edits }) => ({ edits: appendEdit(edits, edit) }));
+  Promise.resolve(write).catch(onWriteError);
+}
+
+/** Marks every week of `entryId`, because all of them wait for the retry. */
+export function markEditsFailed(entryId: string): void {
+  usePendingPicksStore.setState(({ edits }) => ({
+    edits: edits.map((edit) =>
+      edit.target.entryId === entryId ? { ...edit, hasFailed: true } : edit,
+    ),
+  }));
 }
 
 /** Replaces the edit of pick set `id`, or deletes it if `edit` is undefined. */

@@ -1,23 +1,15 @@
-import type { PoolFormat } from '@/constants/formats';
 import { resolveConflict } from '@/utils/picks/conflicts';
-import { combineEdits, listDisplayedPicks } from '@/utils/picks/pendingEdits';
-import { buildSelection, getChangedGameIds } from '@/utils/picks/selections';
 import type { PendingEdit, SavedPick } from '@/utils/picks/types';
 
-import { buildRanking, buildTeamPick, buildWeek, getGameId, getWeights } from './weekFixtures';
-
-function buildPicks(...teams: string[]): SavedPick[] {
-  return teams.map((team) => buildTeamPick(team));
-}
-
-function buildEdit(format: PoolFormat, before: SavedPick[], after: SavedPick[]): PendingEdit {
-  const changedGameIds = getChangedGameIds(before, after);
-  return {
-    target: { poolId: 'pool-1', poolName: 'Office', entryId: 'entry-1', week: 1, format },
-    selections: after.map(buildSelection),
-    games: buildWeek(6).filter((game) => changedGameIds.has(game.id)),
-  };
-}
+import {
+  buildPicks,
+  buildRanking,
+  buildTeamPick,
+  buildWeek,
+  buildWeekEdit,
+  getGameId,
+  getWeights,
+} from './weekFixtures';
 
 function resolveEdit(
   edit: PendingEdit,
@@ -40,17 +32,17 @@ function resolveEdit(
 
 describe("a Pick'em conflict", () => {
   it("keeps another device's picks on other games", () => {
-    const edit = buildEdit('pickem', buildPicks('PHI'), buildPicks('PHI', 'KC'));
+    const edit = buildWeekEdit('pickem', buildPicks('PHI'), buildPicks('PHI', 'KC'));
     expect(resolveEdit(edit, buildPicks('DAL', 'SF'), 6).teams).toEqual(['DAL', 'KC', 'SF']);
   });
 
   it("overrides another device's pick on the edited game", () => {
-    const edit = buildEdit('pickem', [], buildPicks('KC'));
+    const edit = buildWeekEdit('pickem', [], buildPicks('KC'));
     expect(resolveEdit(edit, buildPicks('BUF'), 6).teams).toEqual(['KC']);
   });
 
   it('rejects only the edit on the locked game', () => {
-    const edit = buildEdit('pickem', buildPicks('BUF'), buildPicks('KC', 'PHI', 'SF'));
+    const edit = buildWeekEdit('pickem', buildPicks('BUF'), buildPicks('KC', 'PHI', 'SF'));
     expect(resolveEdit(edit, buildPicks('BUF'), 6, ['KC'])).toMatchObject({
       teams: ['BUF', 'PHI', 'SF'],
       rejections: [{ selection: { team: 'KC' }, reason: 'Picks are locked' }],
@@ -58,7 +50,7 @@ describe("a Pick'em conflict", () => {
   });
 
   it('does not reject a locked pick that an earlier request saved', () => {
-    const edit = buildEdit('pickem', [], buildPicks('KC', 'PHI'));
+    const edit = buildWeekEdit('pickem', [], buildPicks('KC', 'PHI'));
     expect(resolveEdit(edit, buildPicks('KC'), 6, ['KC'])).toMatchObject({
       teams: ['KC', 'PHI'],
       rejections: [],
@@ -67,7 +59,7 @@ describe("a Pick'em conflict", () => {
 
   it('gives a postponement as the reason', () => {
     const games = buildWeek().map((game) => ({ ...game, status: 'postponed' as const }));
-    const { rejections } = resolveConflict(buildEdit('pickem', [], buildPicks('KC')), {
+    const { rejections } = resolveConflict(buildWeekEdit('pickem', [], buildPicks('KC')), {
       saved: { picks: [], pickLimit: 4 },
       games,
       refusedGameIds: [getGameId('KC')],
@@ -77,7 +69,7 @@ describe("a Pick'em conflict", () => {
 });
 
 describe('a single-pick conflict', () => {
-  const move = buildEdit('survivor', buildPicks('PHI'), buildPicks('KC'));
+  const move = buildWeekEdit('survivor', buildPicks('PHI'), buildPicks('KC'));
 
   it("replaces another device's open pick", () => {
     expect(resolveEdit(move, buildPicks('SF'), 1).teams).toEqual(['KC']);
@@ -100,34 +92,34 @@ describe('a single-pick conflict', () => {
   });
 
   it('lists the refused removal of a locked pick', () => {
-    const removal = buildEdit('survivor', buildPicks('PHI'), []);
+    const removal = buildWeekEdit('survivor', buildPicks('PHI'), []);
     expect(resolveEdit(removal, buildPicks('PHI'), 1, ['PHI']).rejections).toMatchObject([
       { selection: { team: 'PHI' }, isRemoval: true },
     ]);
   });
 
   it('reapplies the removal of an open pick', () => {
-    const removal = buildEdit('survivor', buildPicks('PHI'), []);
+    const removal = buildWeekEdit('survivor', buildPicks('PHI'), []);
     expect(resolveEdit(removal, buildPicks('DAL'), 1).teams).toEqual([]);
   });
 });
 
 describe('a High 5 conflict', () => {
   const saved = buildPicks('KC', 'PHI', 'SF', 'MIN', 'GB');
-  const exchange = buildEdit('high5', saved, buildPicks('DAL', 'SF', 'MIN', 'GB', 'MIA'));
+  const exchange = buildWeekEdit('high5', saved, buildPicks('DAL', 'SF', 'MIN', 'GB', 'MIA'));
 
   it("keeps another device's picks on other games", () => {
-    const edit = buildEdit('high5', [], buildPicks('KC'));
+    const edit = buildWeekEdit('high5', [], buildPicks('KC'));
     expect(resolveEdit(edit, buildPicks('PHI', 'SF'), 5).teams).toEqual(['KC', 'PHI', 'SF']);
   });
 
   it("keeps another device's change to a game that the edit left alone", () => {
-    const edit = buildEdit('high5', buildPicks('PHI'), buildPicks('PHI', 'KC'));
+    const edit = buildWeekEdit('high5', buildPicks('PHI'), buildPicks('PHI', 'KC'));
     expect(resolveEdit(edit, buildPicks('DAL'), 5).teams).toEqual(['DAL', 'KC']);
   });
 
   it("takes the slot of another device's last pick when all five are filled", () => {
-    const edit = buildEdit('high5', [], buildPicks('MIA'));
+    const edit = buildWeekEdit('high5', [], buildPicks('MIA'));
     expect(resolveEdit(edit, saved, 5).teams).toEqual(['KC', 'MIA', 'MIN', 'PHI', 'SF']);
   });
 
@@ -146,7 +138,7 @@ describe('a High 5 conflict', () => {
   });
 
   it('keeps the new pick when a slot is free beside the locked one', () => {
-    const edit = buildEdit('high5', buildPicks('KC'), buildPicks('PHI'));
+    const edit = buildWeekEdit('high5', buildPicks('KC'), buildPicks('PHI'));
     expect(resolveEdit(edit, buildPicks('KC'), 5, ['KC'])).toMatchObject({
       teams: ['KC', 'PHI'],
       rejections: [{ selection: { team: 'KC' }, isRemoval: true }],
@@ -157,14 +149,14 @@ describe('a High 5 conflict', () => {
 describe('a Confidence conflict', () => {
   it('gives 4, 2 and 1 to the others when the first game locked at weight 3', () => {
     const saved = buildRanking({ PHI: 4, KC: 3, SF: 2, MIN: 1 });
-    const edit = buildEdit('confidence', saved, buildRanking({ MIN: 4, SF: 3, KC: 2, PHI: 1 }));
+    const edit = buildWeekEdit('confidence', saved, buildRanking({ MIN: 4, SF: 3, KC: 2, PHI: 1 }));
     const resolution = resolveEdit(edit, saved, 4, ['KC']);
     expect(getWeights(resolution.edit!.selections)).toEqual({ MIN: 4, KC: 3, SF: 2, PHI: 1 });
     expect(resolution.rejectedTeams).toEqual(['KC']);
   });
 
   it('gives 4, 3 and 2 to the others when the first game locked with no pick', () => {
-    const edit = buildEdit('confidence', [], buildRanking({ KC: 4, PHI: 3, SF: 2, MIN: 1 }));
+    const edit = buildWeekEdit('confidence', [], buildRanking({ KC: 4, PHI: 3, SF: 2, MIN: 1 }));
     expect(getWeights(resolveEdit(edit, [], 4, ['KC']).edit!.selections)).toEqual({
       PHI: 4,
       SF: 3,
@@ -173,20 +165,28 @@ describe('a Confidence conflict', () => {
   });
 
   it('makes room for an automatic pick without listing a rejection', () => {
-    const edit = buildEdit('confidence', [], buildRanking({ PHI: 1 }));
+    const edit = buildWeekEdit('confidence', [], buildRanking({ PHI: 1 }));
     const resolution = resolveEdit(edit, buildRanking({ KC: 1 }), 4, ['KC']);
     expect(getWeights(resolution.edit!.selections)).toEqual({ PHI: 4, KC: 1 });
     expect(resolution.rejections).toEqual([]);
   });
 
   it("keeps another device's ranking around the edited game", () => {
-    const edit = buildEdit('confidence', [], buildRanking({ SF: 4 }));
+    const edit = buildWeekEdit('confidence', [], buildRanking({ SF: 4 }));
     const resolution = resolveEdit(edit, buildRanking({ KC: 4, PHI: 3, SF: 2, MIN: 1 }), 4);
     expect(getWeights(resolution.edit!.selections)).toEqual({ SF: 4, PHI: 3, KC: 2, MIN: 1 });
   });
 
+  it('marks a game as edited when only the lock changed its weight', () => {
+    const before = buildRanking({ SF: 1 });
+    const edit = buildWeekEdit('confidence', before, buildRanking({ KC: 4, SF: 1 }));
+    expect(resolveEdit(edit, before, 4, ['KC']).edit!.games).toMatchObject([
+      { id: getGameId('SF') },
+    ]);
+  });
+
   it('leaves the weights alone when nothing has locked', () => {
-    const edit = buildEdit('confidence', [], buildRanking({ SF: 2 }));
+    const edit = buildWeekEdit('confidence', [], buildRanking({ SF: 2 }));
     expect(getWeights(resolveEdit(edit, [], 4).edit!.selections)).toEqual({ SF: 2 });
   });
 });
@@ -199,34 +199,7 @@ it('restores only the player that a refused Touchdown Call was to replace', () =
     buildTeamPick('KC', { playerName: 'Cy Ames' }),
     buildTeamPick('SF', { playerName: 'Di Orr' }),
   ];
-  const edit = buildEdit('tdcalls', [first!, second!], [first!, ...added]);
+  const edit = buildWeekEdit('tdcalls', [first!, second!], [first!, ...added]);
   const { selections } = resolveEdit(edit, [first!, second!], 3, ['KC']).edit!;
   expect(selections.map(({ playerName }) => playerName)).toEqual(['Al Reed', 'Di Orr', 'Bo Vance']);
-});
-
-describe('combineEdits', () => {
-  it("keeps an earlier Pick'em edit that the later one was made without", () => {
-    const edit = combineEdits(
-      buildEdit('pickem', [], buildPicks('KC')),
-      buildEdit('pickem', [], buildPicks('PHI')),
-    );
-    expect(listDisplayedPicks([], edit).map(({ team }) => team)).toEqual(['KC', 'PHI']);
-  });
-
-  it('lets a later single pick replace an earlier one', () => {
-    const edit = combineEdits(
-      buildEdit('bestbet', [], buildPicks('KC')),
-      buildEdit('bestbet', [], buildPicks('PHI')),
-    );
-    expect(listDisplayedPicks([], edit).map(({ team }) => team)).toEqual(['PHI']);
-  });
-});
-
-it('displays an unchanged pick with its score while another is pending', () => {
-  const saved = [buildTeamPick('KC', { points: 1, outcome: 'win' })];
-  const edit = buildEdit('high5', saved, [...saved, buildTeamPick('PHI')]);
-  expect(listDisplayedPicks(saved, edit)).toMatchObject([
-    { team: 'KC', points: 1, isPending: false },
-    { team: 'PHI', points: null, isPending: true },
-  ]);
 });

@@ -4,7 +4,8 @@ import { getTeamButton, listSavedTeams, pressTeams, renderPicks } from './suppor
 import { buildRanking, buildTeamPick, buildWeek, getWeights } from './weekFixtures';
 import { buildTeam } from '../fixtures/games';
 import { buildEntry } from '../fixtures/pools';
-import { pressButton } from '../support/controls';
+import { buildStanding } from '../fixtures/standings';
+import { pressButton, pressControl } from '../support/controls';
 import { advanceTime } from '../support/renderApp';
 
 describe('High 5', () => {
@@ -41,6 +42,20 @@ describe('Best Bet', () => {
     expect(screen.getByText('Your pick: Eagles')).toBeOnTheScreen();
   });
 
+  it('names the entry when a commissioner picks for it', async () => {
+    await renderPicks({
+      pool: { format: 'bestbet', isCommissioner: true, allowsProxyPicks: true },
+      route: '/pools/pool-1/admin/entries/entry-2',
+      arrangeServer: (server) =>
+        server.standings.season.push(buildStanding(2, { entryName: 'Grandpa' })),
+    });
+    await screen.findByText('No pick');
+
+    await pressTeams('Eagles');
+
+    expect(screen.getByText('Grandpa’s pick: Eagles')).toBeOnTheScreen();
+  });
+
   it('does not exchange a locked pick for a later game', async () => {
     const games = buildWeek();
     games[0]!.isLocked = true;
@@ -75,6 +90,17 @@ describe('Confidence', () => {
     await advanceTime(10);
 
     expect(getWeights(server.picks.getPickSet().picks)).toEqual({ KC: 4, MIN: 3, PHI: 2, SF: 1 });
+  });
+
+  it('keeps the order of unpicked games through a visit to another tab', async () => {
+    await renderPicks({ pool });
+    await pressButton('Weight 1 for Vikings @ Bears');
+    await pressControl('radio', '4');
+
+    await pressControl('tab', 'Rules');
+    await pressControl('tab', 'Picks');
+
+    expect(screen.getByRole('button', { name: 'Weight 4 for Vikings @ Bears' })).toBeOnTheScreen();
   });
 
   it('blocks a typed weight that another game has', async () => {

@@ -5,7 +5,7 @@ import { listCopyTargets } from '@/utils/picks/quickPicks';
 import { holdSaves, listSavedTeams, pressTeams, renderPicks } from './support';
 import { buildRanking, buildTeamPick, buildWeek, getWeights } from './weekFixtures';
 import { buildEntry, buildPool } from '../fixtures/pools';
-import { pressButton } from '../support/controls';
+import { pressButton, pressControl } from '../support/controls';
 
 const COPY_ROUTE = '/entries/{entryId}/weeks/{week}/picks/copy';
 const pool = {
@@ -42,6 +42,16 @@ describe('a fill', () => {
     await selectQuickPick(/Fill with home teams/);
 
     expect(getWeights(server.picks.getPickSet().picks)).toEqual({ BUF: 4, PHI: 3, SEA: 2, CHI: 1 });
+  });
+
+  it('follows the order into which unpicked Confidence games were moved', async () => {
+    const { server } = await renderPicks({ pool: { ...pool, format: 'confidence' } });
+    await pressButton('Weight 1 for Vikings @ Bears');
+    await pressControl('radio', '4');
+
+    await selectQuickPick(/Fill with home teams/);
+
+    expect(getWeights(server.picks.getPickSet().picks)).toEqual({ CHI: 4, BUF: 3, DAL: 2, SEA: 1 });
   });
 
   it('is not offered in High 5', async () => {

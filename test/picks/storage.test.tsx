@@ -1,7 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from 'expo-router/testing-library';
 
-import { listSavedTeams, renderPicks } from './support';
+import { restorePendingPicks } from '@/store/pendingPicks';
+
+import { listSavedTeams, pressTeams, renderPicks } from './support';
 import { advanceTime } from '../support/renderApp';
 
 // What release 1.0.0 stores. Every later release must open it, so it is never edited.
@@ -51,4 +53,23 @@ it('persists a pick set that was saved while no screen showed it', async () => {
   await advanceTime(2000);
 
   expect(await AsyncStorage.getItem('hashmark.user.queries.user-1')).toContain('"team":"KC"');
+});
+
+it('leaves the stored picks in place when they cannot be read', async () => {
+  const storedValue = JSON.stringify({ state: { edits: [EDIT], rejections: [] }, version: 1 });
+  await AsyncStorage.setItem('hashmark.user.pendingPicks', storedValue);
+  jest.mocked(AsyncStorage.getItem).mockRejectedValueOnce(new Error('database is locked'));
+
+  await restorePendingPicks();
+
+  expect(await AsyncStorage.getItem('hashmark.user.pendingPicks')).toBe(storedValue);
+});
+
+it('warns when a pick cannot be written to storage', async () => {
+  await renderPicks();
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('database or disk is full'));
+
+  await pressTeams('Chiefs');
+
+  expect(screen.getByText(/^Your phone couldn’t store this pick/)).toBeOnTheScreen();
 });

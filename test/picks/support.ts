@@ -5,7 +5,7 @@ import type { SavedPick } from '@/utils/picks/types';
 
 import { buildWeek } from './weekFixtures';
 import { createFakeServer, type FakeServer } from '../fakeServer';
-import { advanceTime, renderApp } from '../support/renderApp';
+import { advanceTime, renderApp, setOnline } from '../support/renderApp';
 
 export const PICK_SET_ROUTE = '/entries/{entryId}/weeks/{week}/picks';
 export const PICK_SET_URL = '/entries/entry-1/weeks/1/picks';
@@ -39,6 +39,11 @@ export async function pressTeams(...nicknames: string[]) {
     fireEvent.press(getTeamButton(nickname));
     await advanceTime(10);
   }
+}
+
+export async function reconnectPhone() {
+  await setOnline(true);
+  await advanceTime(100);
 }
 
 export function listSavedTeams(server: FakeServer): string[] {

@@ -16,6 +16,7 @@ import {
   PICK_SET_ROUTE,
   PICK_SET_URL,
   pressTeams,
+  reconnectPhone,
   renderPicks,
 } from './support';
 import { buildTeamPick } from './weekFixtures';
@@ -25,11 +26,6 @@ import { advanceTime, setForeground, setOnline } from '../support/renderApp';
 
 const OFFLINE_STATUS = 'Pending – sends when you’re back online';
 const STORAGE_KEY = 'hashmark.user.pendingPicks';
-
-async function reconnectPhone() {
-  await setOnline(true);
-  await advanceTime(10);
-}
 
 describe('online', () => {
   it('shows a tap at once, and "Saved" only after the server confirms it', async () => {

@@ -1,9 +1,16 @@
 import { screen } from 'expo-router/testing-library';
 
-import { HOUR_MS, listSavedTeams, PICK_SET_URL, pressTeams, renderPicks } from './support';
+import {
+  HOUR_MS,
+  listSavedTeams,
+  PICK_SET_URL,
+  pressTeams,
+  reconnectPhone,
+  renderPicks,
+} from './support';
 import { buildTeamPick, buildWeek } from './weekFixtures';
 import { enterText, pressButton } from '../support/controls';
-import { advanceTime, setOnline } from '../support/renderApp';
+import { setOnline } from '../support/renderApp';
 
 const pool = { hasWeeklyTiebreak: true };
 
@@ -11,11 +18,6 @@ async function saveTiebreak(totalPoints: string) {
   await pressButton(/Tiebreak · total points/);
   await enterText('Total points', totalPoints);
   await pressButton('Save tiebreak');
-}
-
-async function reconnectPhone() {
-  await setOnline(true);
-  await advanceTime(100);
 }
 
 it('is absent from a pool without the option', async () => {
@@ -34,6 +36,30 @@ it('is requested by the status bar until it is entered', async () => {
   await pressButton('Add tiebreak');
   await pressButton('Save tiebreak');
   expect(screen.queryByRole('button', { name: 'Add tiebreak' })).toBeNull();
+});
+
+it('can be removed', async () => {
+  const { server } = await renderPicks({ pool });
+  await saveTiebreak('41');
+
+  await pressButton(/Tiebreak · total points/);
+  await pressButton('Remove tiebreak');
+
+  expect(server.picks.getPickSet().totalPointsPrediction).toBeNull();
+});
+
+it('stays when its removal arrives after the lock', async () => {
+  await renderPicks({ pool });
+  await saveTiebreak('41');
+  await setOnline(false);
+  await pressButton(/Tiebreak · total points/);
+  await pressButton('Remove tiebreak');
+  jest.setSystemTime(Date.now() + 7 * HOUR_MS);
+
+  await reconnectPhone();
+
+  expect(screen.getByText('Vikings @ Bears: removing the tiebreak')).toBeOnTheScreen();
+  expect(screen.getByText('41')).toBeOnTheScreen();
 });
 
 it('is omitted from a later pick save', async () => {

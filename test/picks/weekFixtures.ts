@@ -1,4 +1,7 @@
+import type { PoolFormat } from '@/constants/formats';
 import type { PoolGame } from '@/services/api/models';
+import { buildEdit } from '@/utils/picks/pendingEdits';
+import { buildSelection } from '@/utils/picks/selections';
 import type { SavedPick } from '@/utils/picks/types';
 
 import { buildGame, getTimeInHours } from '../fixtures/games';
@@ -20,6 +23,17 @@ export function buildWeek(gameCount = 4): PoolGame[] {
 
 export function buildTeamPick(team: string, fields: Partial<SavedPick> = {}): SavedPick {
   return buildPick({ gameId: getGameId(team), team, ...fields });
+}
+
+export function buildPicks(...teams: string[]): SavedPick[] {
+  return teams.map((team) => buildTeamPick(team));
+}
+
+/** The edit that turns `before` into `after`, in a week of six games. */
+export function buildWeekEdit(format: PoolFormat, before: SavedPick[], after: SavedPick[]) {
+  const target = { poolId: 'pool-1', poolName: 'Office', entryId: 'entry-1', week: 1, format };
+  const change = { before: before.map(buildSelection), after: after.map(buildSelection) };
+  return buildEdit(target, buildWeek(6), change);
 }
 
 export function buildRanking(weights: Record<string, number>): SavedPick[] {

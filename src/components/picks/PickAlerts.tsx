@@ -6,6 +6,7 @@ import { spacing } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useServerNow } from '@/hooks/useServerNow';
 import { usePendingPicksStore } from '@/store/pendingPicks';
+import { isEditDelayed } from '@/utils/picks/pendingEdits';
 import { describeLockRisk } from '@/utils/picks/syncStatus';
 import type { PickTarget } from '@/utils/picks/types';
 
@@ -22,7 +23,7 @@ export function PickAlerts({ poolId }: { poolId?: string }) {
   );
   const delayedEdits = usePendingPicksStore(
     useShallow(({ edits }) =>
-      edits.filter(isInScope).filter((edit) => !isOnline || edit.hasFailed),
+      edits.filter(isInScope).filter((edit) => isEditDelayed(edit, isOnline)),
     ),
   );
   const lockWarning = describeLockRisk(delayedEdits, useServerNow(CLOCK_INTERVAL_MS));

@@ -23,9 +23,11 @@ type PickSetEditorProps = {
 export const PickSetEditor = memo(function PickSetEditor(props: PickSetEditorProps) {
   const { pool, entry, week, games, pickLimit } = props;
   const { id: poolId, name: poolName, format } = pool;
+  const isOwnEntry = pool.myEntries.some(({ id }) => id === entry.id);
+  const entryName = isOwnEntry && pool.myEntries.length === 1 ? undefined : entry.name;
   const target = useMemo(
-    () => ({ poolId, poolName, format, entryId: entry.id, week }),
-    [poolId, poolName, format, entry.id, week],
+    () => ({ poolId, poolName, format, entryId: entry.id, entryName, week }),
+    [poolId, poolName, format, entry.id, entryName, week],
   );
   const editor = useCreatePickEditor({
     target,
@@ -33,6 +35,7 @@ export const PickSetEditor = memo(function PickSetEditor(props: PickSetEditorPro
     pickLimit,
     usesSpread: pool.usesSpread,
     isEliminated: entry.eliminated,
+    proxyEntryName: isOwnEntry ? undefined : entry.name,
   });
   useAutoPickRefetch(target, editor.games, pool.autoPickWeekLimit > 0);
   const pickFormat = pickFormats[format];

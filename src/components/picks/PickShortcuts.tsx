@@ -14,12 +14,12 @@ import { TiebreakSheet } from './tiebreak/TiebreakSheet';
 
 /** The status bar's row for the pool's options: a missing tiebreak, and Quick picks. */
 export function PickShortcuts({ pool }: { pool: Pool }) {
-  const { target, games, isEliminated } = usePickEditor();
+  const { games, isEliminated, proxyEntryName } = usePickEditor();
   const prediction = usePrediction();
   const [openSheet, setOpenSheet] = useState<'tiebreak' | 'quickPicks'>();
   const closeSheet = () => setOpenSheet(undefined);
   const isTiebreakMissing = prediction?.isEditable === true && prediction.totalPoints === null;
-  const isOwnEntry = pool.myEntries.some(({ id }) => id === target.entryId);
+  const isOwnEntry = proxyEntryName === undefined;
   const hasQuickPicks =
     pool.hasQuickPicks &&
     !isEliminated &&

@@ -15,15 +15,20 @@ import { SaveStatus } from './SaveStatus';
 type PickStatusBarProps = { getProgress: (input: ProgressInput) => Progress; shortcuts: ReactNode };
 
 export function PickStatusBar({ getProgress, shortcuts }: PickStatusBarProps) {
-  const { target, games, pickLimit, isEliminated } = usePickEditor();
-  const { label, value, max } = getProgress({ picks: usePicks(), games, pickLimit });
+  const { target, games, pickLimit, isEliminated, proxyEntryName } = usePickEditor();
+  const { label, value, max } = getProgress({
+    picks: usePicks(),
+    games,
+    pickLimit,
+    proxyEntryName,
+  });
 
   return (
     <ScreenFooter>
       <PickAlerts poolId={target.poolId} />
       {shortcuts}
       <View style={styles.row}>
-        <AppText variant="label">
+        <AppText variant="label" style={styles.label}>
           {isEliminated && value === 0 ? 'This entry is out' : label}
         </AppText>
         <SaveStatus />
@@ -41,4 +46,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
+  label: { flexShrink: 1 },
 });

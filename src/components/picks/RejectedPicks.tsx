@@ -7,18 +7,26 @@ import { radii, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import { dismissRejections, getRejectionKey } from '@/store/pendingPicks';
 import { describeSelection, formatMatchup } from '@/utils/picks/games';
-import { describeRejectionCount } from '@/utils/picks/syncStatus';
+import { describeRejections } from '@/utils/picks/syncStatus';
 import type { Rejection } from '@/utils/picks/types';
 
 type RejectedPicksProps = { rejections: Rejection[]; hasPoolNames: boolean };
 
 function describeRejectedPick(rejection: Rejection): string {
   if ('totalPoints' in rejection) {
-    return `${formatMatchup(rejection.game)}: tiebreak of ${rejection.totalPoints}`;
+    const { game, totalPoints } = rejection;
+    const change = totalPoints === null ? 'removing the tiebreak' : `tiebreak of ${totalPoints}`;
+    return `${formatMatchup(game)}: ${change}`;
   }
   const { game, selection, isRemoval } = rejection;
   const action = isRemoval ? 'removing ' : '';
   return `${formatMatchup(game)}: ${action}${describeSelection(selection, game)}`;
+}
+
+/** "Office Pool · Long Shots · Week 9 · Picks are locked" */
+function describeCause({ target, reason }: Rejection, hasPoolName: boolean): string {
+  const { poolName, entryName, week } = target;
+  return [hasPoolName && poolName, entryName, `Week ${week}`, reason].filter(Boolean).join(' · ');
 }
 
 export function RejectedPicks({ rejections, hasPoolNames }: RejectedPicksProps) {
@@ -28,7 +36,7 @@ export function RejectedPicks({ rejections, hasPoolNames }: RejectedPicksProps) 
       <View style={styles.titleRow}>
         <Icon name="alert-circle" size={20} color="error" />
         <AppText variant="bodyStrong" style={styles.title}>
-          {describeRejectionCount(rejections.length)}
+          {describeRejections(rejections)}
         </AppText>
         <IconButton
           icon="close"
@@ -43,8 +51,7 @@ export function RejectedPicks({ rejections, hasPoolNames }: RejectedPicksProps) 
           <View key={getRejectionKey(rejection)} accessible style={styles.item}>
             <AppText>{describeRejectedPick(rejection)}</AppText>
             <AppText variant="caption" color="textSecondary">
-              {hasPoolNames && `${rejection.target.poolName} · `}
-              Week {rejection.target.week} · {rejection.reason}
+              {describeCause(rejection, hasPoolNames)}
             </AppText>
           </View>
         ))}

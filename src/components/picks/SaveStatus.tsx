@@ -10,6 +10,7 @@ import { usePendingPicksStore } from '@/store/pendingPicks';
 import { getServerNow } from '@/store/serverClock';
 import { formatDate, formatTime } from '@/utils/formatTime';
 import { getPickSetKey } from '@/utils/picks/pendingEdits';
+import { countRefusals } from '@/utils/picks/syncStatus';
 
 type Status = Pick<ComponentProps<typeof StatusLabel>, 'label' | 'icon' | 'color'>;
 
@@ -34,8 +35,8 @@ function useSaveStatus(): Status | undefined {
   const edit = usePendingEdit();
   const isOnline = useIsOnline();
   const savedAt = useSavedPickSet((pickSet) => pickSet.savedAt);
-  const rejectionCount = usePendingPicksStore(
-    ({ rejections }) => rejections.filter(({ target }) => getPickSetKey(target) === key).length,
+  const rejectionCount = usePendingPicksStore(({ rejections }) =>
+    countRefusals(rejections.filter(({ target }) => getPickSetKey(target) === key)),
   );
 
   if (edit && !isOnline) return STATUSES.offline;

@@ -1,6 +1,7 @@
 import { useCallback, useMemo } from 'react';
 
 import { useToast } from '@/components/ui/Toast';
+import { usePickEditor } from '@/contexts/PickEditorContext';
 import { useTeamPress } from '@/hooks/picks/useTeamPress';
 import { useUsedTeams } from '@/hooks/picks/useUsedTeams';
 import type { PoolGame } from '@/services/api/models';
@@ -12,6 +13,7 @@ import { SurvivorRun } from './SurvivorRun';
 import type { FormatPicksProps } from './types';
 
 export function SurvivorPicks({ entry }: FormatPicksProps) {
+  const ownerName = usePickEditor().proxyEntryName ?? 'You';
   const toast = useToast();
   const usedTeams = useUsedTeams();
   const pickTeam = useTeamPress(toggleSingleSelection);
@@ -24,9 +26,12 @@ export function SurvivorPicks({ entry }: FormatPicksProps) {
     (game: PoolGame, team: string) => {
       const usedWeek = usedWeeks.get(team);
       if (usedWeek === undefined) pickTeam(game, team);
-      else toast.showError(`You used the ${getTeam(game, team).nickname} in week ${usedWeek}`);
+      else
+        toast.showError(
+          `${ownerName} used the ${getTeam(game, team).nickname} in week ${usedWeek}`,
+        );
     },
-    [usedWeeks, pickTeam, toast],
+    [usedWeeks, pickTeam, toast, ownerName],
   );
 
   return (

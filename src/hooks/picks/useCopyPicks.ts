@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 
 import { useApi } from '@/contexts/ApiContext';
 import { useApiMutation } from '@/hooks/useApiMutation';
-import { getPickSetQueryKey } from '@/services/picks/pickSetQuery';
+import { setCachedPickSet } from '@/services/picks/pickSetQuery';
 import { invalidatePool } from '@/services/query/queryKeys';
 import type { CopyTarget } from '@/utils/picks/quickPicks';
 
@@ -17,7 +17,7 @@ export function useCopyPicks(sourceEntryId: string) {
         body: { sourceEntryId },
       }),
     onSuccess: ({ pickSet }, target) => {
-      queryClient.setQueryData(getPickSetQueryKey(target), pickSet);
+      setCachedPickSet(queryClient, target, pickSet);
       void invalidatePool(queryClient, target.poolId);
     },
   });

@@ -5,20 +5,22 @@ import { useMemo } from 'react';
 import { useToast } from '@/components/ui/Toast';
 import type { PickEditor, PickUpdate } from '@/contexts/PickEditorContext';
 import { getCachedPickSet } from '@/services/picks/pickSetQuery';
-import { findEdit, recordEdit, usePendingPicksStore } from '@/store/pendingPicks';
-import { buildEditedGame } from '@/utils/picks/games';
-import { listDisplayedPicks } from '@/utils/picks/pendingEdits';
+import { findEdit, usePendingPicksStore } from '@/store/pendingPicks';
+import { buildEdit, listDisplayedPicks } from '@/utils/picks/pendingEdits';
 import { findRefusal } from '@/utils/picks/refusals';
-import { buildSelection, getChangedGameIds } from '@/utils/picks/selections';
+import { buildSelection } from '@/utils/picks/selections';
+
+import { useRecordEdit } from './useRecordEdit';
 
 const ELIMINATED_MESSAGE = 'This entry is out and can’t pick';
 
 type PickEditorOptions = Omit<PickEditor, 'validateChange' | 'changePicks'>;
 
 export function useCreatePickEditor(options: PickEditorOptions): PickEditor {
-  const { target, games, pickLimit, usesSpread, isEliminated } = options;
+  const { target, games, pickLimit, usesSpread, isEliminated, proxyEntryName } = options;
   const queryClient = useQueryClient();
   const toast = useToast();
+  const recordEdit = useRecordEdit();
 
   return useMemo(() => {
     /** Reads the stores rather than a render's values, so that two quick taps both count. */
@@ -39,16 +41,33 @@ export function useCreatePickEditor(options: PickEditorOptions): PickEditor {
 
     function changePicks(update: PickUpdate, gameId?: string): boolean {
       if (!validateChange(update, gameId)) return false;
-      const { before, after } = buildChange(update);
-      const changedGameIds = getChangedGameIds(before, after);
-      const editedGames = games.filter((game) => changedGameIds.has(game.id)).map(buildEditedGame);
-      if (editedGames.length > 0) {
-        recordEdit({ target, selections: after, games: editedGames });
+      const edit = buildEdit(target, games, buildChange(update));
+      if (edit.games.length > 0) {
+        recordEdit(edit);
         void impactAsync(ImpactFeedbackStyle.Light);
       }
       return true;
     }
 
-    return { target, games, pickLimit, usesSpread, isEliminated, validateChange, changePicks };
-  }, [target, games, pickLimit, usesSpread, isEliminated, queryClient, toast]);
+    return {
+      target,
+      games,
+      pickLimit,
+      usesSpread,
+      isEliminated,
+      proxyEntryName,
+      validateChange,
+      changePicks,
+    };
+  }, [
+    target,
+    games,
+    pickLimit,
+    usesSpread,
+    isEliminated,
+    proxyEntryName,
+    queryClient,
+    toast,
+    recordEdit,
+  ]);
 }

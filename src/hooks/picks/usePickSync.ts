@@ -5,7 +5,7 @@ import { useToast } from '@/components/ui/Toast';
 import { useApi } from '@/contexts/ApiContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { startPickSync } from '@/services/picks/pickSync';
-import { describeRejectionCount } from '@/utils/picks/syncStatus';
+import { describeRejections } from '@/utils/picks/syncStatus';
 import type { Rejection } from '@/utils/picks/types';
 
 /** Sends pending picks for as long as the user is signed in, whichever screen is open. */
@@ -16,7 +16,7 @@ export function usePickSync(): void {
   const toast = useToast();
 
   const showRejections = useEffectEvent((rejections: Rejection[]) => {
-    toast.showError(describeRejectionCount(rejections.length));
+    toast.showError(describeRejections(rejections));
   });
 
   useEffect(() => {

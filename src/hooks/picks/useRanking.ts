@@ -1,7 +1,8 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo } from 'react';
 
 import { usePickEditor } from '@/contexts/PickEditorContext';
 import type { PoolGame } from '@/services/api/models';
+import { setGameOrder, useGameOrder } from '@/store/gameOrders';
 import { listRankedSelections, rankGames, type RankedGame } from '@/utils/picks/confidence';
 import { buildSelection, upsertSelection } from '@/utils/picks/selections';
 
@@ -9,9 +10,9 @@ import { usePicks } from './usePicks';
 
 /** The Confidence week in order of weight, and the actions that change it. */
 export function useRanking() {
-  const { games, changePicks } = usePickEditor();
+  const { target, games, changePicks } = usePickEditor();
   const picks = usePicks();
-  const [preferredOrder, setPreferredOrder] = useState<string[]>([]);
+  const preferredOrder = useGameOrder(target);
   const rows = useMemo(
     () => rankGames(games, picks, preferredOrder),
     [games, picks, preferredOrder],
@@ -33,7 +34,8 @@ export function useRanking() {
   /** Returns whether the change was allowed. */
   function saveRows(changedRows: RankedGame[]): boolean {
     const isAllowed = changePicks(() => listRankedSelections(changedRows));
-    if (isAllowed) setPreferredOrder(changedRows.map(({ game }) => game.id));
+    const gameIds = changedRows.map(({ game }) => game.id);
+    if (isAllowed) setGameOrder(target, gameIds);
     return isAllowed;
   }
 

@@ -1,9 +1,9 @@
-import { queryOptions, type QueryClient } from '@tanstack/react-query';
+import { matchQuery, queryOptions, type QueryClient } from '@tanstack/react-query';
 
 import type { PickSet, PickSetId } from '@/utils/picks/types';
 
 import type { Api } from '../api/types';
-import { queryKeys } from '../query/queryKeys';
+import { invalidatePool, queryKeys } from '../query/queryKeys';
 
 export const PICK_SET_ROUTE = '/entries/{entryId}/weeks/{week}/picks';
 
@@ -23,7 +23,7 @@ export function setCachedPickSet(queryClient: QueryClient, id: PickSetId, pickSe
 }
 
 /** Returns the response to `sendRequest`, unless a later revision was cached while it was slow. */
-export async function requestLatestPickSet(
+async function requestLatestPickSet(
   queryClient: QueryClient,
   id: PickSetId,
   sendRequest: () => Promise<PickSet>,
@@ -33,6 +33,31 @@ export async function requestLatestPickSet(
   const cached = getCachedPickSet(queryClient, id);
   const isOvertaken = cached && cached !== cachedBefore && cached.revision > received.revision;
   return isOvertaken ? cached : received;
+}
+
+/** Caches and returns the result of `requestLatestPickSet`. */
+export async function cachePickSetResponse(
+  queryClient: QueryClient,
+  id: PickSetId,
+  sendRequest: () => Promise<PickSet>,
+): Promise<PickSet> {
+  const pickSet = await requestLatestPickSet(queryClient, id, sendRequest);
+  setCachedPickSet(queryClient, id, pickSet);
+  return pickSet;
+}
+
+/** A save changes the picks due, the Field and the other weeks' used teams. */
+export function invalidateDependentQueries(queryClient: QueryClient, id: PickSetId): Promise<void> {
+  const unaffectedKeys = [
+    getPickSetQueryKey(id),
+    queryKeys.pool(id.poolId, 'games'),
+    queryKeys.pool(id.poolId, 'rosters'),
+  ];
+  return invalidatePool(
+    queryClient,
+    id.poolId,
+    (query) => !unaffectedKeys.some((queryKey) => matchQuery({ queryKey }, query)),
+  );
 }
 
 export function buildPickSetQuery(api: Api, id: PickSetId) {

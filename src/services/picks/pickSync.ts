@@ -1,6 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 
-import { restorePendingPicks, settleEdit, usePendingPicksStore } from '@/store/pendingPicks';
+import { markEditsFailed, restorePendingPicks, usePendingPicksStore } from '@/store/pendingPicks';
+import { findNextEdit } from '@/utils/picks/pendingEdits';
 import type { PendingEdit } from '@/utils/picks/types';
 import { getRetryDelayMs } from '@/utils/retryDelay';
 
@@ -12,12 +13,12 @@ const MAX_CONSECUTIVE_CONFLICTS = 5;
 type PickSyncOptions = SyncContext & { reportError: (error: unknown) => void };
 
 function getNextEdit(entryId: string): PendingEdit | undefined {
-  return usePendingPicksStore.getState().edits.find(({ target }) => target.entryId === entryId);
+  return findNextEdit(usePendingPicksStore.getState().edits, entryId);
 }
 
 /**
- * Sends the pending edits until `signal` aborts. An entry has one request in flight, and its weeks
- * go in the order they were edited, because a Survivor team freed in one may be picked in another.
+ * Sends the pending edits until `signal` aborts. An entry has one request in flight, because a
+ * Survivor team that one week's edit frees may be picked by another's.
  */
 export async function startPickSync({ reportError, ...context }: PickSyncOptions): Promise<void> {
   const { signal } = context;
@@ -35,9 +36,8 @@ export async function startPickSync({ reportError, ...context }: PickSyncOptions
   }
 
   function scheduleRetry(entryId: string) {
-    const edit = getNextEdit(entryId);
-    if (!edit || signal.aborted) return;
-    settleEdit(edit.target, { ...edit, hasFailed: true });
+    if (!getNextEdit(entryId) || signal.aborted) return;
+    markEditsFailed(entryId);
     const failureCount = retries.get(entryId)?.failureCount ?? 0;
     const timer = setTimeout(() => syncEntry(entryId), getRetryDelayMs(failureCount));
     retries.set(entryId, { failureCount: failureCount + 1, timer });

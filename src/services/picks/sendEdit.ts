@@ -1,9 +1,9 @@
-import { matchQuery, type QueryClient } from '@tanstack/react-query';
+import type { QueryClient } from '@tanstack/react-query';
 import { z } from 'zod';
 
 import { findEdit, settleEdit, usePendingPicksStore } from '@/store/pendingPicks';
-import { listRejections, resolveConflict } from '@/utils/picks/conflicts';
-import { mergeEdit } from '@/utils/picks/mergeEdit';
+import { listOverwrittenPicks, listRejections, resolveConflict } from '@/utils/picks/conflicts';
+import { listOverwrittenSelections, mergeEdit } from '@/utils/picks/mergeEdit';
 import { trimEdit } from '@/utils/picks/pendingEdits';
 import {
   listPredictionRejections,
@@ -14,18 +14,22 @@ import { buildSelection } from '@/utils/picks/selections';
 import type { PendingEdit, PickSet, PickSetId, Rejection } from '@/utils/picks/types';
 
 import {
+  cachePickSetResponse,
   getCachedPickSet,
-  getPickSetQueryKey,
+  invalidateDependentQueries,
   PICK_SET_ROUTE,
-  requestLatestPickSet,
-  setCachedPickSet,
 } from './pickSetQuery';
 import { ApiError, UNEXPECTED_RESPONSE_CODE } from '../api/errors';
-import { MAX_PAGE_SIZE } from '../api/models';
+import { MAX_PAGE_SIZE, type PoolGame } from '../api/models';
 import type { Api } from '../api/types';
-import { invalidatePool, queryKeys } from '../query/queryKeys';
+import { invalidatePool } from '../query/queryKeys';
 
-const RESOLVABLE_CODES = ['revision_conflict', 'picks_locked', 'game_not_playable'];
+const RESOLVABLE_CODES = [
+  'revision_conflict',
+  'picks_locked',
+  'game_not_playable',
+  'game_not_in_week',
+];
 const REFUSAL_STATUSES = [403, 404, 409, 413, 422];
 
 const gameIdsSchema = z.array(z.string()).catch([]);
@@ -43,33 +47,14 @@ function getStoredEdit({ signal }: SyncContext, id: PickSetId): PendingEdit | un
   return signal.aborted ? undefined : findEdit(usePendingPicksStore.getState().edits, id);
 }
 
-async function cacheResponse(
-  { queryClient }: SyncContext,
-  id: PickSetId,
-  sendRequest: () => Promise<PickSet>,
-): Promise<PickSet> {
-  const pickSet = await requestLatestPickSet(queryClient, id, sendRequest);
-  setCachedPickSet(queryClient, id, pickSet);
-  return pickSet;
-}
-
-function fetchPickSet(context: SyncContext, id: PickSetId): Promise<PickSet> {
+function fetchPickSet({ api, queryClient }: SyncContext, id: PickSetId): Promise<PickSet> {
   const path = { entryId: id.entryId, week: id.week };
-  return cacheResponse(context, id, () => context.api.get(PICK_SET_ROUTE, { path }));
+  return cachePickSetResponse(queryClient, id, () => api.get(PICK_SET_ROUTE, { path }));
 }
 
-/** A save changes the picks due, the Field and the other weeks' used teams. */
-function invalidateDependentQueries(queryClient: QueryClient, id: PickSetId): void {
-  const unaffectedKeys = [
-    getPickSetQueryKey(id),
-    queryKeys.pool(id.poolId, 'games'),
-    queryKeys.pool(id.poolId, 'rosters'),
-  ];
-  void queryClient.invalidateQueries({ queryKey: queryKeys.pools });
-  void queryClient.invalidateQueries({
-    queryKey: queryKeys.pool(id.poolId),
-    predicate: (query) => !unaffectedKeys.some((queryKey) => matchQuery({ queryKey }, query)),
-  });
+async function fetchGames({ api }: SyncContext, { poolId, week }: PickSetId): Promise<PoolGame[]> {
+  const query = { week, limit: MAX_PAGE_SIZE };
+  return (await api.get('/pools/{poolId}/games', { path: { poolId }, query })).items;
 }
 
 async function saveEdit(context: SyncContext, edit: PendingEdit): Promise<void> {
@@ -77,8 +62,10 @@ async function saveEdit(context: SyncContext, edit: PendingEdit): Promise<void> 
   const { target } = edit;
   const saved = getCachedPickSet(queryClient, target) ?? (await fetchPickSet(context, target));
   const picks = mergeEdit(saved, edit);
+  const overwrittenSelections = listOverwrittenSelections(saved, edit);
+  const games = overwrittenSelections.length > 0 ? await fetchGames(context, target) : [];
   const totalPointsPrediction = edit.prediction?.totalPoints;
-  await cacheResponse(context, target, () =>
+  await cachePickSetResponse(queryClient, target, () =>
     api.put(PICK_SET_ROUTE, {
       path: { entryId: target.entryId, week: target.week },
       body: { picks, revision: saved.revision, totalPointsPrediction },
@@ -87,18 +74,16 @@ async function saveEdit(context: SyncContext, edit: PendingEdit): Promise<void> 
 
   const storedEdit = getStoredEdit(context, target);
   if (!storedEdit) return;
-  settleEdit(target, trimEdit(trimPrediction(storedEdit, totalPointsPrediction), picks));
-  invalidateDependentQueries(queryClient, target);
+  const selections = mergeEdit({ picks, pickLimit: saved.pickLimit }, storedEdit);
+  const unsentEdit = trimPrediction({ ...storedEdit, selections }, totalPointsPrediction);
+  const overwritten = listOverwrittenPicks(target, overwrittenSelections, games);
+  settleEdit(target, trimEdit(unsentEdit, picks), overwritten);
+  if (overwritten.length > 0) context.onRejection(overwritten);
+  void invalidateDependentQueries(queryClient, target);
 }
 
 async function rebaseEdit(context: SyncContext, id: PickSetId, error: ApiError): Promise<void> {
-  const [saved, { items: games }] = await Promise.all([
-    fetchPickSet(context, id),
-    context.api.get('/pools/{poolId}/games', {
-      path: { poolId: id.poolId },
-      query: { week: id.week, limit: MAX_PAGE_SIZE },
-    }),
-  ]);
+  const [saved, games] = await Promise.all([fetchPickSet(context, id), fetchGames(context, id)]);
   const storedEdit = getStoredEdit(context, id);
   if (!storedEdit) return;
   const conflict = { saved, games, refusedGameIds: gameIdsSchema.parse(error.extra.gameIds) };

@@ -1,7 +1,7 @@
 import type { PoolGame } from '@/services/api/models';
 
 import { reweightSelections } from './confidence';
-import { getClosedReason, PICKS_LOCKED_MESSAGE } from './games';
+import { buildEditedGame, getClosedReason, PICKS_LOCKED_MESSAGE } from './games';
 import { mergeEdit } from './mergeEdit';
 import { trimEdit } from './pendingEdits';
 import {
@@ -11,19 +11,21 @@ import {
   subtractSelections,
   subtractSlots,
 } from './selections';
-import type { PendingEdit, PickSet, RejectedPick, Selection } from './types';
+import type { PendingEdit, PickSet, PickTarget, RejectedPick, Selection } from './types';
 
 const NO_ROOM_REASON = 'An earlier pick locked first, and it stays';
+const MISSING_GAME_REASON = 'This game is no longer in this week';
+const OVERWRITTEN_REASON = 'Saved on another device, then replaced from this phone';
 
 type Conflict = {
-  /** The pick set and the games, both fetched after the 409. */
+  /** The pick set and the games, both fetched after the refusal. */
   saved: Pick<PickSet, 'picks' | 'pickLimit'>;
   games: PoolGame[];
-  /** The `gameIds` of the 409. */
+  /** The `gameIds` of the refusal. */
   refusedGameIds: string[];
 };
 
-export type Resolution = { edit: PendingEdit | undefined; rejections: RejectedPick[] };
+type Resolution = { edit: PendingEdit | undefined; rejections: RejectedPick[] };
 
 /** Lists the differences between the `intended` and the `kept` selections on the edited games. */
 export function listRejections(
@@ -44,6 +46,22 @@ export function listRejections(
   const additions = buildRejections(subtractSelections(intended, kept), false);
   // A moved pick is a removal and an addition. The user thinks of it as the addition alone.
   return additions.length > 0 ? additions : buildRejections(subtractSlots(kept, intended), true);
+}
+
+/** Describes `selections`, which another device saved on `games` and a save has overwritten. */
+export function listOverwrittenPicks(
+  target: PickTarget,
+  selections: Selection[],
+  games: PoolGame[],
+): RejectedPick[] {
+  const fields = { isRemoval: false, isOverwritten: true, reason: OVERWRITTEN_REASON } as const;
+  return games
+    .map(buildEditedGame)
+    .flatMap((game) =>
+      selections
+        .filter((selection) => selection.gameId === game.id)
+        .map((selection) => ({ ...fields, target, game, selection })),
+    );
 }
 
 /**
@@ -77,7 +95,7 @@ export function resolveConflict(edit: PendingEdit, conflict: Conflict): Resoluti
     (gameId) => {
       if (!closedGameIds.has(gameId)) return NO_ROOM_REASON;
       const game = games.find(({ id }) => id === gameId);
-      return (game && getClosedReason(game)) ?? PICKS_LOCKED_MESSAGE;
+      return game ? (getClosedReason(game) ?? PICKS_LOCKED_MESSAGE) : MISSING_GAME_REASON;
     },
   );
 
@@ -85,6 +103,8 @@ export function resolveConflict(edit: PendingEdit, conflict: Conflict): Resoluti
   if (edit.target.format === 'confidence' && hasClosedChanges) {
     keptOpen = reweightSelections(keptOpen, savedClosed, saved.pickLimit);
   }
+  // New weights can change any game of the week. `trimEdit` keeps the games that did change.
   const selections = [...savedClosed, ...keptOpen];
-  return { edit: trimEdit({ ...edit, selections }, savedSelections), rejections };
+  const rebasedEdit = { ...edit, selections, games: games.map(buildEditedGame) };
+  return { edit: trimEdit(rebasedEdit, savedSelections), rejections };
 }

@@ -1,7 +1,9 @@
 import { listFreeWeights } from './confidence';
-import { applyEdit, getEditedGameIds } from './pendingEdits';
-import { buildSelection, getSlotKey, partitionByGame, subtractSlots } from './selections';
-import type { PendingEdit, PickSet, Selection } from './types';
+import { getEditedGameIds } from './pendingEdits';
+import { buildSelection, partitionByGame, subtractChoices, subtractSlots } from './selections';
+import type { PendingEdit, Selection } from './types';
+
+type SavedSelections = { picks: Selection[]; pickLimit: number };
 
 /** Appends `additions`. Each keeps its weight if that is free, and else takes the highest free. */
 function appendWeighted(selections: Selection[], additions: Selection[], maxWeight: number) {
@@ -18,22 +20,31 @@ function appendWeighted(selections: Selection[], additions: Selection[], maxWeig
   return [...selections, ...reweightedAdditions];
 }
 
+/** Returns the `savedSelections` that `edit` neither changes nor removes. */
+function listUneditedSelections(savedSelections: Selection[], edit: PendingEdit): Selection[] {
+  const [onEditedGames, onOtherGames] = partitionByGame(savedSelections, getEditedGameIds(edit));
+  // A game takes several Touchdown Calls, so an edit of one leaves the others.
+  const calls = onEditedGames.filter(({ playerName }) => playerName !== null);
+  return [...subtractChoices(calls, edit.discardedSelections ?? []), ...onOtherGames];
+}
+
 /**
- * Returns the pick set to send for `edit`. The edit decides its own games and the order. On the
- * other games, what another device has saved meanwhile stays, as far as the week has room for it.
+ * Returns the pick set to send for `edit`. The edit decides its own games. On the other games,
+ * what another device has saved meanwhile stays, as far as the week has room for it.
  */
-export function mergeEdit(saved: Pick<PickSet, 'picks' | 'pickLimit'>, edit: PendingEdit) {
-  const savedSelections = saved.picks.map(buildSelection);
-  const [, uneditedSelections] = partitionByGame(savedSelections, getEditedGameIds(edit));
-  const selections = applyEdit(savedSelections, edit).map((selection) => {
-    const savedSelection = uneditedSelections.find(
-      (other) => getSlotKey(other) === getSlotKey(selection),
-    );
-    return { ...(savedSelection ?? selection), confidence: selection.confidence };
-  });
-  const freeSlotCount = Math.max(0, saved.pickLimit - selections.length);
-  const additions = subtractSlots(uneditedSelections, selections).slice(0, freeSlotCount);
+export function mergeEdit(saved: SavedSelections, edit: PendingEdit): Selection[] {
+  const [editedSelections] = partitionByGame(edit.selections, getEditedGameIds(edit));
+  const uneditedSelections = listUneditedSelections(saved.picks.map(buildSelection), edit);
+  const freeSlotCount = Math.max(0, saved.pickLimit - editedSelections.length);
+  const additions = subtractSlots(uneditedSelections, editedSelections).slice(0, freeSlotCount);
   return edit.target.format === 'confidence'
-    ? appendWeighted(selections, additions, saved.pickLimit)
-    : [...selections, ...additions];
+    ? appendWeighted(editedSelections, additions, saved.pickLimit)
+    : [...editedSelections, ...additions];
+}
+
+/** Returns the saved picks that a save of `edit` deletes although the user did not remove them. */
+export function listOverwrittenSelections(saved: SavedSelections, edit: PendingEdit): Selection[] {
+  const { discardedSelections = [] } = edit;
+  const knownSelections = [...mergeEdit(saved, edit), ...discardedSelections];
+  return subtractChoices(saved.picks.map(buildSelection), knownSelections);
 }

@@ -19,7 +19,7 @@ export function listPredictionRejections(edit: PendingEdit, reason: string): Rej
   return edit.prediction ? [{ target: edit.target, ...edit.prediction, reason }] : [];
 }
 
-/** After a 409: keeps the prediction of `edit` pending while its game is open, else rejects it. */
+/** After a conflict: keeps the prediction of `edit` pending while its game is open, else rejects it. */
 export function resolvePrediction(
   edit: PendingEdit,
   { saved, games, refusedGameIds }: PredictionConflict,

@@ -5,7 +5,13 @@ import type { Selection } from './types';
 
 export type Progress = { label: string; value: number; max: number };
 
-export type ProgressInput = { picks: Selection[]; games: PoolGame[]; pickLimit: number };
+export type ProgressInput = {
+  picks: Selection[];
+  games: PoolGame[];
+  pickLimit: number;
+  /** The name of the entry, when a commissioner picks for someone else. */
+  proxyEntryName: string | undefined;
+};
 
 function buildCountProgress(value: number, max: number, verb: string): Progress {
   return { label: `${value} of ${max} ${verb}`, value, max };
@@ -23,8 +29,10 @@ export function getPlayerProgress({ picks, pickLimit }: ProgressInput): Progress
   return buildCountProgress(picks.length, pickLimit, 'called');
 }
 
-export function getSinglePickProgress({ picks: [pick], games }: ProgressInput): Progress {
+export function getSinglePickProgress({ picks, games, proxyEntryName }: ProgressInput): Progress {
+  const [pick] = picks;
   const game = games.find(({ id }) => id === pick?.gameId);
   if (!pick || !game) return { label: 'No pick', value: 0, max: 1 };
-  return { label: `Your pick: ${describeSelection(pick, game)}`, value: 1, max: 1 };
+  const owner = proxyEntryName === undefined ? 'Your' : `${proxyEntryName}’s`;
+  return { label: `${owner} pick: ${describeSelection(pick, game)}`, value: 1, max: 1 };
 }

@@ -8,6 +8,14 @@ import type { PickSetId, Selection } from './types';
 
 export type FillTeamField = 'favoriteTeam' | 'homeTeam';
 
+type FillOptions = {
+  games: PoolGame[];
+  format: PoolFormat;
+  field: FillTeamField;
+  /** Confidence: the game ids in the order into which they were dragged. */
+  preferredOrder: string[];
+};
+
 export type CopyTarget = PickSetId & { entryName: string; poolName: string };
 
 /** Whether `format` takes a pick on every game. */
@@ -21,12 +29,12 @@ export function listEmptyGames(games: PoolGame[], selections: Selection[]): Pool
   );
 }
 
-/** Adds a pick on each open game that has none. In Confidence these take the free weights. */
+/** Adds a pick on each open game that has none. In Confidence each takes its row's weight. */
 export function fillEmptyGames(
   selections: Selection[],
-  { games, format, field }: { games: PoolGame[]; format: PoolFormat; field: FillTeamField },
+  { games, format, field, preferredOrder }: FillOptions,
 ): Selection[] {
-  const rankedGames = format === 'confidence' ? rankGames(games, selections) : [];
+  const rankedGames = format === 'confidence' ? rankGames(games, selections, preferredOrder) : [];
   const additions = listEmptyGames(games, selections).map((game) => {
     const confidence = rankedGames.find((row) => row.game === game)?.weight;
     return buildSelection({ gameId: game.id, team: game[field], confidence });

@@ -1,7 +1,7 @@
 import type { PoolGame } from '@/services/api/models';
 
 import { getClosedReason, PICKS_LOCKED_MESSAGE } from './games';
-import { getChangedGameIds, subtractSelections } from './selections';
+import { getChangedGameIds, subtractChoices } from './selections';
 import type { Selection } from './types';
 import { pluralize } from '../formatText';
 
@@ -12,17 +12,13 @@ type PickChange = {
   gameId?: string;
 };
 
-function omitWeights(selections: Selection[]): Selection[] {
-  return selections.map((selection) => ({ ...selection, confidence: null }));
-}
-
 /** Returns the message for a change that the server is known to refuse. */
 export function findRefusal(
   { before, after, gameId }: PickChange,
   { games, pickLimit }: { games: PoolGame[]; pickLimit: number },
 ): string | undefined {
   // A pick that is already on a postponed game may be removed, or change its weight.
-  const newChoices = subtractSelections(omitWeights(after), omitWeights(before));
+  const newChoices = subtractChoices(after, before);
   const closedReason = games
     .filter((game) => newChoices.some((choice) => choice.gameId === game.id))
     .map(getClosedReason)

@@ -28,6 +28,16 @@ export function subtractSelections(selections: Selection[], others: Selection[])
   );
 }
 
+/** `subtractSelections`, but a selection that differs only in its weight counts as the same. */
+export function subtractChoices(selections: Selection[], others: Selection[]): Selection[] {
+  return selections.filter(
+    (selection) =>
+      !others.some((other) =>
+        isSameSelection(selection, { ...other, confidence: selection.confidence }),
+      ),
+  );
+}
+
 /** Returns the selections whose slot is empty in `others`. */
 export function subtractSlots(selections: Selection[], others: Selection[]): Selection[] {
   const slotKeys = new Set(others.map(getSlotKey));

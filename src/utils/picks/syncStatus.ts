@@ -1,13 +1,20 @@
 import { getEarliestLockTime } from './games';
-import type { PendingEdit } from './types';
+import type { PendingEdit, Rejection } from './types';
 import { pluralize } from '../formatText';
 import { formatCountdown } from '../formatTime';
 
 const LOCK_WARNING_MS = 60 * 60 * 1000;
 
-/** "1 pick wasn’t saved", "2 picks weren’t saved" */
-export function describeRejectionCount(count: number): string {
-  return `${pluralize(count, 'pick wasn’t', 'picks weren’t')} saved`;
+/** Counts what the server refused. An overwritten pick was saved, by another device. */
+export function countRefusals(rejections: Rejection[]): number {
+  return rejections.filter((rejection) => !('isOverwritten' in rejection)).length;
+}
+
+/** "1 pick wasn’t saved", "2 picks weren’t saved", "1 pick was replaced" */
+export function describeRejections(rejections: Rejection[]): string {
+  return countRefusals(rejections) > 0
+    ? `${pluralize(rejections.length, 'pick wasn’t', 'picks weren’t')} saved`
+    : `${pluralize(rejections.length, 'pick was', 'picks were')} replaced`;
 }
 
 /** Returns a warning when a game of `edits` locks within the hour, or has locked. */

@@ -15,12 +15,17 @@ export type DisplayedPick = SavedPick & { isPending: boolean };
 export type PickSetId = { poolId: string; entryId: string; week: number };
 
 /** A pick set, with what is needed to merge and describe its edits when no pool is cached. */
-export type PickTarget = PickSetId & { format: PoolFormat; poolName: string };
+export type PickTarget = PickSetId & {
+  format: PoolFormat;
+  poolName: string;
+  /** Undefined for the user's only entry in the pool. */
+  entryName?: string;
+};
 
 export type EditedGame = Pick<PoolGame, 'id' | 'away' | 'home' | 'lockTime'>;
 
-/** A weekly tiebreak: the total points predicted for `game`. */
-export type PendingPrediction = { game: EditedGame; totalPoints: number };
+/** A weekly tiebreak: the total points predicted for `game`. Null removes the prediction. */
+export type PendingPrediction = { game: EditedGame; totalPoints: number | null };
 
 /** The edits to one pick set that the server has not confirmed. */
 export type PendingEdit = {
@@ -29,6 +34,8 @@ export type PendingEdit = {
   selections: Selection[];
   /** The games whose selections the user changed. */
   games: EditedGame[];
+  /** The picks that the user removed or replaced, as opposed to those that they never saw. */
+  discardedSelections?: Selection[];
   /** Undefined leaves the saved prediction unchanged. */
   prediction?: PendingPrediction;
   /** Whether the last attempt to send this edit failed and is waiting for a retry. */
@@ -41,6 +48,8 @@ export type RejectedPick = {
   selection: Selection;
   /** True when the refused edit was the removal of `selection`. */
   isRemoval: boolean;
+  /** Set when `selection` was saved by another device, and an edit of this one replaced it. */
+  isOverwritten?: true;
   reason: string;
 };
 

@@ -7,6 +7,7 @@ import { useToast } from '@/components/ui/Toast';
 import { usePickEditor } from '@/contexts/PickEditorContext';
 import { usePicks } from '@/hooks/picks/usePicks';
 import type { Pool } from '@/services/api/models';
+import { useGameOrder } from '@/store/gameOrders';
 import { pluralize } from '@/utils/formatText';
 import {
   canFillGames,
@@ -30,12 +31,14 @@ export function QuickPicksSheet({ pool, canCopy, onClose }: QuickPicksSheetProps
   const { format } = target;
   const toast = useToast();
   const picks = usePicks();
+  const preferredOrder = useGameOrder(target);
   const [isCopying, setIsCopying] = useState(false);
   const emptyGameCount = listEmptyGames(games, picks).length;
   const emptyGamesText = pluralize(emptyGameCount, 'empty game');
 
   function fillGames(field: FillTeamField) {
-    if (!changePicks((selections) => fillEmptyGames(selections, { games, format, field }))) return;
+    const options = { games, format, field, preferredOrder };
+    if (!changePicks((selections) => fillEmptyGames(selections, options))) return;
     toast.showSuccess(`Filled ${emptyGamesText}`);
     onClose();
   }

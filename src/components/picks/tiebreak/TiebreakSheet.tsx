@@ -22,8 +22,8 @@ export function TiebreakSheet({ prediction, onClose }: TiebreakSheetProps) {
   const [totalPoints, setTotalPoints] = useState(initialTotalPoints);
   const [isValid, setIsValid] = useState(true);
 
-  function submitTotalPoints() {
-    if (saveTotalPoints(totalPoints)) onClose();
+  function submitTotalPoints(value: number | null) {
+    if (saveTotalPoints(value)) onClose();
   }
 
   return (
@@ -53,7 +53,18 @@ export function TiebreakSheet({ prediction, onClose }: TiebreakSheetProps) {
       <AppText color="textSecondary" align="center">
         If the week ends in a tie, the closest guess wins it.
       </AppText>
-      <Button label="Save tiebreak" isDisabled={!isValid} onPress={submitTotalPoints} />
+      <Button
+        label="Save tiebreak"
+        isDisabled={!isValid}
+        onPress={() => submitTotalPoints(totalPoints)}
+      />
+      {prediction.totalPoints !== null && (
+        <Button
+          label="Remove tiebreak"
+          variant="destructiveText"
+          onPress={() => submitTotalPoints(null)}
+        />
+      )}
     </Sheet>
   );
 }
