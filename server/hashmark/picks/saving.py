@@ -117,6 +117,8 @@ async def save_pick_set(
     try:
         await apply_pick_set_update(session, access=access, week=week, saved=saved, update=update)
     except PickSetError as error:
+        # A stale copy of the pick set may be the cause, which a refetch corrects.
+        require_current_revision(saved, update.revision)
         raise InvalidInputError(
             error.code, error.message, error.detail, game_ids=error.game_ids
         ) from error

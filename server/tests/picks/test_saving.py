@@ -42,6 +42,12 @@ def test_stale_revision_is_a_conflict(league, entry):
     assert error["code"] == "revision_conflict"
 
 
+def test_stale_revision_is_reported_before_an_invalid_pick(league, entry):
+    entry.pick_teams("KC")
+    picks = [{"gameId": league.get_game_id("KC"), "team": "DAL"}]
+    assert entry.put_picks(picks, revision=0, expect=409)["code"] == "revision_conflict"
+
+
 def test_repeated_request_succeeds_with_its_stale_revision(league, entry):
     entry.put_picks([league.build_pick("KC")], revision=0)
     assert entry.put_picks([league.build_pick("KC")], revision=0)["revision"] == 1
