@@ -22,7 +22,12 @@ function resolveEdit(
     ...game,
     isLocked: refusedGameIds.includes(game.id),
   }));
-  const resolution = resolveConflict(edit, { saved: { picks, pickLimit }, games, refusedGameIds });
+  const resolution = resolveConflict(edit, {
+    saved: { picks, pickLimit },
+    games,
+    refusedGameIds,
+    message: 'Refused',
+  });
   return {
     ...resolution,
     teams: resolution.edit?.selections.map(({ team }) => team).sort(),
@@ -63,6 +68,7 @@ describe("a Pick'em conflict", () => {
       saved: { picks: [], pickLimit: 4 },
       games,
       refusedGameIds: [getGameId('KC')],
+      message: 'Refused',
     });
     expect(rejections).toMatchObject([{ reason: 'This game was postponed' }]);
   });

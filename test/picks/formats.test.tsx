@@ -49,7 +49,7 @@ describe('Best Bet', () => {
       arrangeServer: (server) =>
         server.standings.season.push(buildStanding(2, { entryName: 'Grandpa' })),
     });
-    await screen.findByText('No pick');
+    await screen.findByText('No pick yet');
 
     await pressTeams('Eagles');
 
@@ -65,6 +65,24 @@ describe('Best Bet', () => {
 
     expect(screen.getByText('Picks are locked')).toBeOnTheScreen();
     expect(getTeamButton('Chiefs')).toBeChecked();
+  });
+});
+
+describe('a locked single pick', () => {
+  function renderLockedPick() {
+    const games = buildWeek();
+    games[0]!.isLocked = true;
+    return renderPicks({ pool: { format: 'bestbet' }, games, picks: [buildTeamPick('KC')] });
+  }
+
+  it('replaces the hint', async () => {
+    await renderLockedPick();
+    expect(screen.getByText('This week’s pick is locked.')).toBeOnTheScreen();
+  });
+
+  it('ends the countdown to the later games', async () => {
+    await renderLockedPick();
+    expect(screen.queryByText(/^Next lock in/)).toBeNull();
   });
 });
 

@@ -19,6 +19,12 @@ describe('mergeEdit', () => {
     expect(listNames(mergeEdit(saved, edit))).toEqual(['GB', 'KC', 'MIA', 'MIN', 'SF']);
   });
 
+  it('gives the last slot to a pick that was on screen, ahead of an unseen one', () => {
+    const edit = buildWeekEdit('high5', buildPicks('KC'), buildPicks('KC', 'SF'));
+    const saved = { picks: buildPicks('PHI', 'KC'), pickLimit: 2 };
+    expect(listNames(mergeEdit(saved, edit))).toEqual(['KC', 'SF']);
+  });
+
   it("keeps another device's order when the edit changes only a team", () => {
     const before = buildRanking({ KC: 3, PHI: 2, SF: 1 });
     const edit = buildWeekEdit('confidence', before, buildRanking({ KC: 3, PHI: 2, SEA: 1 }));

@@ -39,3 +39,13 @@ it('marks a pool that has rejected picks, and lists them', async () => {
   expect(screen.getByText('1 pick rejected')).toBeOnTheScreen();
   expect(screen.getByText('Third Floor Picks · Week 1 · Picks are locked')).toBeOnTheScreen();
 });
+
+it('shows no toast over the list of rejected picks', async () => {
+  const { server } = await pickOffline();
+  server.clockSkewMs = 3.5 * HOUR_MS;
+
+  await setOnline(true);
+  await advanceTime(100);
+
+  expect(screen.getAllByText('1 pick wasn’t saved')).toHaveLength(1);
+});

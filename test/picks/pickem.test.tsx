@@ -64,12 +64,32 @@ it('locks a game at its kickoff while offline', async () => {
 
 it('shows the score and the points of a final game', async () => {
   await renderPicks({
+    pool: { usesSpread: true },
     games: [buildGame({ status: 'final', isLocked: true, awayScore: 21, homeScore: 24 })],
     picks: [buildTeamPick('KC', { outcome: 'win', points: 1 })],
   });
 
   expect(getTeamButton('Chiefs')).toHaveAccessibleName('Kansas City Chiefs, +3.5, score 21');
   expect(screen.getByRole('img', { name: 'Won, +1' })).toBeOnTheScreen();
+});
+
+it('omits the line of a locked game in a pool that does not score it', async () => {
+  await renderPicks({ games: [buildGame({ isLocked: true })] });
+
+  expect(getTeamButton('Chiefs')).toHaveAccessibleName('Kansas City Chiefs');
+});
+
+it('shows the record and the points of a week that has locked', async () => {
+  await renderPicks({
+    games: buildWeek(3).map((game) => ({ ...game, isLocked: true })),
+    picks: [
+      buildTeamPick('KC', { outcome: 'win', points: 1 }),
+      buildTeamPick('PHI', { outcome: 'tie', points: 0.5 }),
+      buildTeamPick('SF'),
+    ],
+  });
+
+  expect(screen.getByText('1–0–1 · 1.5 pts')).toBeOnTheScreen();
 });
 
 it('takes no pick on a postponed game, and does not count it', async () => {

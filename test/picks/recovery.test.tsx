@@ -55,14 +55,14 @@ it('rejects only the pick whose game has left the week', async () => {
   const gameId = games.shift()!.id;
   server.on('put', PICK_SET_ROUTE, (request) =>
     request.body.picks.some((pick) => pick.gameId === gameId)
-      ? createErrorResponse(422, 'game_not_in_week', 'Not in week 1', { gameIds: [gameId] })
+      ? createErrorResponse(422, 'game_not_in_week', 'That game has moved', { gameIds: [gameId] })
       : server.picks.putPickSet(request),
   );
 
   await reconnectPhone();
 
   expect(listSavedTeams(server)).toEqual(['PHI']);
-  expect(screen.getByText('Week 1 · This game is no longer in this week')).toBeOnTheScreen();
+  expect(screen.getByText('Week 1 · That game has moved')).toBeOnTheScreen();
 });
 
 it('shows a week as pending while it waits for the retry of another week', async () => {

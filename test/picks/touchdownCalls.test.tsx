@@ -1,6 +1,8 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { TextInput } from 'react-native';
 
 import { renderPicks } from './support';
+import { buildTeamPick } from './weekFixtures';
 import type { FakeServer } from '../fakeServer';
 import { buildTeam } from '../fixtures/games';
 import { advanceTime, setOnline } from '../support/renderApp';
@@ -37,6 +39,27 @@ it('searches and calls a player offline', async () => {
   expect(server.picks.getPickSet().picks).toMatchObject([
     { team: 'PHI', playerName: 'Player 1499' },
   ]);
+});
+
+it('marks a called player who did not score as lost', async () => {
+  const picks = [buildTeamPick('KC', { playerName: 'Player 0', outcome: 'loss', points: 0 })];
+  await renderPicks({ pool: { format: 'tdcalls' }, picks, arrangeServer: addRosters });
+
+  expect(screen.getByRole('checkbox', { checked: true })).toHaveAccessibleName(/Lost$/);
+});
+
+it('focuses the search from an empty slot', async () => {
+  await renderPicks({ pool: { format: 'tdcalls' }, arrangeServer: addRosters });
+
+  fireEvent.press(screen.getAllByRole('button', { name: 'Add a player' })[0]!);
+
+  expect(TextInput.prototype.focus).toHaveBeenCalledTimes(1);
+});
+
+it('offers only the positions that the rosters have', async () => {
+  await renderPicks({ pool: { format: 'tdcalls' }, arrangeServer: addRosters });
+
+  expect(screen.getAllByRole('radio', { name: /^(RB|WR|TE|QB)$/ })).toHaveLength(1);
 });
 
 it('does not refetch the rosters on a live update', async () => {

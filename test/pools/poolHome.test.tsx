@@ -41,6 +41,24 @@ it('offers an entry to a commissioner who has none', async () => {
   expect(await screen.findByDisplayValue('Dana')).toBeOnTheScreen();
 });
 
+it('offers more games to the commissioner of a completed private schedule', async () => {
+  await openPool({ isCommissioner: true, status: 'completed', leagueId: null });
+  await pressButton('Add games');
+  expect(screen).toHavePathname('/pools/pool-1/admin/schedule');
+});
+
+it('leads the commissioner to what needs attention', async () => {
+  const server = createFakeServer();
+  server.pools.addPool({ isCommissioner: true });
+  const item = { title: '1 game with no spread', description: 'Week 1', week: 1, entry: null };
+  server.admin.summary.attentionItems.push({ kind: 'missingLines', ...item });
+  await renderApp({ route: '/pools/pool-1', server });
+
+  await pressButton(/1 thing needs your attention/);
+
+  expect(screen.getByText('1 game with no spread')).toBeOnTheScreen();
+});
+
 it('withdraws the pool when the user is removed', async () => {
   const { server, services } = await openPool();
   server.pools.removePool('pool-1');

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { captureScreens, type Screen } from './support/capture';
+import { captureScreens } from './support/capture';
+import { patchResponse } from './support/responses';
 
 const route = '/pools/:poolId';
 const PICK_SET = '/entries/:entryId/weeks/:week/picks';
@@ -13,23 +14,16 @@ function pickOtherTeam(page: Page, matchup: string) {
   return game.getByRole('radio', { checked: false }).first().click();
 }
 
-/** Changes the JSON of the matching responses, for a state that the seed lacks. */
-function patchResponse(pathPattern: RegExp, patchBody: (body) => unknown): Screen['prepare'] {
-  return (page, { server }) =>
-    page.route(
-      (url) => url.origin === server.url && pathPattern.test(url.pathname),
-      async (request) => {
-        const response = await request.fetch();
-        const json = await response.json();
-        patchBody(json);
-        await request.fulfill({ response, json });
-      },
-    );
-}
-
 function patchEntry(fields: object) {
   return patchResponse(/^\/pools\/[^/]+$/, (pool) => Object.assign(pool.myEntries[0], fields));
 }
+
+const lengthenTeamNames = patchResponse(/\/games$/, ({ items }) =>
+  items.forEach(({ away, home }) => {
+    away.nickname = 'Westmoreland Fighting Mudhens';
+    home.nickname = 'Mountaineers';
+  }),
+);
 
 async function moveToKickoff({ server, user, pool }, minutesBefore: number) {
   const { items } = await user.get(`/pools/${pool.id}/games?week=9`);
@@ -43,6 +37,19 @@ async function sendPickAfterKickoff(page: Page, context) {
   await pickOtherTeam(page, '49ers @ Seahawks');
   await moveToKickoff(context, 0);
   await context.network.goOnline(page);
+}
+
+/** Starts offline, so that another device can save first. */
+async function overwriteOtherDevice(page: Page, context) {
+  const { user, pool, errors, network } = context;
+  errors.allowStatus(409);
+  await page.getByRole('radio', { name: '49ers' }).click();
+  const { items } = await user.get(`/pools/${pool.id}/games?week=9`);
+  const game = items.find(({ awayTeam }) => awayTeam === 'MIN');
+  await user.put(`/entries/${pool.myEntries[0].id}/weeks/9/picks`, {
+    picks: [{ gameId: game.id, team: 'MIN' }],
+  });
+  await network.goOnline(page);
 }
 
 async function openTypedWeights(page: Page) {
@@ -68,6 +75,7 @@ captureScreens([
       })?.(page, context);
     },
   },
+  { name: 'pickem-long-names', ...pickem, prepare: lengthenTeamNames },
   { name: 'loading', ...pickem, hold: [PICK_SET] },
   { name: 'error', ...pickem, fail: [PICK_SET] },
   {
@@ -95,9 +103,27 @@ captureScreens([
     },
     waitFor: '1 pick rejected',
   },
+  {
+    name: 'replaced',
+    pool: 'Last One Standing',
+    route,
+    isOffline: true,
+    steps: overwriteOtherDevice,
+    waitFor: 'then replaced from this phone',
+  },
   { name: 'high5', pool: 'Friday Five', route },
   { name: 'bestbet', pool: 'Lock of the Week', route },
+  {
+    name: 'bestbet-locked',
+    pool: 'Lock of the Week',
+    route,
+    prepare: patchResponse(/\/games$/, ({ items }) =>
+      items.forEach((game) => (game.isLocked ||= game.awayTeam === 'ATL')),
+    ),
+    waitFor: 'This week’s pick is locked.',
+  },
   { name: 'confidence', ...confidence },
+  { name: 'confidence-long-names', ...confidence, prepare: lengthenTeamNames },
   { name: 'confidence-scored', ...confidence, route: `${route}?week=8` },
   { name: 'confidence-unpicked', pool: 'Second Half Showdown', route: `${route}?week=11` },
   {

@@ -1,12 +1,8 @@
-import type { Page } from '@playwright/test';
-
 import { captureScreens, type Screen } from './support/capture';
+import { patchResponse } from './support/responses';
+import { pressButtons } from './support/steps';
 
 const route = '/pools/:poolId?tab=rules';
-
-function clickButton(name: string | RegExp) {
-  return (page: Page) => page.getByRole('button', { name }).click();
-}
 
 /** Creates a pool with `settings`, which the seed lacks, and opens it from My Pools. */
 function buildNewPoolScreen(name: string, settings: object, waitFor: string): Screen {
@@ -39,10 +35,10 @@ captureScreens([
       await page.getByText('Leave pool').scrollIntoViewIfNeeded();
     },
   },
-  { name: 'add-entry', pool: 'Neighborhood Picks', route, steps: clickButton('Add entry') },
-  { name: 'rename-entry', pool: 'Neighborhood Picks', route, steps: clickButton(/Long Shots/) },
-  { name: 'leave', pool: 'Neighborhood Picks', route, steps: clickButton('Leave pool') },
-  { name: 'leave-refused', pool: 'Third Floor Picks', route, steps: clickButton('Leave pool') },
+  { name: 'add-entry', pool: 'Neighborhood Picks', route, steps: pressButtons('Add entry') },
+  { name: 'rename-entry', pool: 'Neighborhood Picks', route, steps: pressButtons(/Long Shots/) },
+  { name: 'leave', pool: 'Neighborhood Picks', route, steps: pressButtons('Leave pool') },
+  { name: 'leave-refused', pool: 'Third Floor Picks', route, steps: pressButtons('Leave pool') },
   { name: 'entries', pool: 'Westmoreland Warehouse Workers', route: '/pools/:poolId' },
   { name: 'loading', pool: 'Third Floor Picks', route, hold: ['/pools', '/pools/:poolId'] },
   { name: 'error', pool: 'Third Floor Picks', route, fail: ['/pools', '/pools/:poolId'] },
@@ -51,6 +47,24 @@ captureScreens([
     route: '/pools/00000000-0000-4000-8000-000000000000',
     prepare: async (_, { errors }) => errors.allowStatus(404),
     waitFor: 'This pool isn’t available',
+  },
+  {
+    name: 'attention',
+    pool: 'Third Floor Picks',
+    route: '/pools/:poolId',
+    prepare: patchResponse(/\/admin$/, ({ attentionItems }) =>
+      attentionItems.push({ kind: 'missingLines' }),
+    ),
+    waitFor: 'your attention',
+  },
+  {
+    name: 'more-games',
+    pool: 'Opening Month Sprint',
+    route: '/pools/:poolId',
+    prepare: patchResponse(/^\/pools\/[^/]+$/, (pool) =>
+      Object.assign(pool, { leagueId: null, isEndWeekOpen: true }),
+    ),
+    waitFor: 'More games to play?',
   },
   buildNewPoolScreen('no-entry', { shouldCreateEntry: false }, 'You’re running this one'),
   buildNewPoolScreen('no-games', { leagueId: null, season: null }, 'Add games'),

@@ -66,6 +66,16 @@ captureScreens([
   { name: 'tiebreak-missing', ...nextWeek, steps: scrollToTiebreak },
   { name: 'tiebreak-sheet', ...nextWeek, steps: clickButtons('Add tiebreak') },
   {
+    name: 'tiebreak-edit',
+    ...nextWeek,
+    steps: async (page) => {
+      await clickButtons('Add tiebreak', 'Save tiebreak')(page);
+      await scrollToTiebreak(page);
+      await clickButtons('Tiebreak · total points')(page);
+    },
+    waitFor: 'Remove tiebreak',
+  },
+  {
     name: 'tiebreak-pending',
     ...nextWeek,
     isOffline: true,

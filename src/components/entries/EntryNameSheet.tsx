@@ -49,6 +49,8 @@ export function EntryNameSheet({
         autoCapitalize="words"
         autoCorrect={false}
         selectTextOnFocus
+        returnKeyType="done"
+        onSubmitEditing={() => formState.isSubmitting || submitName()}
       />
       <Button label={submitLabel} isLoading={formState.isSubmitting} onPress={submitName} />
     </Sheet>

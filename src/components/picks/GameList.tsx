@@ -4,6 +4,7 @@ import { FlatList } from 'react-native';
 
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { usePickEditor } from '@/contexts/PickEditorContext';
+import { useIsPickSetLocked } from '@/hooks/picks/usePicks';
 import { useRefreshPool } from '@/hooks/pools/useRefreshPool';
 import type { PoolGame } from '@/services/api/models';
 import { isGameOpen } from '@/utils/picks/games';
@@ -34,7 +35,8 @@ export function GameList({ header, ...rowProps }: GameListProps) {
   const { target, games, isEliminated } = usePickEditor();
   const refreshPool = useRefreshPool(target.poolId);
   const items = useMemo(() => buildItems(games), [games]);
-  const nextGame = isEliminated ? undefined : games.find(isGameOpen);
+  const isLocked = useIsPickSetLocked();
+  const nextGame = isEliminated || isLocked ? undefined : games.find(isGameOpen);
 
   function renderItem({ item: { type, game } }: { item: ListItem }) {
     if (type === 'game') return <GameRow game={game} {...rowProps} />;
@@ -49,7 +51,6 @@ export function GameList({ header, ...rowProps }: GameListProps) {
       keyExtractor={({ type, game }) => `${type}/${game.id}`}
       initialNumToRender={12}
       ListHeaderComponent={header}
-      ListHeaderComponentStyle={header && listStyles.header}
       ListFooterComponent={TiebreakCard}
       refreshControl={<PullToRefresh onRefresh={refreshPool} />}
       contentContainerStyle={listStyles.content}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { spacing } from '@/constants/theme';
 import { usePickEditor } from '@/contexts/PickEditorContext';
-import { useSlotPick } from '@/hooks/picks/usePicks';
+import { useIsPickSetLocked, useSlotPick } from '@/hooks/picks/usePicks';
 import type { PoolGame } from '@/services/api/models';
 import { formatMatchup, formatTeamLine, getTeamScore, getVoidLabel } from '@/utils/picks/games';
 
@@ -26,12 +26,13 @@ export const GameRow = memo(function GameRow(props: GameRowProps) {
   const { game, onPressTeam, isPickRequired = false, usedWeeks } = props;
   const { usesSpread, isEliminated } = usePickEditor();
   const pick = useSlotPick(game.id);
+  const hasNoFreeSlot = useIsPickSetLocked() && !game.isLocked;
+  const isUnavailable = isEliminated || hasNoFreeSlot || getVoidLabel(game) !== undefined;
 
   function renderTeam(side: 'away' | 'home') {
     const { abbreviation } = game[side];
     const isPicked = pick?.team === abbreviation;
     const usedWeek = isPicked ? undefined : usedWeeks?.get(abbreviation);
-    const isUnavailable = usedWeek !== undefined || isEliminated || !!getVoidLabel(game);
     const marginLabel = isPicked && pick.margin !== null ? `by ${pick.margin}` : undefined;
     const usedLabel = usedWeek === undefined ? undefined : `Used week ${usedWeek}`;
 
@@ -42,7 +43,7 @@ export const GameRow = memo(function GameRow(props: GameRowProps) {
         detail={usedLabel ?? marginLabel ?? formatTeamLine(game, abbreviation, usesSpread)}
         score={getTeamScore(game, abbreviation)}
         isPicked={isPicked}
-        isGreyedOut={isUnavailable && !isPicked}
+        isGreyedOut={!isPicked && (isUnavailable || usedWeek !== undefined)}
         onPress={() => onPressTeam(game, abbreviation)}
       />
     );

@@ -2,12 +2,14 @@ import { View } from 'react-native';
 
 import { usePickEditor } from '@/contexts/PickEditorContext';
 import { useTeamPress } from '@/hooks/picks/useTeamPress';
+import { pluralize } from '@/utils/formatText';
 import { formatTeamLine } from '@/utils/picks/games';
 import { toggleSelection } from '@/utils/picks/selections';
 
 import { FilledSlot } from './FilledSlot';
 import { GameList } from './GameList';
 import { listStyles } from './listStyles';
+import { PickHint } from './PickHint';
 import { PickSlots } from './PickSlots';
 
 export function High5Picks() {
@@ -29,7 +31,10 @@ export function High5Picks() {
           )}
         />
       </View>
-      <GameList onPressTeam={useTeamPress(toggleSelection)} />
+      <GameList
+        header={<PickHint text={`Pick ${pluralize(pickLimit, 'team')} to cover the spread.`} />}
+        onPressTeam={useTeamPress(toggleSelection)}
+      />
     </>
   );
 }

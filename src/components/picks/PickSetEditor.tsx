@@ -44,10 +44,7 @@ export const PickSetEditor = memo(function PickSetEditor(props: PickSetEditorPro
   return (
     <PickEditorContext value={editor}>
       <View style={styles.content}>
-        <pickFormat.Picks
-          entry={entry}
-          canAddPlayers={pool.isCommissioner && pool.leagueId === null}
-        />
+        <pickFormat.Picks pool={pool} entry={entry} />
       </View>
       <PickStatusBar
         getProgress={pickFormat.getProgress}

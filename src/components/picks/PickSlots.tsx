@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
 import { radii, spacing } from '@/constants/theme';
 import { usePickEditor } from '@/contexts/PickEditorContext';
 import { createThemedStyles } from '@/contexts/ThemeContext';
@@ -16,11 +17,13 @@ type PickSlotsProps = {
   columnCount: number;
   slotHeight: number;
   emptyLabel: string;
+  onPressEmpty?: () => void;
   renderPick: (pick: DisplayedPick, game: PoolGame) => ReactNode;
 };
 
 /** One slot for each pick of the week's limit, filled in kickoff order. */
-export function PickSlots({ columnCount, slotHeight, emptyLabel, renderPick }: PickSlotsProps) {
+export function PickSlots(props: PickSlotsProps) {
+  const { columnCount, slotHeight, emptyLabel, onPressEmpty, renderPick } = props;
   const styles = useStyles();
   const { games, pickLimit, isEliminated } = usePickEditor();
   const picks = usePicks();
@@ -43,15 +46,34 @@ export function PickSlots({ columnCount, slotHeight, emptyLabel, renderPick }: P
       )}
       {Array.from({ length: pickLimit - picks.length }, (_, index) => (
         <View key={index} style={cellStyle}>
-          <View style={styles.emptySlot}>
-            <Icon name={canPick ? 'add' : 'lock-closed'} color="textSecondary" />
-            <AppText variant="caption" color="textSecondary" align="center">
-              {canPick ? emptyLabel : 'No pick'}
-            </AppText>
-          </View>
+          {canPick ? (
+            <EmptySlot icon="add" label={emptyLabel} onPress={onPressEmpty} />
+          ) : (
+            <EmptySlot icon="lock-closed" label="No pick" />
+          )}
         </View>
       ))}
     </View>
+  );
+}
+
+type EmptySlotProps = { icon: IconName; label: string; onPress?: () => void };
+
+function EmptySlot({ icon, label, onPress }: EmptySlotProps) {
+  const styles = useStyles();
+  const content = (
+    <>
+      <Icon name={icon} color="textSecondary" />
+      <AppText variant="caption" color="textSecondary" align="center">
+        {label}
+      </AppText>
+    </>
+  );
+  if (!onPress) return <View style={styles.emptySlot}>{content}</View>;
+  return (
+    <Touchable aria-label={label} onPress={onPress} style={styles.emptySlot}>
+      {content}
+    </Touchable>
   );
 }
 

@@ -22,6 +22,7 @@ export function PickStatusBar({ getProgress, shortcuts }: PickStatusBarProps) {
     pickLimit,
     proxyEntryName,
   });
+  const isOut = isEliminated && value === 0;
 
   return (
     <ScreenFooter>
@@ -29,11 +30,11 @@ export function PickStatusBar({ getProgress, shortcuts }: PickStatusBarProps) {
       {shortcuts}
       <View style={styles.row}>
         <AppText variant="label" style={styles.label}>
-          {isEliminated && value === 0 ? 'This entry is out' : label}
+          {isOut ? 'This entry is out' : label}
         </AppText>
         <SaveStatus />
       </View>
-      <ProgressBar label="Picks made" value={value} max={max} />
+      {!isOut && <ProgressBar label="Picks made" value={value} max={max} />}
     </ScreenFooter>
   );
 }

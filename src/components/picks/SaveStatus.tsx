@@ -4,15 +4,16 @@ import { View } from 'react-native';
 
 import { StatusLabel } from '@/components/ui/StatusLabel';
 import { usePickEditor } from '@/contexts/PickEditorContext';
-import { usePendingEdit, useSavedPickSet } from '@/hooks/picks/usePicks';
+import { useIsPickSetLocked, usePendingEdit, useSavedPickSet } from '@/hooks/picks/usePicks';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { usePendingPicksStore } from '@/store/pendingPicks';
 import { getServerNow } from '@/store/serverClock';
 import { formatDate, formatTime } from '@/utils/formatTime';
 import { getPickSetKey } from '@/utils/picks/pendingEdits';
+import { describeWeekResult } from '@/utils/picks/progress';
 import { countRefusals } from '@/utils/picks/syncStatus';
 
-type Status = Pick<ComponentProps<typeof StatusLabel>, 'label' | 'icon' | 'color'>;
+type Status = Pick<ComponentProps<typeof StatusLabel>, 'label' | 'icon' | 'color' | 'variant'>;
 
 const STATUSES = {
   offline: {
@@ -35,6 +36,8 @@ function useSaveStatus(): Status | undefined {
   const edit = usePendingEdit();
   const isOnline = useIsOnline();
   const savedAt = useSavedPickSet((pickSet) => pickSet.savedAt);
+  const isLocked = useIsPickSetLocked();
+  const weekResult = useSavedPickSet((pickSet) => describeWeekResult(pickSet.picks));
   const rejectionCount = usePendingPicksStore(({ rejections }) =>
     countRefusals(rejections.filter(({ target }) => getPickSetKey(target) === key)),
   );
@@ -43,6 +46,9 @@ function useSaveStatus(): Status | undefined {
   if (edit) return edit.hasFailed ? STATUSES.retrying : STATUSES.saving;
   if (rejectionCount > 0) {
     return { label: `${rejectionCount} rejected`, icon: 'alert-circle', color: 'error' };
+  }
+  if (isLocked && weekResult) {
+    return { label: weekResult, icon: 'flag', color: 'text', variant: 'bodyStrong' };
   }
   return savedAt ? buildSavedStatus(savedAt) : undefined;
 }

@@ -12,7 +12,7 @@ import { GameList } from './GameList';
 import { SurvivorRun } from './SurvivorRun';
 import type { FormatPicksProps } from './types';
 
-export function SurvivorPicks({ entry }: FormatPicksProps) {
+export function SurvivorPicks({ pool, entry }: FormatPicksProps) {
   const ownerName = usePickEditor().proxyEntryName ?? 'You';
   const toast = useToast();
   const usedTeams = useUsedTeams();
@@ -36,7 +36,13 @@ export function SurvivorPicks({ entry }: FormatPicksProps) {
 
   return (
     <GameList
-      header={<SurvivorRun entry={entry} usedTeams={usedTeams} />}
+      header={
+        <SurvivorRun
+          entry={entry}
+          usedTeams={usedTeams}
+          isPoolCompleted={pool.status === 'completed'}
+        />
+      }
       usedWeeks={usedWeeks}
       onPressTeam={handlePressTeam}
     />

@@ -11,35 +11,42 @@ import { spacing } from '@/constants/theme';
 import { useIsNarrow } from '@/hooks/picks/useIsNarrow';
 import type { UsedTeam } from '@/utils/picks/types';
 
+import { listStyles } from './listStyles';
 import type { PickingEntry } from './types';
+
+type SurvivorRunProps = { entry: PickingEntry; usedTeams: UsedTeam[]; isPoolCompleted: boolean };
 
 type RunStatus = Pick<ComponentProps<typeof StatusLabel>, 'label' | 'icon' | 'color'> & {
   note?: string;
 };
 
-function getRunStatus(entry: PickingEntry, hasUsedTeams: boolean): RunStatus {
+function getRunStatus({ entry, usedTeams, isPoolCompleted }: SurvivorRunProps): RunStatus {
   if (entry.eliminated) {
     const note = `Out in week ${entry.eliminatedWeek}. Follow the rest in Standings and the Field.`;
     return { label: 'Eliminated', icon: 'close-circle', color: 'error', note };
   }
   if (entry.isSoleSurvivor) {
-    const note = 'The last one standing. Keep picking to see how far the run goes.';
+    const note = isPoolCompleted
+      ? 'The last one standing.'
+      : 'The last one standing. Keep picking to see how far the run goes.';
     return { label: 'Winner', icon: 'trophy', color: 'warning', note };
   }
   if (entry.revivedWeek !== null) {
     const note = `Everyone left went out in week ${entry.revivedWeek}, so you all play on.`;
     return { label: 'Revived', icon: 'refresh-circle', color: 'success', note };
   }
-  const note = hasUsedTeams ? undefined : 'Pick one team to win. You can use each team only once.';
+  const note =
+    usedTeams.length > 0 ? undefined : 'Pick one team to win. You can use each team only once.';
   return { label: 'Alive', icon: 'checkmark-circle', color: 'success', note };
 }
 
-export function SurvivorRun({ entry, usedTeams }: { entry: PickingEntry; usedTeams: UsedTeam[] }) {
-  const { note, ...status } = getRunStatus(entry, usedTeams.length > 0);
+export function SurvivorRun(props: SurvivorRunProps) {
+  const { entry, usedTeams } = props;
+  const { note, ...status } = getRunStatus(props);
   const badgeSize = useIsNarrow() ? 30 : 34;
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, listStyles.header]}>
       <View style={styles.titleRow}>
         <AppText role="heading" variant="label" style={styles.title}>
           {entry.name}’s run

@@ -4,5 +4,5 @@ import { spacing } from '@/constants/theme';
 
 export const listStyles = StyleSheet.create({
   content: { paddingTop: spacing.xs, paddingBottom: spacing.sm, paddingHorizontal: spacing.gutter },
-  header: { paddingBottom: spacing.sm },
+  header: { marginBottom: spacing.sm },
 });

@@ -1,25 +1,25 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { PicksSkeleton } from '@/components/picks/PicksSkeleton';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { SkeletonBlock } from '@/components/ui/SkeletonBlock';
-import { radii, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
+
+const TAB_COUNT = 4;
 
 export function PoolHomeSkeleton() {
   return (
-    <Skeleton label="Loading the pool" style={styles.screen}>
-      <View style={styles.tabs}>
-        {Array.from({ length: 4 }, (_, index) => (
+    <>
+      <Skeleton label="Loading the pool" style={styles.tabs}>
+        {Array.from({ length: TAB_COUNT }, (_, index) => (
           <SkeletonBlock key={index} width={56} height={18} />
         ))}
-      </View>
-      {Array.from({ length: 5 }, (_, index) => (
-        <SkeletonBlock key={index} height={72} radius={radii.card} />
-      ))}
-    </Skeleton>
+      </Skeleton>
+      <PicksSkeleton />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
-  tabs: { flexDirection: 'row', justifyContent: 'space-around', paddingVertical: spacing.md },
+  tabs: { flexDirection: 'row', justifyContent: 'space-around', padding: spacing.md },
 });

@@ -4,6 +4,7 @@ import { MyEntriesSection } from '@/components/entries/MyEntriesSection';
 import { QueryView } from '@/components/QueryView';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { spacing } from '@/constants/theme';
+import { useRefreshPool } from '@/hooks/pools/useRefreshPool';
 import { useRules } from '@/hooks/pools/useRules';
 import { useListBottomPadding } from '@/hooks/useListBottomPadding';
 import type { Pool } from '@/services/api/models';
@@ -14,11 +15,12 @@ import { RulesText } from './RulesText';
 
 export function RulesTab({ pool }: { pool: Pool }) {
   const rulesQuery = useRules(pool.id);
+  const refreshPool = useRefreshPool(pool.id);
   const paddingBottom = useListBottomPadding();
 
   return (
     <ScrollView
-      refreshControl={<PullToRefresh onRefresh={rulesQuery.refetch} />}
+      refreshControl={<PullToRefresh onRefresh={refreshPool} />}
       contentContainerStyle={[styles.content, { paddingBottom }]}
     >
       <QueryView query={rulesQuery} skeleton={<RulesSkeleton />}>

@@ -1,4 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useToast } from '@/components/ui/Toast';
@@ -14,9 +15,11 @@ export function usePickSync(): void {
   const queryClient = useQueryClient();
   const { reportError } = useServices().crashReporter;
   const toast = useToast();
+  const isOnMyPools = usePathname() === '/';
 
   const showRejections = useEffectEvent((rejections: Rejection[]) => {
-    toast.showError(describeRejections(rejections));
+    // My Pools lists every rejection where the toast would appear.
+    if (!isOnMyPools) toast.showError(describeRejections(rejections));
   });
 
   useEffect(() => {

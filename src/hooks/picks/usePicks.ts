@@ -20,6 +20,16 @@ export function useSavedPickSet<Data>(select: (pickSet: PickSet) => Data): Data 
   return useQuery({ ...buildPickSetQuery(useApi(), target), enabled: false, select }).data;
 }
 
+/** Whether no pick can change, because every game has locked or every slot holds a locked pick. */
+export function useIsPickSetLocked(): boolean {
+  const { games, pickLimit } = usePickEditor();
+  const lockedGameIds = games.filter((game) => game.isLocked).map((game) => game.id);
+  const lockedPickCount = useSavedPickSet(
+    ({ picks }) => picks.filter((pick) => lockedGameIds.includes(pick.gameId)).length,
+  );
+  return lockedGameIds.length === games.length || lockedPickCount === pickLimit;
+}
+
 export function usePendingEdit(): PendingEdit | undefined {
   const { target } = usePickEditor();
   return usePendingPicksStore(({ edits }) => findEdit(edits, target));

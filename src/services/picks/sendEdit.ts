@@ -1,5 +1,4 @@
 import type { QueryClient } from '@tanstack/react-query';
-import { z } from 'zod';
 
 import { findEdit, settleEdit, usePendingPicksStore } from '@/store/pendingPicks';
 import { listOverwrittenPicks, listRejections, resolveConflict } from '@/utils/picks/conflicts';
@@ -19,20 +18,11 @@ import {
   invalidateDependentQueries,
   PICK_SET_ROUTE,
 } from './pickSetQuery';
-import { ApiError, UNEXPECTED_RESPONSE_CODE } from '../api/errors';
+import { canRebaseEdit, isRefusal, listRefusedGameIds } from './refusalErrors';
+import type { ApiError } from '../api/errors';
 import { MAX_PAGE_SIZE, type PoolGame } from '../api/models';
 import type { Api } from '../api/types';
 import { invalidatePool } from '../query/queryKeys';
-
-const RESOLVABLE_CODES = [
-  'revision_conflict',
-  'picks_locked',
-  'game_not_playable',
-  'game_not_in_week',
-];
-const REFUSAL_STATUSES = [403, 404, 409, 413, 422];
-
-const gameIdsSchema = z.array(z.string()).catch([]);
 
 export type SyncContext = {
   api: Api;
@@ -86,7 +76,12 @@ async function rebaseEdit(context: SyncContext, id: PickSetId, error: ApiError):
   const [saved, games] = await Promise.all([fetchPickSet(context, id), fetchGames(context, id)]);
   const storedEdit = getStoredEdit(context, id);
   if (!storedEdit) return;
-  const conflict = { saved, games, refusedGameIds: gameIdsSchema.parse(error.extra.gameIds) };
+  const conflict = {
+    saved,
+    games,
+    refusedGameIds: listRefusedGameIds(error),
+    message: error.message,
+  };
   const predictionResolution = resolvePrediction(storedEdit, conflict);
   const resolution = resolveConflict(predictionResolution.edit, conflict);
   const rejections = [...resolution.rejections, ...predictionResolution.rejections];
@@ -113,15 +108,6 @@ function reportRejections(context: SyncContext, id: PickSetId, rejections: Rejec
   void invalidatePool(context.queryClient, id.poolId);
 }
 
-/** A proxy's error page says nothing about the picks, whatever its status. */
-function isRefusal(error: unknown): error is ApiError {
-  return (
-    error instanceof ApiError &&
-    error.code !== UNEXPECTED_RESPONSE_CODE &&
-    REFUSAL_STATUSES.includes(error.status)
-  );
-}
-
 /** Sends `edit` once and updates the store. Throws, with the edit still pending, to be retried. */
 export async function sendEdit(
   context: SyncContext,
@@ -132,7 +118,7 @@ export async function sendEdit(
     return 'settled';
   } catch (error) {
     if (!isRefusal(error)) throw error;
-    if (RESOLVABLE_CODES.includes(error.code)) {
+    if (canRebaseEdit(edit, error)) {
       await rebaseEdit(context, edit.target, error);
       return 'conflict';
     }

@@ -1,7 +1,7 @@
 import type { PoolGame } from '@/services/api/models';
 
 import { reweightSelections } from './confidence';
-import { buildEditedGame, getClosedReason, PICKS_LOCKED_MESSAGE } from './games';
+import { buildEditedGame, getClosedReason } from './games';
 import { mergeEdit } from './mergeEdit';
 import { trimEdit } from './pendingEdits';
 import {
@@ -14,15 +14,15 @@ import {
 import type { PendingEdit, PickSet, PickTarget, RejectedPick, Selection } from './types';
 
 const NO_ROOM_REASON = 'An earlier pick locked first, and it stays';
-const MISSING_GAME_REASON = 'This game is no longer in this week';
 const OVERWRITTEN_REASON = 'Saved on another device, then replaced from this phone';
 
 type Conflict = {
   /** The pick set and the games, both fetched after the refusal. */
   saved: Pick<PickSet, 'picks' | 'pickLimit'>;
   games: PoolGame[];
-  /** The `gameIds` of the refusal. */
+  /** The `gameIds` and the `message` of the refusal. */
   refusedGameIds: string[];
+  message: string;
 };
 
 type Resolution = { edit: PendingEdit | undefined; rejections: RejectedPick[] };
@@ -77,7 +77,7 @@ function fitSelections(intended: Selection[], saved: Selection[], slotCount: num
 
 /** Rebuilds `edit` on the server's pick set, without its changes to games that are closed. */
 export function resolveConflict(edit: PendingEdit, conflict: Conflict): Resolution {
-  const { saved, games, refusedGameIds } = conflict;
+  const { saved, games, refusedGameIds, message } = conflict;
   const lockedGameIds = games.filter((game) => game.isLocked).map((game) => game.id);
   const closedGameIds = new Set([...refusedGameIds, ...lockedGameIds]);
   const savedSelections = saved.picks.map(buildSelection);
@@ -95,7 +95,7 @@ export function resolveConflict(edit: PendingEdit, conflict: Conflict): Resoluti
     (gameId) => {
       if (!closedGameIds.has(gameId)) return NO_ROOM_REASON;
       const game = games.find(({ id }) => id === gameId);
-      return game ? (getClosedReason(game) ?? PICKS_LOCKED_MESSAGE) : MISSING_GAME_REASON;
+      return (game && getClosedReason(game)) ?? message;
     },
   );
 

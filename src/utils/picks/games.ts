@@ -67,9 +67,13 @@ export function getTeamScore(game: PoolGame, abbreviation: string): number | nul
   return abbreviation === game.homeTeam ? game.homeScore : game.awayScore;
 }
 
-/** A pool that scores against the spread counts a missing line as even. Others omit it. */
+/**
+ * A pool that scores against the spread counts a missing line as even. Others show a line only as
+ * a guide to an open game: beside a result, it would look like part of the scoring.
+ */
 export function formatTeamLine(game: PoolGame, abbreviation: string, usesSpread: boolean): string {
-  return game.hasLine || usesSpread ? formatSpread(getTeamLine(game, abbreviation)) : '';
+  const isShown = usesSpread || (game.hasLine && !game.isLocked);
+  return isShown ? formatSpread(getTeamLine(game, abbreviation)) : '';
 }
 
 /** "Postponed", "Final", "Live", "Locked", or the kickoff of an open game. */

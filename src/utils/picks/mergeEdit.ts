@@ -20,12 +20,14 @@ function appendWeighted(selections: Selection[], additions: Selection[], maxWeig
   return [...selections, ...reweightedAdditions];
 }
 
-/** Returns the `savedSelections` that `edit` neither changes nor removes. */
+/** Returns the `savedSelections` that `edit` keeps. Those that were on screen come first. */
 function listUneditedSelections(savedSelections: Selection[], edit: PendingEdit): Selection[] {
   const [onEditedGames, onOtherGames] = partitionByGame(savedSelections, getEditedGameIds(edit));
   // A game takes several Touchdown Calls, so an edit of one leaves the others.
   const calls = onEditedGames.filter(({ playerName }) => playerName !== null);
-  return [...subtractChoices(calls, edit.discardedSelections ?? []), ...onOtherGames];
+  const selections = [...subtractChoices(calls, edit.discardedSelections ?? []), ...onOtherGames];
+  const unseenSelections = subtractSlots(selections, edit.selections);
+  return [...subtractSlots(selections, unseenSelections), ...unseenSelections];
 }
 
 /**

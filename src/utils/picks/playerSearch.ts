@@ -5,7 +5,7 @@ import { getSlotKey } from './selections';
 import type { Roster, Team } from './types';
 
 /** The positions that score most touchdowns, in the order that they are listed. */
-export const SCORING_POSITIONS = ['RB', 'WR', 'TE', 'QB'];
+const SCORING_POSITIONS = ['RB', 'WR', 'TE', 'QB'];
 
 export type PlayerItem = {
   type: 'player';
@@ -19,7 +19,7 @@ export type PlayerItem = {
 
 export type PlayerListItem = PlayerItem | { type: 'game'; key: string; game: PoolGame };
 
-export type PlayerIndex = { game: PoolGame; players: PlayerItem[] }[];
+type PlayerIndex = { game: PoolGame; players: PlayerItem[] }[];
 
 /** Ignores case, accents and punctuation, so that "dj" finds "D.J.". */
 function splitWords(text: string): string[] {
@@ -53,6 +53,14 @@ export function buildPlayerIndex(games: PoolGame[], rosters: Roster[]): PlayerIn
     players.sort((first, second) => getPositionRank(first) - getPositionRank(second));
     return { game, players };
   });
+}
+
+/** Returns the scoring positions that occur in `index`. A private roster may have none. */
+export function listPositions(index: PlayerIndex): string[] {
+  const positions = new Set(
+    index.flatMap(({ players }) => players.map(({ position }) => position)),
+  );
+  return SCORING_POSITIONS.filter((position) => positions.has(position));
 }
 
 /** Returns, under their games, the players for whom each word of `text` begins one of theirs. */

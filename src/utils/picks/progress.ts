@@ -1,7 +1,8 @@
 import type { PoolGame } from '@/services/api/models';
 
-import { describeSelection, getVoidLabel } from './games';
-import type { Selection } from './types';
+import { describeSelection, getVoidLabel, isGameOpen } from './games';
+import type { SavedPick, Selection } from './types';
+import { formatPoints, formatRecord } from '../formatNumber';
 
 export type Progress = { label: string; value: number; max: number };
 
@@ -32,7 +33,18 @@ export function getPlayerProgress({ picks, pickLimit }: ProgressInput): Progress
 export function getSinglePickProgress({ picks, games, proxyEntryName }: ProgressInput): Progress {
   const [pick] = picks;
   const game = games.find(({ id }) => id === pick?.gameId);
-  if (!pick || !game) return { label: 'No pick', value: 0, max: 1 };
+  if (!pick || !game)
+    return { label: games.some(isGameOpen) ? 'No pick yet' : 'No pick', value: 0, max: 1 };
   const owner = proxyEntryName === undefined ? 'Your' : `${proxyEntryName}’s`;
   return { label: `${owner} pick: ${describeSelection(pick, game)}`, value: 1, max: 1 };
+}
+
+/** "9–5 · 9 pts", or undefined until one of `picks` is scored. */
+export function describeWeekResult(picks: SavedPick[]): string | undefined {
+  if (picks.every(({ outcome }) => outcome === null)) return undefined;
+  const countPicks = (outcome: SavedPick['outcome']) =>
+    picks.filter((pick) => pick.outcome === outcome).length;
+  const record = formatRecord(countPicks('win'), countPicks('loss'), countPicks('tie'));
+  const points = picks.reduce((total, pick) => total + (pick.points ?? 0), 0);
+  return `${record} · ${formatPoints(points)} ${points === 1 ? 'pt' : 'pts'}`;
 }

@@ -26,7 +26,7 @@ export function DragHandle({ game, pick, isPinned, onActivate }: DragHandleProps
     return (
       <View style={styles.cell}>
         {pick?.outcome ? (
-          <PickResult outcome={pick.outcome} points={pick.points} />
+          <PickResult outcome={pick.outcome} points={pick.points} isStacked />
         ) : (
           <Icon name="lock-closed" size={16} color="textSecondary" />
         )}

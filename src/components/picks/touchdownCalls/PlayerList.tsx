@@ -1,5 +1,5 @@
-import { useMemo, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { useMemo, useRef, useState } from 'react';
+import { FlatList, StyleSheet, View, type TextInput } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -14,7 +14,7 @@ import { getServerNow } from '@/store/serverClock';
 import { describeGameState, formatMatchup } from '@/utils/picks/games';
 import {
   buildPlayerIndex,
-  SCORING_POSITIONS,
+  listPositions,
   searchPlayers,
   type PlayerListItem,
 } from '@/utils/picks/playerSearch';
@@ -24,10 +24,7 @@ import { PlayerRow } from './PlayerRow';
 import { PlayerSlots } from './PlayerSlots';
 import { listStyles } from '../listStyles';
 
-const POSITION_OPTIONS = [
-  { value: '', label: 'All' },
-  ...SCORING_POSITIONS.map((position) => ({ value: position, label: position })),
-];
+const ALL_POSITIONS_OPTION = { value: '', label: 'All' };
 
 function renderItem({ item }: { item: PlayerListItem }) {
   if (item.type === 'player') return <PlayerRow player={item} />;
@@ -39,9 +36,11 @@ export function PlayerList({ rosters }: { rosters: Roster[] }) {
   const { target, games } = usePickEditor();
   const refreshPool = useRefreshPool(target.poolId);
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const searchFieldRef = useRef<TextInput>(null);
   const [text, setText] = useState('');
   const [position, setPosition] = useState('');
   const index = useMemo(() => buildPlayerIndex(games, rosters), [games, rosters]);
+  const positions = useMemo(() => listPositions(index), [index]);
   const items = useMemo(() => searchPlayers(index, { text, position }), [index, text, position]);
 
   return (
@@ -55,14 +54,26 @@ export function PlayerList({ rosters }: { rosters: Roster[] }) {
       ListHeaderComponent={
         <View style={styles.header}>
           {/* Above a keyboard, the slots would leave no room for the results. */}
-          {!isKeyboardVisible && <PlayerSlots />}
-          <SearchField label="Search players or teams" value={text} onChangeText={setText} />
-          <PillSwitch
-            label="Position"
-            options={POSITION_OPTIONS}
-            value={position}
-            onChange={setPosition}
+          {!isKeyboardVisible && (
+            <PlayerSlots onAddPlayer={() => searchFieldRef.current?.focus()} />
+          )}
+          <SearchField
+            ref={searchFieldRef}
+            label="Search players or teams"
+            value={text}
+            onChangeText={setText}
           />
+          {positions.length > 0 && (
+            <PillSwitch
+              label="Position"
+              options={[
+                ALL_POSITIONS_OPTION,
+                ...positions.map((value) => ({ value, label: value })),
+              ]}
+              value={position}
+              onChange={setPosition}
+            />
+          )}
         </View>
       }
       ListEmptyComponent={

@@ -18,13 +18,14 @@ function describeCall(pick: DisplayedPick, game: PoolGame): string {
   return game.status === 'final' ? 'Awaiting scorers' : describeGameState(game, getServerNow());
 }
 
-export function PlayerSlots() {
+export function PlayerSlots({ onAddPlayer }: { onAddPlayer: () => void }) {
   const { pickLimit } = usePickEditor();
   return (
     <PickSlots
       columnCount={Math.min(pickLimit, MAX_COLUMN_COUNT)}
       slotHeight={128}
       emptyLabel="Add a player"
+      onPressEmpty={onAddPlayer}
       renderPick={(pick, game) => <PlayerSlot pick={pick} game={game} />}
     />
   );

@@ -4,31 +4,31 @@ import { QueryView } from '@/components/QueryView';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
-import { usePickEditor } from '@/contexts/PickEditorContext';
 import { useRosters } from '@/hooks/picks/useRosters';
 import { useRefreshPool } from '@/hooks/pools/useRefreshPool';
+import type { Pool } from '@/services/api/models';
 
 import { PlayerList } from './PlayerList';
 import type { FormatPicksProps } from '../types';
 
-export function TouchdownCallsPicks({ canAddPlayers }: FormatPicksProps) {
-  const { poolId } = usePickEditor().target;
+export function TouchdownCallsPicks({ pool }: FormatPicksProps) {
   return (
-    <QueryView query={useRosters(poolId)} skeleton={<ListSkeleton />}>
+    <QueryView query={useRosters(pool.id)} skeleton={<ListSkeleton />}>
       {(rosters) =>
         rosters.some(({ players }) => players.length > 0) ? (
           <PlayerList rosters={rosters} />
         ) : (
-          <NoPlayersState poolId={poolId} canAddPlayers={canAddPlayers} />
+          <NoPlayersState pool={pool} />
         )
       }
     </QueryView>
   );
 }
 
-function NoPlayersState({ poolId, canAddPlayers }: { poolId: string; canAddPlayers: boolean }) {
+function NoPlayersState({ pool }: { pool: Pool }) {
   const router = useRouter();
-  const refreshPool = useRefreshPool(poolId);
+  const refreshPool = useRefreshPool(pool.id);
+  const canAddPlayers = pool.isCommissioner && pool.leagueId === null;
   return (
     <EmptyState
       icon="people-outline"
@@ -43,7 +43,7 @@ function NoPlayersState({ poolId, canAddPlayers }: { poolId: string; canAddPlaye
         <Button
           label="Add players"
           icon="add"
-          onPress={() => router.push(`/pools/${poolId}/admin/players`)}
+          onPress={() => router.push(`/pools/${pool.id}/admin/players`)}
         />
       ) : (
         <Button label="Check again" variant="outlined" onPress={refreshPool} />

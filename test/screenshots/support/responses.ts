@@ -1,0 +1,18 @@
+import type { Screen } from './capture';
+
+/** Changes the JSON of the matching responses, for a state that the seed lacks. */
+export function patchResponse(
+  pathPattern: RegExp,
+  patchBody: (body) => unknown,
+): Screen['prepare'] {
+  return (page, { server }) =>
+    page.route(
+      (url) => url.origin === server.url && pathPattern.test(url.pathname),
+      async (request) => {
+        const response = await request.fetch();
+        const json = await response.json();
+        patchBody(json);
+        await request.fulfill({ response, json });
+      },
+    );
+}
