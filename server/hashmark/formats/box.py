@@ -89,7 +89,9 @@ class Box(PoolFormat):
             picking=[
                 f"Claim up to {format_count(options.box_squares_per_member, 'square')} on the "
                 "grid. You can give one back until the grid locks.",
-                "The grid locks when the commissioner locks it, or at kickoff.",
+                "The limit on squares covers all of your entries together.",
+                "The grid locks when the commissioner locks it, or at kickoff. After that, nobody "
+                "can claim a square.",
                 "Then the digits 0–9 are drawn at random, once, for the rows (home team) and the "
                 "columns (away team).",
             ],

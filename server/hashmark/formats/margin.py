@@ -46,6 +46,7 @@ class Margin(PoolFormat):
             ],
             scoring=[
                 "If your team wins you gain its winning margin. If it loses you lose that many.",
+                "A tied game earns nothing.",
                 "Your tiebreaker adds up how far off your margins were. Lower is better.",
                 "A missed week adds nothing to your points or your tiebreaker.",
             ],

@@ -55,7 +55,7 @@ class TouchdownCalls(PoolFormat):
                 "A call locks with that player's game.",
             ],
             scoring=[
-                "A player who scores earns you 1 point, however many times he scores.",
+                "A player who scores earns you 1 point, however many times they score.",
                 "Calls are scored once the game is final and its scorers are recorded.",
             ],
             example="One of your players scores twice and the others don't score. "
