@@ -7,6 +7,7 @@ from hashmark.core.errors import ApiError, ConflictError, ForbiddenError, NotFou
 from hashmark.core.rate_limits import RateLimit, commit_failed_attempt, enforce_rate_limit
 from hashmark.games.entry_deadline import find_new_entry_error
 from hashmark.games.pool_schedule import PoolSchedule
+from hashmark.games.pool_status import get_pool_status
 from hashmark.games.schemas import PoolGamePublic, build_game_public
 from hashmark.games.service import load_pool_schedule
 from hashmark.leagues.models import Schedule
@@ -24,6 +25,7 @@ from hashmark.pools.roster import (
     require_entry_allowance,
     require_pool_allowance,
 )
+from hashmark.standings.new_entries import rank_new_entry
 from hashmark.standings.scoring import refresh_pools
 from hashmark.users.models import User
 
@@ -93,12 +95,13 @@ async def preview_invite(
     pool = await get_invited_pool(session, code=code, user=user, runtime=runtime)
     schedule = await load_pool_schedule(session, pool=pool, now=runtime.get_time())
     membership = await session.get(Membership, (pool.id, user.id))
+    league = await session.get_one(Schedule, pool.schedule_id)
     error = find_join_error(pool, schedule, membership)
     return InvitePreviewPublic(
         name=pool.name,
         format=pool.format,
-        status=schedule.status,
-        league_name=(await session.get_one(Schedule, pool.schedule_id)).name,
+        status=get_pool_status(pool, league, schedule),
+        league_name=league.name,
         commissioner_name=(await session.get_one(User, pool.commissioner_id)).public_name,
         member_count=pool.member_count,
         entry_count=pool.entry_count,
@@ -127,10 +130,13 @@ async def accept_invite(session: AsyncSession, *, code: str, user: User, runtime
     if membership is None:
         await require_pool_allowance(session, user_id=user.id)
         session.add(Membership(pool_id=pool.id, user_id=user.id, joined_at=now))
-        await insert_entry(session, pool=pool, user_id=user.id, name=user.public_name, now=now)
+        entry = await insert_entry(
+            session, pool=pool, user_id=user.id, name=user.public_name, now=now
+        )
+        await rank_new_entry(session, pool=pool, entry=entry, now=now)
     else:
         await reactivate_membership(session, membership=membership)
-    await refresh_pools(session, pools=[pool], now=now)
+        await refresh_pools(session, pools=[pool], now=now)
     return pool
 
 
@@ -146,5 +152,5 @@ async def add_entry(session: AsyncSession, *, access: PoolAccess, name: str | No
         raise error
     name = name or build_default_entry_name(user, entry_count + 1)
     entry = await insert_entry(session, pool=pool, user_id=user.id, name=name, now=now)
-    await refresh_pools(session, pools=[pool], now=now)
+    await rank_new_entry(session, pool=pool, entry=entry, now=now)
     return entry

@@ -1,4 +1,7 @@
-"""Adds members and entries. Callers hold the pool's lock, then call `refresh_pools`."""
+"""Adds members and entries.
+
+Callers hold the pool's lock, and then call `rank_new_entry` or `refresh_pools`.
+"""
 
 from collections.abc import Sequence
 from datetime import datetime
