@@ -62,6 +62,13 @@ it('locks a game at its kickoff while offline', async () => {
   expect(screen.getByText('Locked')).toBeOnTheScreen();
 });
 
+it('counts down to the lock of all picks when the week locks at its start', async () => {
+  const games = buildWeek();
+  await renderPicks({ games: games.map((game) => ({ ...game, lockTime: games[0]!.kickoff })) });
+
+  expect(screen.getByText(/^All picks lock in /)).toBeOnTheScreen();
+});
+
 it('shows the score and the points of a final game', async () => {
   await renderPicks({
     pool: { usesSpread: true },

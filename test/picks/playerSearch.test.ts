@@ -22,6 +22,7 @@ function listNames(query: { text: string; position?: string }, games = buildWeek
 
 it.each([
   ['dj', ['D.J. Moore']],
+  ['d j', ['D.J. Moore']],
   ['ANDRE', ['André Royce-Bell']],
   ['bell', ['André Royce-Bell']],
   ['eagles', ['Sam Moore']],

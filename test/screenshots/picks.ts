@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { captureScreens } from './support/capture';
-import { patchResponse } from './support/responses';
+import { patchPool, patchResponse } from './support/responses';
 
 const route = '/pools/:poolId';
 const PICK_SET = '/entries/:entryId/weeks/:week/picks';
@@ -15,7 +15,7 @@ function pickOtherTeam(page: Page, matchup: string) {
 }
 
 function patchEntry(fields: object) {
-  return patchResponse(/^\/pools\/[^/]+$/, (pool) => Object.assign(pool.myEntries[0], fields));
+  return patchPool((pool) => Object.assign(pool.myEntries[0], fields));
 }
 
 const lengthenTeamNames = patchResponse(/\/games$/, ({ items }) =>
@@ -74,6 +74,14 @@ captureScreens([
         picks.forEach((pick) => (pick.source = pick.outcome ? 'automatic' : 'commissioner'));
       })?.(page, context);
     },
+  },
+  {
+    name: 'pickem-week-locked',
+    ...pickem,
+    route: `${route}?week=11`,
+    prepare: patchResponse(/\/games$/, ({ items }) =>
+      items.forEach((game) => (game.isLocked = true)),
+    ),
   },
   { name: 'pickem-long-names', ...pickem, prepare: lengthenTeamNames },
   { name: 'loading', ...pickem, hold: [PICK_SET] },
@@ -168,6 +176,16 @@ captureScreens([
   },
   { name: 'tdcalls', ...touchdownCalls },
   { name: 'tdcalls-scored', ...touchdownCalls, route: `${route}?week=8` },
+  {
+    name: 'tdcalls-missed',
+    ...touchdownCalls,
+    route: `${route}?week=8`,
+    steps: async (page) => {
+      const slot = page.getByRole('button', { name: /No touchdown/ }).first();
+      const [team, , lastName] = (await slot.getAttribute('aria-label'))!.split(' ');
+      await page.getByRole('searchbox').fill(`${team} ${lastName}`);
+    },
+  },
   {
     name: 'tdcalls-search',
     ...touchdownCalls,

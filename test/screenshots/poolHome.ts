@@ -1,5 +1,5 @@
 import { captureScreens, type Screen } from './support/capture';
-import { patchResponse } from './support/responses';
+import { patchPool, patchResponse } from './support/responses';
 import { pressButtons } from './support/steps';
 
 const route = '/pools/:poolId?tab=rules';
@@ -61,9 +61,7 @@ captureScreens([
     name: 'more-games',
     pool: 'Opening Month Sprint',
     route: '/pools/:poolId',
-    prepare: patchResponse(/^\/pools\/[^/]+$/, (pool) =>
-      Object.assign(pool, { leagueId: null, isEndWeekOpen: true }),
-    ),
+    prepare: patchPool((pool) => Object.assign(pool, { leagueId: null, isEndWeekOpen: true })),
     waitFor: 'More games to play?',
   },
   buildNewPoolScreen('no-entry', { shouldCreateEntry: false }, 'You’re running this one'),

@@ -49,21 +49,3 @@ async def load_selections(
     for entry_id, week, game_id, team in await session.exec(statement):
         selections[entry_id, week].append(Selection(game_id, team))
     return selections
-
-
-async def list_entry_progress(
-    session: AsyncSession, *, pool: Pool, week: PoolWeek
-) -> list[EntryProgress]:
-    """Return the progress in `week` of each entry that is neither removed nor eliminated."""
-    entry_filter = (
-        (col(Entry.pool_id) == pool.id)
-        & ~col(Entry.is_removed)
-        & col(Entry.eliminated_week).is_(None)
-    )
-    selections = await load_selections(session, entry_filter=entry_filter, weeks=[week.number])
-    entries = await session.exec(
-        select(Entry).where(entry_filter).order_by(col(Entry.sequence_number))
-    )
-    return [
-        build_progress(pool, entry, week, selections[entry.id, week.number]) for entry in entries
-    ]

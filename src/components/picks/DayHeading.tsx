@@ -7,8 +7,15 @@ import { formatCountdown, formatDayHeading } from '@/utils/formatTime';
 
 const CLOCK_INTERVAL_MS = 10_000;
 
-/** `nextLockTime` is set on the day of the next game to lock. */
-export function DayHeading({ kickoff, nextLockTime }: { kickoff: string; nextLockTime?: string }) {
+type DayHeadingProps = {
+  kickoff: string;
+  /** Set on the day of the next game to lock. */
+  nextLockTime?: string;
+  /** Whether every game of the week locks at `nextLockTime`. */
+  isWeekLock?: boolean;
+};
+
+export function DayHeading({ kickoff, nextLockTime, isWeekLock = false }: DayHeadingProps) {
   const now = useServerNow(CLOCK_INTERVAL_MS);
   return (
     <View style={styles.row}>
@@ -17,7 +24,7 @@ export function DayHeading({ kickoff, nextLockTime }: { kickoff: string; nextLoc
       </AppText>
       {nextLockTime && (
         <AppText variant="caption" color="textSecondary">
-          Next lock in {formatCountdown(nextLockTime, now)}
+          {isWeekLock ? 'All picks lock' : 'Next lock'} in {formatCountdown(nextLockTime, now)}
         </AppText>
       )}
     </View>

@@ -37,11 +37,15 @@ export function GameList({ header, ...rowProps }: GameListProps) {
   const items = useMemo(() => buildItems(games), [games]);
   const isLocked = useIsPickSetLocked();
   const nextGame = isEliminated || isLocked ? undefined : games.find(isGameOpen);
+  const isWeekLock =
+    games.length > 1 && games.every((game) => game.lockTime === nextGame?.lockTime);
 
   function renderItem({ item: { type, game } }: { item: ListItem }) {
     if (type === 'game') return <GameRow game={game} {...rowProps} />;
     const nextLockTime = isSameDay(game, nextGame) ? nextGame?.lockTime : undefined;
-    return <DayHeading kickoff={game.kickoff} nextLockTime={nextLockTime} />;
+    return (
+      <DayHeading kickoff={game.kickoff} nextLockTime={nextLockTime} isWeekLock={isWeekLock} />
+    );
   }
 
   return (

@@ -32,15 +32,18 @@ function PickState({ game, pick, isPickRequired }: GameStatusProps) {
   if (isDelayed) return <StatusLabel icon="time" iconSize={11} color="warning" label="Pending" />;
   if (pick?.outcome) return <PickResult outcome={pick.outcome} points={pick.points} />;
   if (getVoidLabel(game)) return null;
-  if (!pick && isPickRequired) {
+  const isMissing = !pick && isPickRequired;
+  if (game.isLocked && game.status !== 'final') {
     return (
-      <AppText variant="caption" color={game.isLocked ? 'textSecondary' : 'warning'}>
-        No pick
-      </AppText>
+      <StatusLabel icon="lock-closed" iconSize={11} label={isMissing ? 'No pick' : 'Locked'} />
     );
   }
-  if (!game.isLocked || game.status === 'final') return null;
-  return <StatusLabel icon="lock-closed" iconSize={11} label="Locked" />;
+  if (!isMissing) return null;
+  return (
+    <AppText variant="caption" color={game.isLocked ? 'textSecondary' : 'warning'}>
+      No pick
+    </AppText>
+  );
 }
 
 const styles = StyleSheet.create({

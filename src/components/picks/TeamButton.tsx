@@ -13,6 +13,9 @@ import type { Team } from '@/utils/picks/types';
 
 /** From "Commanders" up, a name does not fit beside a score or a check mark at full size. */
 const LONG_NAME_LENGTH = 10;
+/** From "Mountaineers" up, a word does not fit beside a badge at any size. */
+const LONG_WORD_LENGTH = 12;
+const MAX_NAME_LINE_COUNT = 3;
 
 type TeamButtonProps = {
   team: Team;
@@ -31,7 +34,11 @@ export function TeamButton(props: TeamButtonProps) {
   const teamColors = useTeamColors(team);
   const isNarrow = useIsNarrow();
   const isCompact = layout === 'compact';
-  const isCrowded = team.nickname.length >= LONG_NAME_LENGTH && (isPicked || score !== null);
+  const words = team.nickname.split(' ');
+  const hasBadge = !isNarrow && words.every((word) => word.length < LONG_WORD_LENGTH);
+  // A name that wraps keeps one size, so that a tap does not change the row's height.
+  const isCrowded =
+    team.nickname.length >= LONG_NAME_LENGTH && (isPicked || score !== null || words.length > 1);
   // Beside a score, a check mark would say that the team won.
   const hasCheckMark = isPicked && score === null;
   const align = layout === 'home' ? 'right' : 'left';
@@ -56,13 +63,13 @@ export function TeamButton(props: TeamButtonProps) {
       {isPicked && !isCompact && (
         <SlantedFill color={teamColors.fill} slantedEdge={layout === 'home' ? 'left' : 'right'} />
       )}
-      {!isNarrow && <TeamBadge team={isGreyedOut ? greyTeam : team} size={isCompact ? 30 : 34} />}
+      {hasBadge && <TeamBadge team={isGreyedOut ? greyTeam : team} size={isCompact ? 30 : 34} />}
       <View style={styles.text}>
         <View style={isCompact && styles.nameRow}>
           <AppText
             variant={isCrowded ? 'captionStrong' : 'bodyStrong'}
             align={align}
-            numberOfLines={team.nickname.includes(' ') ? 2 : 1}
+            numberOfLines={Math.min(words.length, MAX_NAME_LINE_COUNT)}
             adjustsFontSizeToFit
             style={[styles.name, nameStyle]}
           >

@@ -42,7 +42,9 @@ export function buildPlayerIndex(games: PoolGame[], rosters: Roster[]): PlayerIn
 
   function listPlayers(game: PoolGame, team: Team): PlayerItem[] {
     return (playersByTeam.get(team.abbreviation) ?? []).map(({ name, position }) => {
-      const words = splitWords(`${name} ${team.name} ${team.abbreviation} ${position ?? ''}`);
+      // Both forms, so that "jamarr" and "ja marr" find "Ja'Marr".
+      const names = `${name} ${name.replace(/[.'’]/g, ' ')}`;
+      const words = splitWords(`${names} ${team.name} ${team.abbreviation} ${position ?? ''}`);
       const key = getSlotKey({ gameId: game.id, team: team.abbreviation, playerName: name });
       return { type: 'player', key, game, team, name, position, searchText: ` ${words.join(' ')}` };
     });

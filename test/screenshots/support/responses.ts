@@ -16,3 +16,13 @@ export function patchResponse(
       },
     );
 }
+
+/** Changes the captured pool, in its own response and in the list of pools. */
+export function patchPool(patchFields: (pool) => unknown): Screen['prepare'] {
+  return async (page, context) => {
+    const patchPools = patchResponse(/^\/pools(\/[^/]+)?$/, (body) =>
+      (body.items ?? [body]).filter(({ id }) => id === context.pool!.id).forEach(patchFields),
+    );
+    await patchPools?.(page, context);
+  };
+}

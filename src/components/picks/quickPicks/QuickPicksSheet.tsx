@@ -52,7 +52,6 @@ export function QuickPicksSheet({ pool, canCopy, onClose }: QuickPicksSheetProps
             <ListRow
               key={field}
               {...rowProps}
-              hasChevron={false}
               subtitle={
                 emptyGameCount > 0
                   ? `${emptyGamesText}. Picks already made stay.`
