@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { captureScreens, type Screen } from './support/capture';
+import { pressButtons } from './support/steps';
 
 const PROJECTION = '/pools/:poolId/projection';
 const SCENARIO = '/pools/:poolId/weeks/:week/scenario';
@@ -11,12 +12,6 @@ const scenario = { ...neighborhood, route: '/pools/:poolId/what-if' };
 const members = { pool: 'County League', route: '/pools/:poolId/admin/members' };
 const admin = { pool: 'Westmoreland Warehouse Workers', route: '/pools/:poolId/admin' };
 const completed = { pool: 'Opening Month Sprint', route: '/pools/:poolId?tab=standings' };
-
-function clickButtons(...names: (string | RegExp)[]) {
-  return async (page: Page) => {
-    for (const name of names) await page.getByRole('button', { name }).last().click();
-  };
-}
 
 const addGrandpa: Screen['prepare'] = (_page, { user, pool }) =>
   user!.post(`/pools/${pool!.id}/managed-entries`, { name: 'Grandpa' });
@@ -37,19 +32,19 @@ async function scrollToTiebreak(page: Page) {
 
 captureScreens([
   { name: 'members', ...members, prepare: addGrandpa },
-  { name: 'managed-add', ...members, steps: clickButtons('Add someone') },
-  { name: 'managed-entry', ...members, prepare: addGrandpa, steps: clickButtons('Grandpa') },
+  { name: 'managed-add', ...members, steps: pressButtons('Add someone') },
+  { name: 'managed-entry', ...members, prepare: addGrandpa, steps: pressButtons('Grandpa') },
   {
     name: 'managed-assign',
     ...members,
     prepare: addGrandpa,
-    steps: clickButtons('Grandpa', 'Hand to a member'),
+    steps: pressButtons('Grandpa', 'Hand to a member'),
   },
-  { name: 'proxy-missing', ...admin, steps: clickButtons('Still to pick') },
+  { name: 'proxy-missing', ...admin, steps: pressButtons('Still to pick') },
   {
     name: 'proxy-picks',
     ...admin,
-    steps: clickButtons('Still to pick', 'Enter picks for'),
+    steps: pressButtons('Still to pick', 'Enter picks for Monday'),
     waitFor: / picked$/,
   },
   {
@@ -59,19 +54,19 @@ captureScreens([
     prepare: addGrandpa,
     steps: async (page) => {
       await page.getByLabel('Search members and entries').fill('Grandpa');
-      await clickButtons('Grandpa', 'Claim squares')(page);
+      await pressButtons('Grandpa', 'Claim squares')(page);
     },
     waitFor: 'Grandpa has',
   },
   { name: 'tiebreak-missing', ...nextWeek, steps: scrollToTiebreak },
-  { name: 'tiebreak-sheet', ...nextWeek, steps: clickButtons('Add tiebreak') },
+  { name: 'tiebreak-sheet', ...nextWeek, steps: pressButtons('Add tiebreak') },
   {
     name: 'tiebreak-edit',
     ...nextWeek,
     steps: async (page) => {
-      await clickButtons('Add tiebreak', 'Save tiebreak')(page);
+      await pressButtons('Add tiebreak', 'Save tiebreak')(page);
       await scrollToTiebreak(page);
-      await clickButtons('Tiebreak · total points')(page);
+      await pressButtons('Tiebreak · total points')(page);
     },
     waitFor: 'Remove tiebreak',
   },
@@ -80,7 +75,7 @@ captureScreens([
     ...nextWeek,
     isOffline: true,
     steps: async (page) => {
-      await clickButtons('Add tiebreak', 'Save tiebreak')(page);
+      await pressButtons('Add tiebreak', 'Save tiebreak')(page);
       await scrollToTiebreak(page);
     },
   },
@@ -92,21 +87,21 @@ captureScreens([
     steps: scrollToTiebreak,
     waitFor: 'Picked automatically',
   },
-  { name: 'quick-picks', ...nextWeek, steps: clickButtons('Quick picks') },
-  { name: 'copy', ...neighborhood, steps: clickButtons('Quick picks', 'Copy to another') },
+  { name: 'quick-picks', ...nextWeek, steps: pressButtons('Quick picks') },
+  { name: 'copy', ...neighborhood, steps: pressButtons('Quick picks', 'Copy to another') },
   {
     name: 'copy-report',
     ...neighborhood,
-    steps: clickButtons('Quick picks', 'Copy to another', 'Copy picks'),
+    steps: pressButtons('Quick picks', 'Copy to another', 'Copy picks'),
     waitFor: /picks? copied/,
   },
   { name: 'standings', ...standings },
-  { name: 'projection', ...standings, steps: clickButtons('If scores hold') },
+  { name: 'projection', ...standings, steps: pressButtons('If scores hold') },
   {
     name: 'projection-loading',
     ...standings,
     hold: [PROJECTION],
-    steps: clickButtons('If scores hold'),
+    steps: pressButtons('If scores hold'),
   },
   { name: 'what-if', ...scenario, steps: (page) => page.getByRole('radio').first().click() },
   { name: 'what-if-margin', ...scenario, pool: 'Blowout Club' },
@@ -131,5 +126,5 @@ captureScreens([
     waitFor: 'No games to call',
   },
   { name: 'renew-offer', ...completed },
-  { name: 'renew', ...completed, steps: clickButtons('Renew pool'), waitFor: 'Starting from' },
+  { name: 'renew', ...completed, steps: pressButtons('Renew pool'), waitFor: 'Starting from' },
 ]);
