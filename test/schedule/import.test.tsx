@@ -1,9 +1,9 @@
-import { act, screen } from 'expo-router/testing-library';
-import { BackHandler } from 'react-native';
+import { screen } from 'expo-router/testing-library';
 
 import { renderAdminRoute } from './support';
 import { createErrorResponse } from '../fakeServer/core';
 import { getTimeInHours } from '../fixtures/games';
+import { pressHardwareBack } from '../support/backButton';
 import { pressButton, pressControl } from '../support/controls';
 import { setOnline } from '../support/renderApp';
 
@@ -113,11 +113,10 @@ it('shares the template of the chosen kind', async () => {
 });
 
 it('returns from the preview to the first step on Android’s Back', async () => {
-  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
   await renderImport();
   await pressButton('Choose file');
 
-  act(() => void addBackListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 }));
+  await pressHardwareBack();
 
   expect(await screen.findByRole('button', { name: 'Choose file' })).toBeOnTheScreen();
 });

@@ -19,13 +19,14 @@ const SQUARE_COUNT = 100;
 
 type Progress = { headline: string; bar?: { label: string; value: number; max: number } };
 
-function isCommissionerAlone({ memberCount, entryCount, myEntries }: Pool): boolean {
-  return memberCount === 1 && entryCount === myEntries.length;
+function needsMembers({ memberCount, entryCount, myEntries, status }: Pool): boolean {
+  return memberCount === 1 && entryCount === myEntries.length && status !== 'completed';
 }
 
 function describeProgress(pool: Pool, summary: AdminSummary): Progress {
   const { currentWeek: week, claimedSquareCount } = summary;
-  if (!week) return { headline: 'Add your games' };
+  if (needsMembers(pool) && pool.format !== 'box') return { headline: 'Just you so far' };
+  if (!week) return { headline: 'No games yet' };
   if (pool.format === 'box') {
     return {
       headline: `${claimedSquareCount} of ${SQUARE_COUNT} claimed`,
@@ -33,7 +34,6 @@ function describeProgress(pool: Pool, summary: AdminSummary): Progress {
     };
   }
   if (pool.status === 'completed') return { headline: 'Every game is played' };
-  if (isCommissionerAlone(pool)) return { headline: 'Just you so far' };
   const { completeEntryCount, entryCount } = week;
   if (entryCount === 0) return { headline: 'No active entries' };
   return {
@@ -46,7 +46,6 @@ function describeProgress(pool: Pool, summary: AdminSummary): Progress {
 export function ProgressCard({ pool, summary }: { pool: Pool; summary: AdminSummary }) {
   const sendReminder = useSendReminder(pool.id);
   const [isInviting, setIsInviting] = useState(false);
-  const isAlone = isCommissionerAlone(pool);
   const { headline, bar } = describeProgress(pool, summary);
   const dueMemberCount = summary.currentWeek?.dueMemberCount ?? 0;
   // After a long pool name, the week wraps as a whole.
@@ -64,7 +63,7 @@ export function ProgressCard({ pool, summary }: { pool: Pool; summary: AdminSumm
             {headline}
           </AppText>
         </View>
-        {isAlone && pool.status !== 'completed' && (
+        {needsMembers(pool) && (
           <Button
             label="Invite"
             icon="person-add"
@@ -73,7 +72,7 @@ export function ProgressCard({ pool, summary }: { pool: Pool; summary: AdminSumm
             onPress={() => setIsInviting(true)}
           />
         )}
-        {!isAlone && dueMemberCount > 0 && (
+        {!needsMembers(pool) && dueMemberCount > 0 && (
           <Button
             label={`Remind ${dueMemberCount}`}
             accessibilityLabel={`Remind ${pluralize(dueMemberCount, 'member')}`}

@@ -45,7 +45,7 @@ function TeamScoreField({ game, side }: { game: AdminGame; side: Side }) {
       />
       <View style={styles.team}>
         <TeamBadge team={team} size={32} />
-        <AppText variant="label" numberOfLines={2} style={[styles.name, { color: text }]}>
+        <AppText variant="label" style={[styles.name, { color: text }]}>
           {team.nickname}
         </AppText>
       </View>
