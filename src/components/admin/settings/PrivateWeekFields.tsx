@@ -6,9 +6,9 @@ import { SelectRow } from '@/components/SelectRow';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import type { Option } from '@/components/ui/OptionList';
 import { SectionHeading } from '@/components/ui/SectionHeading';
-import type { WeekOption } from '@/components/ui/WeekSelector';
 import { usePrivateSchedule } from '@/hooks/schedule/usePrivateSchedule';
 import type { PoolSettings } from '@/schemas/poolSettings';
+import type { Pool } from '@/services/api/models';
 
 /** Weeks without games are offered too, so that a range can be set before the games are added. */
 const MIN_LAST_WEEK = 18;
@@ -22,7 +22,7 @@ const OPEN_END = {
 
 type WeekValue = number | 'open';
 
-function listWeekOptions(weeks: WeekOption[], chosenWeeks: (number | null)[]): Option<number>[] {
+function listWeekOptions(weeks: Pool['weeks'], chosenWeeks: (number | null)[]): Option<number>[] {
   const labels = new Map(weeks.map(({ week, label }) => [week, label]));
   const numbers = [...labels.keys(), ...chosenWeeks.filter((week) => week !== null)];
   const firstWeek = Math.min(1, ...numbers);
