@@ -35,4 +35,7 @@ module.exports = {
   projects: [createProject('ios'), createProject('android')],
   // The first test of a cold run waits for Babel to compile the whole app.
   testTimeout: 300_000,
+  // A worker's heap grows with each file, and freeing 2 GB takes about the 500 ms that Jest allows
+  // a worker to exit before it reports a leak.
+  workerIdleMemoryLimit: '800MB',
 };
