@@ -24,7 +24,10 @@ export function parseInviteCode(text: string): string | undefined {
 
 /** Why the pool's code admits nobody, if it does not. */
 export function findInviteRefusal(pool: Pool): string | undefined {
-  if (!pool.areEntriesOpen) return 'This pool is full or past its entry deadline.';
+  if (!pool.areEntriesOpen) {
+    const isPastDeadline = pool.format === 'survivor' && pool.status !== 'setup';
+    return isPastDeadline ? 'New entries closed with the first week.' : 'This pool is full.';
+  }
   if (pool.isJoiningOpen) return undefined;
   return pool.isCommissioner
     ? 'You closed this pool to new members. You can open it again in Admin.'

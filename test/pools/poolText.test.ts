@@ -1,4 +1,4 @@
-import { extractInviteCode, parseInviteCode } from '@/utils/invites';
+import { extractInviteCode, findInviteRefusal, parseInviteCode } from '@/utils/invites';
 import { listPoolRows } from '@/utils/poolSections';
 import {
   getCardDetail,
@@ -102,4 +102,11 @@ describe('an invite code', () => {
   it('is left as typed while incomplete', () => {
     expect(extractInviteCode('K7P')).toBe('K7P');
   });
+});
+
+it.each([
+  ['survivor', 'New entries closed with the first week.'],
+  ['pickem', 'This pool is full.'],
+] as const)('explains why a %s pool under way takes no entries', (format, expected) => {
+  expect(findInviteRefusal(buildPool({ format, areEntriesOpen: false }))).toBe(expected);
 });
