@@ -10,7 +10,7 @@ import { YardLineBackdrop } from '@/components/ui/YardLineBackdrop';
 import { palette, spacing } from '@/constants/theme';
 
 /** The tallest form with the footnote. On a small phone the hero shrinks to leave this much. */
-const FORM_HEIGHT = 440;
+const FORM_HEIGHT = 400;
 /** Keeps the button under the focused field clear of the keyboard too. */
 const KEYBOARD_OFFSET = 112;
 

@@ -50,6 +50,8 @@ export function Screen({
       {header}
       {isScrollable ? (
         <KeyboardAwareScrollView
+          // Lets a hardware keyboard scroll content that takes no focus, such as a skeleton.
+          tabIndex={0}
           bottomOffset={(footer ? footerHeight : 0) + keyboardOffset}
           keyboardShouldPersistTaps="handled"
           refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
