@@ -3,6 +3,7 @@ import { useCallback, useState } from 'react';
 import { AuthScreen } from '@/components/auth/AuthScreen';
 import { CodeForm } from '@/components/auth/CodeForm';
 import { EmailForm } from '@/components/auth/EmailForm';
+import { UnsentPicksBanner } from '@/components/picks/UnsentPicksBanner';
 import { useSessionStore } from '@/store/sessionStore';
 
 export default function SignInRoute() {
@@ -19,6 +20,7 @@ export default function SignInRoute() {
 
   return (
     <AuthScreen>
+      {expiredUser && <UnsentPicksBanner email={expiredUser.email} />}
       {isCodeSent ? (
         <CodeForm email={email} onChangeEmail={showEmailForm} />
       ) : (

@@ -12,6 +12,17 @@ export function findBestEntry(pool: Pool): MyEntry | undefined {
   return [...pool.myEntries].sort((first, second) => first.rank - second.rank)[0];
 }
 
+/** Whether the user won a completed pool. Rank 1 may be only the order of joining. */
+export function isChampion(pool: Pool): boolean {
+  const entry = findBestEntry(pool);
+  if (entry?.rank !== 1) return false;
+  return pool.format === 'survivor' ? entry.isSoleSurvivor : !isScoreless(entry);
+}
+
+function isScoreless({ points, pointsLead }: MyEntry): boolean {
+  return points === 0 && pointsLead === 0;
+}
+
 export function describeSurvivors(pool: Pool): string {
   return `${pool.activeEntryCount} of ${pool.entryCount} left`;
 }
@@ -51,8 +62,8 @@ export function getCardSubtitle(pool: Pool): string {
 }
 
 /** Until somebody scores, ranks are only the order of joining. */
-function isAwaitingPoints(pool: Pool, { points, pointsLead }: MyEntry): boolean {
-  return pool.status === 'active' && points === 0 && pointsLead === 0;
+function isAwaitingPoints(pool: Pool, entry: MyEntry): boolean {
+  return pool.status === 'active' && isScoreless(entry);
 }
 
 function getMemberHeadline({ memberCount }: Pool): PoolHeadline {

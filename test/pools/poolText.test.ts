@@ -5,6 +5,7 @@ import {
   getCardHeadline,
   getCardSubtitle,
   getHeaderSubtitle,
+  isChampion,
 } from '@/utils/poolText';
 
 import { buildGame } from '../fixtures/games';
@@ -65,6 +66,15 @@ it.each([
   ['Box · digits drawn', { format: 'box', areDigitsDrawn: true }],
 ])('gives the header the subtitle "%s"', (expected, poolFields) => {
   expect(getHeaderSubtitle(buildEntryPool(poolFields))).toBe(expected);
+});
+
+it.each([
+  ['the leader', 'pickem', { points: 9, pointsLead: 1 }, true],
+  ['rank 1 when nobody scored', 'pickem', { points: 0, pointsLead: 0 }, false],
+  ['the sole survivor', 'survivor', { isSoleSurvivor: true }, true],
+  ['one of several survivors', 'survivor', { points: 9, pointsLead: 0 }, false],
+])('decides whether %s is the champion', (_, format, entry, expected) => {
+  expect(isChampion(buildEntryPool({ format, status: 'completed' }, entry))).toBe(expected);
 });
 
 it('groups pools into sections, with the earliest due picks first', () => {

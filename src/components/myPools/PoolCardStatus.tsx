@@ -6,15 +6,16 @@ import { StatusLabel } from '@/components/ui/StatusLabel';
 import type { Pool } from '@/services/api/models';
 import { countPendingPicks, usePendingPicksStore } from '@/store/pendingPicks';
 import { pluralize } from '@/utils/formatText';
-import { findBestEntry } from '@/utils/poolText';
+import { countRefusals } from '@/utils/picks/syncStatus';
+import { findBestEntry, isChampion } from '@/utils/poolText';
 
 /** While a lock is this near, a member wants to know that their picks are in more than the score. */
 const NEAR_LOCK_HOURS = 12;
 
 export function PoolCardStatus({ pool, now }: { pool: Pool; now: number }) {
   const entry = findBestEntry(pool);
-  const rejectedCount = usePendingPicksStore(
-    ({ rejections }) => rejections.filter(({ target }) => target.poolId === pool.id).length,
+  const rejectedCount = usePendingPicksStore(({ rejections }) =>
+    countRefusals(rejections.filter(({ target }) => target.poolId === pool.id)),
   );
   const pendingCount = usePendingPicksStore(({ edits }) =>
     countPendingPicks(edits.filter(({ target }) => target.poolId === pool.id)),
@@ -34,8 +35,7 @@ export function PoolCardStatus({ pool, now }: { pool: Pool; now: number }) {
   }
   if (pool.format === 'box') return <BoxStatus pool={pool} />;
   if (pool.status === 'completed') {
-    const isChampion = entry?.rank === 1;
-    return isChampion ? <StatusLabel icon="trophy" color="warning" label="Champion" /> : null;
+    return isChampion(pool) ? <StatusLabel icon="trophy" color="warning" label="Champion" /> : null;
   }
 
   const canPick = entry?.eliminated === false && pool.nextLockAt !== null;

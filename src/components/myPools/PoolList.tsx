@@ -38,9 +38,12 @@ export function PoolList({ pools, onRefresh }: PoolListProps) {
       }
       ListHeaderComponent={<PushDeniedBanner />}
       refreshControl={<PullToRefresh onRefresh={onRefresh} />}
-      contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom }}
+      contentContainerStyle={[styles.list, { paddingBottom }]}
     />
   );
 }
 
-const styles = StyleSheet.create({ laterHeading: { paddingTop: spacing.sm } });
+const styles = StyleSheet.create({
+  list: { paddingTop: spacing.xs, paddingHorizontal: spacing.gutter },
+  laterHeading: { paddingTop: spacing.sm },
+});

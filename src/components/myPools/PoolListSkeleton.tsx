@@ -28,7 +28,7 @@ export function PoolListSkeleton() {
 
 const styles = StyleSheet.create({
   list: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
-  heading: { marginTop: spacing.md, marginBottom: spacing.sm },
+  heading: { marginTop: spacing.lg, marginBottom: spacing.sm },
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingRight: spacing.md },
   texts: { flex: 1, gap: spacing.md },
 });
