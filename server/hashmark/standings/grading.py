@@ -73,7 +73,8 @@ async def find_changed_scores(
 ) -> dict[str, PickScore | None]:
     """Return, by selection key, the scores that differ from those stored on the week's picks."""
     changed_scores = {}
-    for row in await execute_sql(session, SELECT_SELECTIONS, **build_parameters(week, games)):
+    result = await execute_sql(session, SELECT_SELECTIONS, **build_parameters(week, games))
+    for row in result.all():
         graded_game = games[row.pool_id, row.game_id]
         selection = Selection(row.game_id, row.team, row.confidence, row.margin, row.player_name)
         score = None if row.is_after_elimination else grade_selection(selection, *graded_game)

@@ -4,6 +4,7 @@ Standings are a function of picks, results, lines and commissioner actions. An i
 and a recalculation differ only in which games they grade again.
 """
 
+from collections import defaultdict
 from collections.abc import Collection, Sequence
 from datetime import datetime
 from uuid import UUID
@@ -23,7 +24,7 @@ from hashmark.standings.grading import GradedGame, grade_picks
 from hashmark.standings.models import WeekTotal
 from hashmark.standings.plan import ScoringPlan, load_plans
 from hashmark.standings.season_ranking import rank_season
-from hashmark.standings.week_ranking import WeekChange, rank_week
+from hashmark.standings.week_ranking import rank_week
 
 SELECT_COUNTS = text("""
     SELECT pool_id,
@@ -53,10 +54,11 @@ async def score_week(session: AsyncSession, plans: Sequence[ScoringPlan], week: 
     }
     if games:
         await grade_picks(session, week=week, games=games)
-    for change in WeekChange:
-        items = [
-            plan.build_ranked_week(week) for plan in plans if plan.find_week_change(week) is change
-        ]
+    items_by_change = defaultdict(list)
+    for plan in plans:
+        if change := plan.find_week_change(week):
+            items_by_change[change].append(plan.build_ranked_week(week))
+    for change, items in items_by_change.items():
         await rank_week(session, week=week, items=items, change=change)
 
 

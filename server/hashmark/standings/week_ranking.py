@@ -152,8 +152,7 @@ async def rank_week(
     session: AsyncSession, *, week: int, items: Sequence[RankedWeek], change: WeekChange
 ) -> None:
     """Write the week's rows. Each pool's earlier weeks must be up to date."""
-    if items:
-        await execute_sql(session, MERGE_BY_CHANGE[change], **build_parameters(week, items))
+    await execute_sql(session, MERGE_BY_CHANGE[change], **build_parameters(week, items))
 
 
 async def has_stale_rows(session: AsyncSession, *, week: int, item: RankedWeek) -> bool:
