@@ -5,7 +5,8 @@ import pytest
 from sqlmodel import select, update
 
 from hashmark.core.push import PushMessage, PushOutcome, PushResult
-from hashmark.notifications.delivery import claim_pushes, deliver_pushes
+from hashmark.notifications.claims import claim_pushes
+from hashmark.notifications.delivery import deliver_pushes
 from hashmark.notifications.models import PushDelivery
 from hashmark.pools.models import Membership
 from tests.support.notifications import (
@@ -124,7 +125,7 @@ def test_push_of_a_crashed_worker_is_sent_when_its_lease_ends(server, pool):
 
 
 def test_two_workers_send_each_push_once(server, pool, monkeypatch):
-    monkeypatch.setattr("hashmark.notifications.delivery.BATCH_SIZE", 2)
+    monkeypatch.setattr("hashmark.notifications.claims.BATCH_SIZE", 2)
     bodies = list("abcdefghi")
     for body in bodies:
         enqueue_notification(server, pool, body)
