@@ -18,7 +18,7 @@ class WeekSummaryPublic(ApiModel):
     label: str
     next_lock_at: datetime | None
     entry_count: int
-    """The entries that are neither removed nor eliminated."""
+    """Leaves out entries that are removed, eliminated or of a deleted account."""
     complete_entry_count: int
     missing_entries: list[MissingEntryPublic]
     """At most 200, those with the fewest picks first."""

@@ -23,7 +23,7 @@ SELECT_GROUPS = text("""
         ) AS game_ids
         FROM unnest(CAST(:pool_ids AS uuid[]), CAST(:weeks AS int[])) AS pool_week(pool_id, week)
         JOIN entries USING (pool_id)
-        WHERE NOT is_removed AND eliminated_week IS NULL
+        WHERE NOT is_removed AND eliminated_week IS NULL AND (user_id IS NOT NULL OR is_managed)
     ) pick_sets
     GROUP BY pool_id, week, game_ids
 """)
@@ -49,7 +49,7 @@ class ProgressGroup(NamedTuple):
 async def list_progress_groups(
     session: AsyncSession, *, pool_weeks: Iterable[tuple[Pool, PoolWeek]]
 ) -> list[ProgressGroup]:
-    """Group the entries that are neither removed nor eliminated."""
+    """Group the entries, except those that are removed, eliminated or of a deleted account."""
     pool_weeks_by_key = {
         (pool.id, week.number): (pool, week) for pool, week in pool_weeks if pool.rules.has_picks
     }

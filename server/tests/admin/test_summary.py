@@ -56,6 +56,22 @@ def test_eliminated_and_removed_entries_are_not_counted(pool, member):
     assert read_summary(pool)["currentWeek"]["entryCount"] == 1
 
 
+def test_entry_of_a_deleted_account_is_not_missing(league, pool, member):
+    pool.join(member).pick_teams("KC")
+    league.advance_to_kickoff("KC")
+    member.delete("/me", expect=204)
+
+    assert read_missing(pool) == [("Dana", 0, 3)]
+
+
+def test_managed_entry_is_missing_but_has_no_member_to_remind(league, commissioner):
+    pool = create_pool(league, commissioner, allowsProxyPicks=True, shouldCreateEntry=False)
+    commissioner.post(f"{pool.path}/managed-entries", json={"name": "Pop"}, expect=201)
+
+    assert read_missing(pool) == [("Pop", 0, 4)]
+    assert read_summary(pool)["currentWeek"]["dueMemberCount"] == 0
+
+
 def test_games_are_counted_by_state(league, pool):
     league.advance_to_kickoff("GB")
     pool.put_result("KC", homeScore=17, awayScore=14)
