@@ -38,6 +38,8 @@ def describe_locks(pool: Pool) -> list[str]:
         "Picks save as you make them. You can change them until they lock, and pick future weeks "
         "early.",
         "A postponed or cancelled game scores nothing and takes no new picks.",
+        "A game that moves within its week keeps its picks. If it moves to another week, your pick "
+        "stays behind as if the game were cancelled.",
         f"If you have picks due, you're reminded {format_count(pool.early_reminder_hours, 'hour')} "
         f"and {format_count(pool.final_reminder_hours, 'hour')} before they lock.",
     ]
@@ -58,6 +60,8 @@ def describe_spreads() -> list[str]:
 def describe_standings(pool: Pool) -> list[str]:
     tiebreak = "the lower tiebreaker, then by " if pool.rules.has_margins else ""
     paragraphs = [f"Entries tied on points are ranked by {tiebreak}which was created first."]
+    if pool.rules.has_elimination:
+        paragraphs.insert(0, "Entries rank by how long they last, then by points.")
     if pool.has_weekly_tiebreak:
         paragraphs.append(
             "Each week, predict the total points of its last game. If entries are tied at the "

@@ -1,10 +1,21 @@
 """The "Results posted" notifications: once for each complete week and each Box quarter."""
 
+from hashmark.box.state import BoxState
+from hashmark.formats.box import QuarterSquare
 from hashmark.notifications.models import NotificationKind
 from hashmark.notifications.outbox import NotificationDraft
 from hashmark.standings.plan import ScoringPlan
 
 QUARTER_NAMES = {1: "1st", 2: "2nd", 3: "3rd", 4: "4th"}
+
+
+def describe_quarter(box: BoxState, square: QuarterSquare) -> str:
+    has_owner = box.find_owner(square.row, square.col) is not None
+    return (
+        f"{QUARTER_NAMES[square.quarter]} quarter: {box.game.away_team} {square.away_score}, "
+        f"{box.game.home_team} {square.home_score}. "
+        + ("See whose square won." if has_owner else "Nobody had that square.")
+    )
 
 
 def list_results(plan: ScoringPlan) -> dict[int, str]:
@@ -16,10 +27,8 @@ def list_results(plan: ScoringPlan) -> dict[int, str]:
             for week in plan.schedule.weeks
             if week.number not in announced_periods and plan.is_week_complete(week)
         }
-    game = plan.box.game
     return {
-        square.quarter: f"{QUARTER_NAMES[square.quarter]} quarter: {game.away_team} "
-        f"{square.away_score}, {game.home_team} {square.home_score}. See whose square won."
+        square.quarter: describe_quarter(plan.box, square)
         for square in plan.box.winning_squares
         if square.quarter not in announced_periods
     }

@@ -1,5 +1,6 @@
 import pytest
 
+from tests.standings.weeks import finish_week
 from tests.support.administration import mark_entry, remove_entry
 from tests.support.pools import create_pool
 
@@ -62,8 +63,7 @@ def test_new_entry_does_not_count_removed_entries(league, pool, member):
 def test_eliminated_entry_loses_its_week_to_a_new_entry(league, pool, member):
     pool.commissioner_entry.pick_teams("KC")
     mark_entry(pool.commissioner_entry, "eliminated")
-    for team in ("KC", "PHI", "ATL", "SF"):
-        league.finish_game(team, 20, 10)
+    finish_week(league)
 
     pool.join(member)
 

@@ -1,18 +1,12 @@
 import pytest
 
+from tests.standings.weeks import finish_week
 from tests.support.pools import create_pool
-
-HOME_TEAMS = ["KC", "PHI", "ATL", "SF"]
 
 
 @pytest.fixture
 def pool(league, commissioner):
     return create_pool(league, commissioner)
-
-
-def finish_week(league, week):
-    for team in HOME_TEAMS:
-        league.finish_game(team, 24, 17, week=week)
 
 
 def read_recap(entry, week):

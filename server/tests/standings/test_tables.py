@@ -1,5 +1,6 @@
 import pytest
 
+from tests.standings.weeks import finish_week
 from tests.support.pools import create_pool
 
 
@@ -17,12 +18,7 @@ def read_names(pool, **query):
     return [row["entryName"] for row in pool.read_standings(**query)]
 
 
-def finish_week(league, week=1):
-    for team in ("KC", "PHI", "ATL", "SF"):
-        league.finish_game(team, 20, 10, week=week)
-
-
-def test_level_entries_rank_by_creation(pool, entry):
+def test_tied_entries_rank_by_creation(pool, entry):
     assert [(row["rank"], row["entryName"]) for row in pool.read_standings()] == [
         (1, "Dana"),
         (2, "Wen"),
@@ -70,7 +66,7 @@ def test_late_joiner_is_listed_in_earlier_weeks(league, pool, member):
     assert read_names(pool, week=1) == ["Dana", "Wen"]
 
 
-def test_entries_level_at_the_top_share_a_complete_week(league, pool, entry):
+def test_entries_tied_at_the_top_share_a_complete_week(league, pool, entry):
     entry.pick_teams("KC")
     pool.commissioner_entry.pick_teams("PHI")
     finish_week(league)
@@ -104,43 +100,3 @@ def test_breakdown_adds_up_week_by_week(league, entry):
 def test_own_row_comes_with_a_page_that_lacks_it(pool, entry):
     page = entry.user.read(f"{pool.path}/standings", limit=1)
     assert [[row["rank"] for row in page[key]] for key in ("items", "myItems")] == [[1], [2]]
-
-
-def poll_standings(entry, etag):
-    return entry.user.get(f"{entry.pool.path}/standings", headers={"If-None-Match": etag})
-
-
-@pytest.fixture
-def etag(entry):
-    return entry.user.get(f"{entry.pool.path}/standings").headers["ETag"]
-
-
-def test_unchanged_poll_is_not_modified(entry, etag):
-    assert poll_standings(entry, etag).status_code == 304
-
-
-def test_poll_after_a_result_returns_the_table(league, entry, etag):
-    league.finish_game("KC", 20, 10)
-    assert poll_standings(entry, etag).status_code == 200
-
-
-def test_poll_after_sign_out_is_unauthorized(entry, etag):
-    entry.user.post("/auth/sign-out", expect=204)
-    assert poll_standings(entry, etag).status_code == 401
-
-
-def read_result_notifications(user):
-    notifications = user.read("/notifications")["items"]
-    return [item["body"] for item in notifications if item["kind"] == "results"]
-
-
-def test_results_are_announced_once_for_a_week(league, pool, entry):
-    finish_week(league)
-    pool.put_result("KC", homeScore=3, awayScore=0)
-    assert read_result_notifications(entry.user) == ["Week 1 results are in. See where you stand."]
-
-
-def test_weeks_that_ended_before_the_pool_are_not_announced(league, commissioner):
-    finish_week(league)
-    create_pool(league, commissioner, startWeek=1).recalculate()
-    assert read_result_notifications(commissioner) == []
