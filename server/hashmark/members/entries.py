@@ -8,7 +8,7 @@ from hashmark.audit.models import AuditAction
 from hashmark.audit.recording import record_audit_event
 from hashmark.core.errors import ConflictError
 from hashmark.games.service import load_pool_schedule
-from hashmark.members.removal import hide_entry, require_room_to_restore
+from hashmark.members.removal import hide_entry, require_restore_allowance
 from hashmark.pools.access import EntryAccess, PoolAccess, build_entry_not_found_error
 from hashmark.pools.models import Entry, Membership, MembershipStatus
 from hashmark.realtime.publisher import publish_pool_changes
@@ -58,7 +58,9 @@ async def restore_entry(session: AsyncSession, *, access: PoolAccess, entry_id: 
     if not entry.is_removed:
         return
     await require_active_owner(session, entry=entry)
-    await require_room_to_restore(session, pool=access.pool, user_id=entry.user_id, entries=[entry])
+    await require_restore_allowance(
+        session, pool=access.pool, user_id=entry.user_id, entries=[entry]
+    )
     entry.is_removed = entry.is_removed_with_member = False
     entry.last_counted_week = None
     record_audit_event(session, access, AuditAction.ENTRY_RESTORED, entry_id=entry.id)

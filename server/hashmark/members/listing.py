@@ -24,12 +24,12 @@ MATCHING_MEMBERS = """
         UNION ALL
         SELECT id, false, name, CASE WHEN is_removed THEN 'removed' ELSE 'active' END, created_at
         FROM entries WHERE pool_id = :pool_id AND user_id IS NULL
-    ), holding AS (
+    ), owned_entries AS (
         SELECT user_id AS id, bool_or(is_removed) AS has_removed_entry,
             bool_or(strpos(lower(name), lower(:search)) > 0) AS has_matching_entry
         FROM entries WHERE pool_id = :pool_id GROUP BY user_id
     ), member AS (
-        SELECT owner.* FROM owner LEFT JOIN holding USING (id)
+        SELECT owner.* FROM owner LEFT JOIN owned_entries USING (id)
         WHERE (strpos(lower(name), lower(:search)) > 0 OR has_matching_entry)
             AND CASE WHEN :is_removed THEN status <> 'active' OR has_removed_entry
                 ELSE status = 'active' END

@@ -10,7 +10,7 @@ from hashmark.audit.models import AuditAction
 from hashmark.audit.recording import record_audit_event
 from hashmark.core.errors import ConflictError, NotFoundError
 from hashmark.games.service import load_pool_schedule
-from hashmark.members.removal import hide_entry, require_room_to_restore
+from hashmark.members.removal import hide_entry, require_restore_allowance
 from hashmark.pools.access import PoolAccess
 from hashmark.pools.models import Entry, Membership, MembershipStatus, Pool
 from hashmark.pools.roster import reactivate_membership
@@ -72,7 +72,7 @@ async def restore_member(session: AsyncSession, *, access: PoolAccess, user_id: 
         )
     entries = await list_member_entries(session, membership=membership)
     hidden_entries = [entry for entry in entries if entry.is_removed_with_member]
-    await require_room_to_restore(
+    await require_restore_allowance(
         session, pool=access.pool, user_id=user_id, entries=hidden_entries
     )
     await reactivate_membership(session, membership=membership)

@@ -47,7 +47,7 @@ async def require_square_allowance(
         )
 
 
-async def require_room_to_restore(
+async def require_restore_allowance(
     session: AsyncSession, *, pool: Pool, user_id: UUID | None, entries: Sequence[Entry]
 ) -> None:
     """Refuse unless the hidden `entries` of one owner fit within the pool's limits."""

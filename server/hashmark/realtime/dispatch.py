@@ -1,4 +1,4 @@
-"""Decides which subscribers hear of a change.
+"""Decides which subscribers receive the event of a change.
 
 Sessions and memberships are read for every batch, so a revocation or a removal applies to the
 next event. The queries run on the listener's connection and never wait for the connection pool.

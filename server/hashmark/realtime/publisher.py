@@ -15,7 +15,7 @@ NOTIFY = text("SELECT pg_notify(:channel, payload) FROM unnest(CAST(:payloads AS
 
 
 async def publish_pool_changes(session: AsyncSession, *, pools: Sequence[Pool]) -> None:
-    """Increment the versions of pools locked by `lock_pools`; listeners hear of it on commit."""
+    """Increment the versions of pools locked by `lock_pools`; listeners are notified on commit."""
     for pool in pools:
         pool.version += 1
     payloads = [f"{pool.id} {pool.version}" for pool in pools]

@@ -35,7 +35,7 @@ async def list_other_pools(session: AsyncSession, *, access: PoolAccess) -> Sequ
     return (await session.exec(statement.order_by(col(Pool.name), col(Pool.id)))).all()
 
 
-def keep_entered_parts(result: GameResult, pool: Pool, game: PoolGame) -> GameResult:
+def merge_entered_parts(result: GameResult, pool: Pool, game: PoolGame) -> GameResult:
     """Keep the quarter scores and scorers entered in `pool` where `result` omits them.
 
     Otherwise a bare final from a Pick'em pool would erase a Box pool's quarter winners.
@@ -82,7 +82,9 @@ async def share_result(
         if game is None:
             continue
         is_other_pool = pool.id != access.pool.id
-        pool_result = keep_entered_parts(result, pool, game) if result and is_other_pool else result
+        pool_result = (
+            merge_entered_parts(result, pool, game) if result and is_other_pool else result
+        )
         pool_access = replace(access, pool=pool)
         if await replace_override(session, access=pool_access, game=game, result=pool_result):
             changed_pools.append(pool)

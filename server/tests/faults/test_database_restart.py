@@ -104,7 +104,7 @@ def test_jobs_run_again_after_a_crash(cluster, deployment, pool):
 
 
 def test_open_websocket_is_told_to_refetch_after_a_crash(cluster, deployment, pool):
-    def has_heard_of_a_change():
+    def receive_change_event():
         pool.recalculate()
         try:
             return websocket.recv(timeout=1)
@@ -113,7 +113,7 @@ def test_open_websocket_is_told_to_refetch_after_a_crash(cluster, deployment, po
 
     with connect(f"ws://127.0.0.1:{deployment.hosts[0].port}/realtime", proxy=None) as websocket:
         websocket.send(json.dumps({"token": pool.commissioner.token}))
-        wait_until(has_heard_of_a_change, "the WebSocket is subscribed")
+        wait_until(receive_change_event, "the WebSocket is subscribed")
         cluster.crash()
         restart_cluster(cluster, deployment)
 

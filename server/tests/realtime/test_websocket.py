@@ -63,7 +63,7 @@ def test_member_who_joins_after_connecting_receives_events(server, member, pool)
         assert socket.receive_json()["poolId"] == pool.id
 
 
-def test_removed_member_is_told_to_refetch_and_then_hears_nothing(server, member, pool):
+def test_removed_member_is_told_to_refetch_and_then_receives_no_event(server, member, pool):
     own_pool = create_pool(pool.league, member)
     pool.join(member)
     removal = update(Membership).filter_by(pool_id=pool.id, user_id=member.id)

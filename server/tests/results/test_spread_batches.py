@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.notifications import read_notifications
 from tests.support.pools import create_pool
 
 
@@ -41,6 +42,4 @@ def test_invalid_line_is_refused(pool, home_line):
 def test_member_gets_one_notification(pool, member):
     pool.join(member).pick_teams("KC", "SF")
     update_spreads(pool, KC=-3.5, SF=2)
-    assert [item["body"] for item in member.read("/notifications")["items"]] == [
-        "The spread changed in 2 games that you picked."
-    ]
+    assert read_notifications(member) == ["The spread changed in 2 games that you picked."]

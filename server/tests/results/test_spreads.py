@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.notifications import read_notifications
 from tests.support.pools import create_pool
 
 
@@ -16,10 +17,6 @@ def week_start_pool(league, commissioner):
 def read_line(pool, team):
     games = pool.commissioner.read(f"{pool.path}/games", week=1)["items"]
     return next(game["homeLine"] for game in games if game["homeTeam"] == team)
-
-
-def read_notification_bodies(user):
-    return [item["body"] for item in user.read("/notifications")["items"]]
 
 
 def test_game_without_a_line_counts_as_even(pool):
@@ -86,7 +83,7 @@ def test_feed_does_not_fill_a_line_whose_week_has_locked(league, pool, week_star
 def test_only_pick_holders_are_notified_of_a_change(pool, member):
     pool.join(member).pick_teams("BAL")
     pool.put_spread("KC", -3.5)
-    assert [read_notification_bodies(user) for user in (member, pool.commissioner)] == [
+    assert [read_notifications(user) for user in (member, pool.commissioner)] == [
         ["The spread in BAL @ KC is now KC by 3.5 (it was even). You have a pick on this game."],
         [],
     ]
@@ -97,4 +94,4 @@ def test_several_feed_changes_make_one_notification(league, pool, member):
     league.apply_changes(
         updates=[(league.get_game_id(team), {"home_line": -3}) for team in ("KC", "PHI")]
     )
-    assert read_notification_bodies(member) == ["The spread changed in 2 games that you picked."]
+    assert read_notifications(member) == ["The spread changed in 2 games that you picked."]
