@@ -6,6 +6,7 @@ from hashmark.core.dependencies import Runtime
 from hashmark.core.settings import Settings
 from hashmark.formats.types import GameStatus
 from hashmark.games.entry_deadline import find_new_entry_error
+from hashmark.games.pool_status import get_pool_status
 from hashmark.games.schemas import build_game_public
 from hashmark.overview.loading import PoolOverview, load_overviews
 from hashmark.overview.schemas import EntrySummaryPublic, PoolPublic
@@ -61,7 +62,7 @@ def build_pool_public(overview: PoolOverview, user: User, settings: Settings) ->
     return PoolPublic.model_validate(
         {
             **pool.model_dump(),
-            "status": schedule.status,
+            "status": get_pool_status(pool, overview.league, schedule),
             "league_id": overview.league.league_id,
             "season": overview.league.season,
             "league_name": overview.league.name,
