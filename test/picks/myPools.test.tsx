@@ -1,6 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
 import { HOUR_MS, listSavedTeams, pressTeams, renderPicks } from './support';
+import { buildTeamPick } from './weekFixtures';
 import { pressButton } from '../support/controls';
 import { advanceTime, setOnline } from '../support/renderApp';
 
@@ -48,4 +49,15 @@ it('shows no toast over the list of rejected picks', async () => {
   await advanceTime(100);
 
   expect(screen.getAllByText('1 pick wasn’t saved')).toHaveLength(1);
+});
+
+it("does not mark a pool as rejected for replacing another device's pick", async () => {
+  const { server } = await pickOffline();
+  server.picks.setPicks([buildTeamPick('BUF')]);
+
+  await setOnline(true);
+  await advanceTime(100);
+
+  expect(screen.getByText('1 pick was replaced')).toBeOnTheScreen();
+  expect(screen.queryByText('1 pick rejected')).toBeNull();
 });

@@ -85,3 +85,13 @@ it('names the entry of a rejected pick when the user has several', async () => {
 
   expect(screen.getByText('Long Shots · Week 1 · Picks are locked')).toBeOnTheScreen();
 });
+
+it('warns on Sign in, also after a restart, of a pick that an expired session left unsent', async () => {
+  const { server, restartApp } = await renderPicks();
+  server.auth.revokeSessions();
+  await pressTeams('Chiefs');
+
+  await restartApp('/');
+
+  expect(await screen.findByText('1 pick not saved yet')).toBeOnTheScreen();
+});

@@ -119,6 +119,20 @@ captureScreens([
     steps: overwriteOtherDevice,
     waitFor: 'then replaced from this phone',
   },
+  {
+    name: 'session-expired',
+    ...pickem,
+    steps: async (page, { errors }) => {
+      errors.allowStatus(401);
+      await page.getByText(/^Saved/).waitFor();
+      await page.route('**/picks', async (request) => {
+        const json = { code: 'unauthorized', message: 'Sign in again' };
+        await request.fulfill({ response: await request.fetch(), status: 401, json });
+      });
+      await pickOtherTeam(page, '49ers @ Seahawks');
+    },
+    waitFor: '1 pick not saved yet',
+  },
   { name: 'high5', pool: 'Friday Five', route },
   { name: 'bestbet', pool: 'Lock of the Week', route },
   {

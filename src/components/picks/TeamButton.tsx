@@ -36,7 +36,6 @@ export function TeamButton(props: TeamButtonProps) {
   const isCompact = layout === 'compact';
   const words = team.nickname.split(' ');
   const hasBadge = !isNarrow && words.every((word) => word.length < LONG_WORD_LENGTH);
-  // A name that wraps keeps one size, so that a tap does not change the row's height.
   const isCrowded =
     team.nickname.length >= LONG_NAME_LENGTH && (isPicked || score !== null || words.length > 1);
   // Beside a score, a check mark would say that the team won.
