@@ -1,27 +1,9 @@
 import { act, screen } from 'expo-router/testing-library';
 import { BackHandler } from 'react-native';
 
-import { createFakeServer } from '../fakeServer';
-import { buildGame, getTimeInHours } from '../fixtures/games';
-import { buildLeague } from '../fixtures/pools';
+import { openDetails, submitPool } from './createPoolSteps';
+import { getTimeInHours } from '../fixtures/games';
 import { enterText, pressButton, pressControl } from '../support/controls';
-import { renderApp } from '../support/renderApp';
-
-async function openDetails({ format = /Pick'em/, hasLeague = true } = {}) {
-  const server = createFakeServer();
-  const games = [buildGame(), buildGame({ awayTeam: 'SF', homeTeam: 'SEA' })];
-  if (hasLeague) server.poolSetup.addLeague(buildLeague(), games);
-  await renderApp({ route: '/create', server });
-  await pressControl('radio', format);
-  await pressButton('Next');
-  return server;
-}
-
-async function submitPool(server) {
-  if (screen.queryByRole('button', { name: 'Next' })) await pressButton('Next');
-  await pressButton('Create pool');
-  return server.getRequests('post', '/pools').at(-1)?.body;
-}
 
 describe('the defaults', () => {
   it('create a named pool on the league', async () => {
@@ -74,6 +56,13 @@ describe('the weeks', () => {
   });
 });
 
+it('shows the playoffs as included when the last week is a playoff week', async () => {
+  await openDetails();
+  await pressButton(/Last week/);
+  await pressControl('radio', /Wild Card/);
+  expect(screen.getByRole('switch', { name: 'Include the playoffs' })).toBeChecked();
+});
+
 describe('a Box pool', () => {
   it('is played on the chosen game', async () => {
     const server = await openDetails({ format: /^Box/ });
@@ -102,42 +91,6 @@ describe('a Box pool', () => {
     await pressButton('Next');
     expect(screen.getByText(expected)).toBeOnTheScreen();
     expect(screen.getByText('Step 2 of 3')).toBeOnTheScreen();
-  });
-});
-
-describe('the rules', () => {
-  it('offer only the extras that the format supports', async () => {
-    await openDetails({ format: /High 5/ });
-    await pressButton('Next');
-    await pressButton('More options');
-    expect(screen.getByRole('switch', { name: 'Weekly tiebreak' })).toBeOnTheScreen();
-    expect(screen.queryByRole('switch', { name: 'Auto-pick' })).toBeNull();
-  });
-
-  it('of a format chosen earlier are not sent', async () => {
-    const server = await openDetails();
-    await pressButton('Next');
-    await pressControl('switch', 'Against the spread');
-    await pressButton('Back');
-    await pressButton('Back');
-    await pressControl('radio', /Survivor/);
-    await pressButton('Next');
-    expect(await submitPool(server)).not.toHaveProperty('againstSpread');
-  });
-
-  it('block creation while a number is out of range', async () => {
-    const server = await openDetails();
-    await pressButton('Next');
-    await enterText('Entries per member', '9');
-    expect(await submitPool(server)).toBeUndefined();
-    expect(screen.getByText('Enter a whole number from 1 to 5.')).toBeOnTheScreen();
-  });
-
-  it('let the commissioner go without an entry', async () => {
-    const server = await openDetails();
-    await pressButton('Next');
-    await pressControl('switch', 'I’m playing too');
-    expect(await submitPool(server)).toMatchObject({ shouldCreateEntry: false });
   });
 });
 

@@ -3,7 +3,7 @@ import { screen } from 'expo-router/testing-library';
 
 import { createFakeServer } from '../fakeServer';
 import { enterText, pressButton } from '../support/controls';
-import { renderApp } from '../support/renderApp';
+import { advanceTime, renderApp } from '../support/renderApp';
 import { signIn, submitDisplayName } from '../support/signIn';
 
 jest.mock('expo-clipboard', () => ({
@@ -47,6 +47,12 @@ describe('the invite sheet', () => {
     expect(await screen.findByText('Joining is closed')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Share invite' })).toBeNull();
   });
+
+  it('leads a commissioner who closed joining to Admin', async () => {
+    await openInviteSheet({ isJoiningOpen: false, isCommissioner: true });
+    await pressButton('Go to Admin');
+    expect(screen).toHavePathname('/pools/pool-1/admin');
+  });
 });
 
 describe('joining', () => {
@@ -83,6 +89,16 @@ describe('joining', () => {
     await openJoin();
     await enterText('Invite code', 'ZZZ999');
     expect(await screen.findByText('Code not found')).toBeOnTheScreen();
+  });
+
+  it('previews the pool on a retry after a connection failure', async () => {
+    const { server } = await openJoin();
+    server.isReachable = false;
+    await enterText('Invite code', 'K7PM4Q');
+    await advanceTime(2000);
+    server.isReachable = true;
+    await pressButton('Try again');
+    expect(await screen.findByText('Run by Priya')).toBeOnTheScreen();
   });
 
   it('shows a refusal in place of the Join button', async () => {

@@ -29,6 +29,16 @@ it('says that the members will be invited', async () => {
   expect(await screen.findByText(/11 other members will be invited/)).toBeOnTheScreen();
 });
 
+it('confirms the invitations', async () => {
+  await submitPool(await openRenewal());
+  expect(screen.getByText('Invited 11 other members')).toBeOnTheScreen();
+});
+
+it('warns when the league has no new season', async () => {
+  await openRenewal({ seasons: [] });
+  expect(await screen.findByText('Next season isn’t available yet')).toBeOnTheScreen();
+});
+
 it('creates next season’s pool with the same settings', async () => {
   expect(await submitPool(await openRenewal())).toMatchObject({
     ...SETTINGS,

@@ -19,6 +19,13 @@ async function openRules(page: Page, format?: string) {
   await page.getByText('Step 3 of 3').waitFor();
 }
 
+async function openRulesInCurrentWeek(page: Page) {
+  await openDetails(page);
+  await clickButton(page, /First week/);
+  await page.getByRole('radio', { name: 'Week 9' }).click();
+  await clickButton(page, 'Next');
+}
+
 const route = '/create';
 
 captureScreens([
@@ -59,6 +66,29 @@ captureScreens([
       await page.getByRole('switch', { name: 'Auto-pick' }).click();
       await page.getByText('until the first kickoff').scrollIntoViewIfNeeded();
     },
+  },
+  {
+    name: 'longName',
+    route,
+    steps: async (page) => {
+      await openDetails(page, 'Survivor');
+      await page
+        .getByLabel('Pool name')
+        .fill('Westmoreland Warehouse Workers and Their Extended Families');
+      await page.getByRole('switch', { name: 'Include the playoffs' }).click();
+      await clickButton(page, 'Next');
+    },
+    waitFor: 'through the playoffs',
+  },
+  { name: 'weekUnderWay', route, steps: openRulesInCurrentWeek, waitFor: 'rules are final' },
+  {
+    name: 'weekLocked',
+    route,
+    steps: async (page) => {
+      await openRulesInCurrentWeek(page);
+      await page.getByRole('radio', { name: 'first kickoff' }).click();
+    },
+    waitFor: 'nobody could pick',
   },
   {
     name: 'failed',

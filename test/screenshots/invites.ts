@@ -24,6 +24,15 @@ captureScreens([
     steps: openInvite,
     waitFor: 'Joining is closed',
   },
+  {
+    name: 'closedByCommissioner',
+    pool,
+    route,
+    prepare: (_, { user, pool }) =>
+      user!.put(`/pools/${pool!.id}/joining`, { isJoiningOpen: false }),
+    steps: openInvite,
+    waitFor: 'Go to Admin',
+  },
   { name: 'join', route: '/join', waitFor: 'Enter your invite code' },
   {
     name: 'notFound',
@@ -33,6 +42,7 @@ captureScreens([
   },
   { name: 'joinError', route: '/join/READ42', fail: ['/invites/preview'] },
   { name: 'preview', route: '/join/READ42', waitFor: 'Book Club Picks' },
+  { name: 'previewLongNames', user: 'tess', route: '/join/WWW333', waitFor: 'Run by' },
   {
     name: 'refused',
     route: '/join/READ42',

@@ -18,15 +18,14 @@ import type { LeagueSeason } from '@/services/api/models';
 import type { Schema } from '@/services/api/types';
 import { formatKickoff } from '@/utils/formatTime';
 import { listOpenWeeks } from '@/utils/leagueWeeks';
+import { formatMatchup } from '@/utils/picks/games';
 
-function isUpcoming(game: Schema<'GamePublic'>, now: number): boolean {
-  return game.status === 'scheduled' && Date.parse(game.kickoff) > now;
-}
+import { isUpcomingGame } from './scheduleReview';
 
 function buildGameOption(game: Schema<'GamePublic'>, now: number) {
   return {
     value: game.id,
-    label: `${game.away.nickname} @ ${game.home.nickname}`,
+    label: formatMatchup(game),
     description: formatKickoff(game.kickoff, now),
     leading: (
       <View aria-hidden style={styles.badges}>
@@ -46,7 +45,7 @@ export function BoxGamePicker({ league }: { league: LeagueSeason }) {
   const week = weekField.value ?? league.defaultStartWeek;
   const gamesQuery = useLeagueGames(league, week);
   const options = (gamesQuery.data ?? [])
-    .filter((game) => game.id === savedGameId || isUpcoming(game, now))
+    .filter((game) => game.id === savedGameId || isUpcomingGame(game, now))
     .map((game) => buildGameOption(game, now));
 
   // The chosen game is one on screen: the tapped one, else the saved one, else the week's first.

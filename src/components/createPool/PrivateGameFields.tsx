@@ -10,30 +10,37 @@ import { spacing } from '@/constants/theme';
 import { useServices } from '@/contexts/ServicesContext';
 import type { NewPool } from '@/schemas/newPool';
 
-const TEAM_FIELDS = [
-  { name: 'awayTeam', label: 'Away team' },
-  { name: 'homeTeam', label: 'Home team' },
-] as const;
+const TEAM_INPUT_PROPS = { autoCapitalize: 'words', autoCorrect: false } as const;
 
 export function PrivateGameFields() {
   const { DateTimeInput } = useServices();
-  const { control } = useFormContext<NewPool>();
+  const { control, setFocus } = useFormContext<NewPool>();
   const { field, fieldState } = useController({ control, name: 'kickoff' });
 
   return (
     <>
       <SectionHeading title="Game" />
       <View style={styles.teams}>
-        {TEAM_FIELDS.map((fieldProps) => (
-          <View key={fieldProps.name} style={styles.team}>
-            <FormTextField
-              control={control}
-              autoCapitalize="words"
-              autoCorrect={false}
-              {...fieldProps}
-            />
-          </View>
-        ))}
+        <View style={styles.team}>
+          <FormTextField
+            control={control}
+            name="awayTeam"
+            label="Away team"
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => setFocus('homeTeam')}
+            {...TEAM_INPUT_PROPS}
+          />
+        </View>
+        <View style={styles.team}>
+          <FormTextField
+            control={control}
+            name="homeTeam"
+            label="Home team"
+            returnKeyType="done"
+            {...TEAM_INPUT_PROPS}
+          />
+        </View>
       </View>
       <AppText variant="caption" color="textSecondary">
         {NFL_TEAM_HINT}

@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { ExtraFields } from '@/components/poolRules/ExtraFields';
+import { FormatCard } from '@/components/invites/FormatCard';
+import { ExtraFields, useExtrasSummary } from '@/components/poolRules/ExtraFields';
 import {
   FormatFields,
   LockRuleField,
@@ -10,20 +11,33 @@ import {
   VisibilityField,
 } from '@/components/poolRules/RuleFields';
 import { AppText } from '@/components/ui/AppText';
+import { Banner } from '@/components/ui/Banner';
 import { Icon } from '@/components/ui/Icon';
 import { RowContent, useRowStyles } from '@/components/ui/RowContent';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Touchable } from '@/components/ui/Touchable';
 import { formats, type PoolFormat } from '@/constants/formats';
-import type { NewPool } from '@/schemas/newPool';
+import { suggestPoolName, type NewPool } from '@/schemas/newPool';
+import type { LeagueSeason } from '@/services/api/models';
 
-export function RulesStep() {
-  const format = useWatch<NewPool, 'format'>({ name: 'format' });
+import { useScheduleReview } from './useScheduleReview';
+
+type RulesStepProps = { league: LeagueSeason | undefined; displayName: string };
+
+export function RulesStep({ league, displayName }: RulesStepProps) {
+  const [format, name] = useWatch<NewPool, ['format', 'name']>({ name: ['format', 'name'] });
+  const { summary, warning, error } = useScheduleReview(league);
   const { field } = useController<NewPool, 'shouldCreateEntry'>({ name: 'shouldCreateEntry' });
 
   return (
     <>
+      <FormatCard
+        format={format}
+        title={name.trim() || suggestPoolName(displayName, format)}
+        description={summary}
+      />
+      {warning && <Banner tone="warning" message={warning} />}
       <View>
         <SectionHeading title={`${formats[format].label} rules`} />
         <FormatFields format={format} />
@@ -38,9 +52,11 @@ export function RulesStep() {
       <VisibilityField format={format} />
       <NoteField />
       <MoreOptions format={format} />
-      <AppText variant="caption" color="textSecondary" align="center">
-        You can change any of this until the first kickoff.
-      </AppText>
+      {!warning && !error && (
+        <AppText variant="caption" color="textSecondary" align="center">
+          You can change any of this until the first kickoff.
+        </AppText>
+      )}
     </>
   );
 }
@@ -48,6 +64,7 @@ export function RulesStep() {
 function MoreOptions({ format }: { format: PoolFormat }) {
   const rowStyles = useRowStyles();
   const [isExpanded, setIsExpanded] = useState(false);
+  const summary = useExtrasSummary(format);
 
   return (
     <View>
@@ -56,7 +73,7 @@ function MoreOptions({ format }: { format: PoolFormat }) {
         onPress={() => setIsExpanded(!isExpanded)}
         style={rowStyles.row}
       >
-        <RowContent icon="options-outline" title="More options" />
+        <RowContent icon="options-outline" title="More options" subtitle={summary} />
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="textSecondary" />
       </Touchable>
       {isExpanded && <ExtraFields format={format} />}

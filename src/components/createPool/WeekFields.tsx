@@ -25,6 +25,7 @@ export function WeekFields({ league }: { league: LeagueSeason }) {
   const laterWeeks = league.weeks.filter(({ week }) => week >= startWeek);
   const startsInPlayoffs = laterWeeks.every(({ isPlayoff }) => isPlayoff);
   const includesPlayoffs = playoffs.value || startsInPlayoffs;
+  const endsInPlayoffs = laterWeeks.some(({ week, isPlayoff }) => week === end.value && isPlayoff);
   // Playoff games are scheduled round by round, so their last week is not known in advance.
   const defaultEndWeek = includesPlayoffs ? undefined : league.defaultEndWeek;
 
@@ -63,8 +64,8 @@ export function WeekFields({ league }: { league: LeagueSeason }) {
       {!startsInPlayoffs && (
         <SwitchRow
           title="Include the playoffs"
-          subtitle="Keep picking through the final"
-          value={playoffs.value}
+          subtitle="Keep picking after the regular season"
+          value={playoffs.value || endsInPlayoffs}
           onChange={switchPlayoffs}
         />
       )}

@@ -4,11 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { FormatIcon } from '@/components/ui/FormatIcon';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
-import { YardLineBackdrop } from '@/components/ui/YardLineBackdrop';
 import { formats } from '@/constants/formats';
 import { spacing } from '@/constants/theme';
 import { useAcceptInvite } from '@/hooks/invites/useAcceptInvite';
@@ -16,9 +13,15 @@ import { getErrorMessage } from '@/services/api/errors';
 import type { Schema } from '@/services/api/types';
 import { pluralize } from '@/utils/formatText';
 
+import { FormatCard } from './FormatCard';
+
 type InvitePreview = Schema<'InvitePreviewPublic'>;
 
-const STATUS_LABELS = { setup: 'not started yet', active: 'under way', completed: 'finished' };
+const STATUS_LABELS = {
+  setup: 'Pool not started',
+  active: 'Pool under way',
+  completed: 'Pool finished',
+};
 
 const LOCK_LABELS = {
   perGame: 'Picks lock at each game’s kickoff',
@@ -30,7 +33,7 @@ function listFacts(preview: InvitePreview): { icon: IconName; label: string }[] 
     preview.format === 'box' ? 'The grid locks by kickoff' : LOCK_LABELS[preview.lockRule];
   return [
     { icon: 'people-outline', label: pluralize(preview.memberCount, 'member') },
-    { icon: 'calendar-outline', label: `${preview.leagueName}, ${STATUS_LABELS[preview.status]}` },
+    { icon: 'calendar-outline', label: `${preview.leagueName} · ${STATUS_LABELS[preview.status]}` },
     { icon: 'lock-closed-outline', label: lockLabel },
   ];
 }
@@ -41,7 +44,6 @@ type InvitePreviewSheetProps = { code: string; preview: InvitePreview; onClose: 
 export function InvitePreviewSheet({ code, preview, onClose }: InvitePreviewSheetProps) {
   const router = useRouter();
   const acceptInvite = useAcceptInvite();
-  const format = formats[preview.format];
 
   function joinPool() {
     acceptInvite.mutate(code, { onSuccess: (pool) => router.replace(`/pools/${pool.id}`) });
@@ -55,21 +57,16 @@ export function InvitePreviewSheet({ code, preview, onClose }: InvitePreviewShee
       subtitle={`Run by ${preview.commissionerName}`}
       isBusy={acceptInvite.isPending}
     >
-      <Card style={styles.formatCard}>
-        <YardLineBackdrop color={format.color} />
-        <FormatIcon format={preview.format} size={44} isOnColor />
-        <View style={styles.texts}>
-          <AppText variant="subheading" color="textOnColor">
-            {format.label}
-          </AppText>
-          <AppText color="textOnColor">{preview.summary}</AppText>
-        </View>
-      </Card>
+      <FormatCard
+        format={preview.format}
+        title={formats[preview.format].label}
+        description={preview.summary}
+      />
       <View style={styles.facts}>
         {listFacts(preview).map((fact) => (
           <View key={fact.icon} style={styles.fact}>
             <Icon name={fact.icon} size={20} color="textSecondary" />
-            <AppText variant="bodyLarge" style={styles.texts}>
+            <AppText variant="bodyLarge" style={styles.factLabel}>
               {fact.label}
             </AppText>
           </View>
@@ -89,8 +86,7 @@ export function InvitePreviewSheet({ code, preview, onClose }: InvitePreviewShee
 }
 
 const styles = StyleSheet.create({
-  formatCard: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  texts: { flex: 1 },
+  factLabel: { flex: 1 },
   fact: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   facts: { gap: spacing.sm, padding: spacing.xs },
 });

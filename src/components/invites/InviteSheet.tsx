@@ -1,4 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -25,10 +26,18 @@ type InviteSheetProps = {
 export function InviteSheet({ pool, isOpen, onClose, isNewPool = false }: InviteSheetProps) {
   const refusal = findInviteRefusal(pool);
 
+  function openAdmin() {
+    onClose();
+    router.navigate(`/pools/${pool.id}/admin`);
+  }
+
   if (refusal) {
     return (
       <Sheet isOpen={isOpen} onClose={onClose} title="Joining is closed">
         <Banner icon="lock-closed" message={refusal} />
+        {pool.isCommissioner && pool.areEntriesOpen && (
+          <Button label="Go to Admin" onPress={openAdmin} />
+        )}
         <Button label="Done" variant="outlined" onPress={onClose} />
       </Sheet>
     );
@@ -38,11 +47,17 @@ export function InviteSheet({ pool, isOpen, onClose, isNewPool = false }: Invite
       isOpen={isOpen}
       onClose={onClose}
       title={isNewPool ? 'Your pool is ready' : 'Invite your group'}
-      subtitle={isNewPool ? 'Send this code to your group.' : 'Anyone with this code can join.'}
+      subtitle={isNewPool ? 'Send this code to your group.' : describeCode(pool)}
     >
       <InviteActions pool={pool} />
     </Sheet>
   );
+}
+
+function describeCode({ status }: Pool): string {
+  return status === 'completed'
+    ? 'This pool is finished. Anyone with this code can join to see the results.'
+    : 'Anyone with this code can join.';
 }
 
 export function InviteActions({ pool }: { pool: Pool }) {

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { CodeInput } from '@/components/ui/CodeInput';
 import { Screen } from '@/components/ui/Screen';
@@ -24,6 +25,8 @@ export function JoinScreen({ initialCode = '' }: { initialCode?: string }) {
   const [isPreviewDismissed, setIsPreviewDismissed] = useState(false);
   const isComplete = code.length === CODE_LENGTH;
   const { data: preview, error, isFetching, refetch } = useInvitePreview(isComplete ? code : null);
+  const errorMessage = error ? getErrorMessage(error) : undefined;
+  const isCodeUnknown = hasErrorCode(error, 'code_not_found');
 
   function changeCode(nextCode: string) {
     setCode(nextCode);
@@ -68,10 +71,11 @@ export function JoinScreen({ initialCode = '' }: { initialCode?: string }) {
         value={code}
         onChange={changeCode}
         extractCode={extractInviteCode}
-        error={error ? getErrorMessage(error) : undefined}
+        error={isCodeUnknown ? errorMessage : undefined}
         autoFocus={!initialCode}
       />
-      {hasErrorCode(error, 'code_not_found') && (
+      {errorMessage && !isCodeUnknown && <Banner tone="error" message={errorMessage} />}
+      {isCodeUnknown && (
         <AppText color="textSecondary">
           Codes never use zero, one, or the letters I, L and O. If yours looks right, the
           commissioner may have replaced it.

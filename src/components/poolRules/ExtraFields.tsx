@@ -1,6 +1,7 @@
 import { useFormContext, useWatch } from 'react-hook-form';
 
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import type { PoolFormat } from '@/constants/formats';
 import { supportsRule, type PoolRules } from '@/schemas/poolRules';
 
 import { RuleStepper, RuleSwitch, type RuleFieldsProps } from './RuleControls';
@@ -30,6 +31,17 @@ const EXTRA_SWITCHES = [
   },
 ] as const;
 
+const AUTO_PICK = { name: 'autoPickWeekLimit', title: 'Auto-pick' } as const;
+
+/** Names the extras that are on, else those that the format offers. */
+export function useExtrasSummary(format: PoolFormat): string {
+  const extras = [...EXTRA_SWITCHES, AUTO_PICK].filter(({ name }) => supportsRule(format, name));
+  const rules = useWatch<PoolRules>();
+  const enabledTitles = extras.filter(({ name }) => rules[name]).map(({ title }) => title);
+  if (enabledTitles.length > 0) return `On: ${enabledTitles.join(', ')}`;
+  return extras.map(({ title }) => title).join(', ');
+}
+
 /** The options that are off by default, as rows without a heading. */
 export function ExtraFields({ format, isFrozen }: RuleFieldsProps) {
   return (
@@ -49,7 +61,7 @@ function AutoPickField({ isDisabled }: { isDisabled?: boolean }) {
   return (
     <>
       <SwitchRow
-        title="Auto-pick"
+        title={AUTO_PICK.title}
         subtitle="A game left empty at its lock gets the favorite."
         value={isEnabled}
         onChange={(isOn) =>
@@ -63,7 +75,7 @@ function AutoPickField({ isDisabled }: { isDisabled?: boolean }) {
         <RuleStepper
           name="autoPickWeekLimit"
           label="Auto-pick weeks"
-          description="The most for one entry"
+          description="Per entry, all season"
           isDisabled={isDisabled}
         />
       )}

@@ -56,36 +56,46 @@ export function FormatFields({ format, isFrozen }: RuleFieldsProps) {
 export function LockRuleField({ format, isFrozen }: RuleFieldsProps) {
   if (!supportsRule(format, 'lockRule')) return null;
   return (
-    <View>
-      <SectionHeading title="Picks lock" />
-      <RuleChoice
-        name="lockRule"
-        label="Picks lock"
-        options={[
-          { value: 'perGame', label: 'At each game’s kickoff' },
-          { value: 'weekStart', label: 'At the week’s first kickoff' },
-        ]}
-        isDisabled={isFrozen}
-      />
-    </View>
+    <RuleChoice
+      name="lockRule"
+      label="Picks lock"
+      options={[
+        {
+          value: 'perGame',
+          label: 'At each game’s kickoff',
+          hint: 'Members can pick a late game after the early ones have started.',
+        },
+        {
+          value: 'weekStart',
+          label: 'At the week’s first kickoff',
+          hint: 'One deadline a week. Anyone who misses it can’t pick that week.',
+        },
+      ]}
+      isDisabled={isFrozen}
+    />
   );
 }
 
 export function VisibilityField({ format }: Pick<RuleFieldsProps, 'format'>) {
   if (!supportsRule(format, 'visibility')) return null;
   return (
-    <View>
-      <SectionHeading title="Members see each other’s picks" />
-      <RuleChoice
-        name="visibility"
-        label="Members see each other’s picks"
-        options={[
-          { value: 'afterLock', label: 'Once they lock' },
-          { value: 'always', label: 'Always' },
-          { value: 'never', label: 'Never' },
-        ]}
-      />
-    </View>
+    <RuleChoice
+      name="visibility"
+      label="Members see each other’s picks"
+      options={[
+        {
+          value: 'afterLock',
+          label: 'Once they lock',
+          hint: 'Members can’t copy each other. As the commissioner, you see every pick.',
+        },
+        { value: 'always', label: 'Always', hint: 'A pick shows as soon as it’s saved.' },
+        {
+          value: 'never',
+          label: 'Never',
+          hint: 'Members see only points. As the commissioner, you see every pick.',
+        },
+      ]}
+    />
   );
 }
 
@@ -96,6 +106,7 @@ export function ReminderFields({ format }: Pick<RuleFieldsProps, 'format'>) {
       <SectionHeading title="Reminders" />
       <RuleStepper
         name="earlyReminderHours"
+        dependentRule="finalReminderHours"
         label="Early reminder"
         description="Hours before a lock"
       />

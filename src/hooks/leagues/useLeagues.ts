@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery } from '@tanstack/react-query';
 
 import { useApi } from '@/contexts/ApiContext';
 import { MAX_PAGE_SIZE, type LeagueSeason } from '@/services/api/models';
@@ -16,16 +16,16 @@ export function useLeagues() {
   });
 }
 
-export function useLeagueGames(
-  { leagueId, season }: Pick<LeagueSeason, 'leagueId' | 'season'>,
-  week: number,
-) {
+/** A null `week` is the league's default start week. Without a `league`, nothing is fetched. */
+export function useLeagueGames(league: LeagueSeason | undefined, week: number | null) {
   const api = useApi();
+  const path = league && { leagueId: league.leagueId, season: league.season };
+  const query = { week: week ?? league?.defaultStartWeek, limit: MAX_PAGE_SIZE };
   return useQuery({
-    queryKey: queryKeys.leagues(leagueId, season, 'games', { week }),
-    queryFn: async ({ signal }) => {
-      const options = { path: { leagueId, season }, query: { week, limit: MAX_PAGE_SIZE }, signal };
-      return (await api.get('/leagues/{leagueId}/{season}/games', options)).items;
-    },
+    queryKey: queryKeys.leagues('games', path, query),
+    queryFn: path
+      ? async ({ signal }) =>
+          (await api.get('/leagues/{leagueId}/{season}/games', { path, query, signal })).items
+      : skipToken,
   });
 }
