@@ -1,10 +1,12 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
+import { themes } from '@/constants/theme';
 import type { Box } from '@/hooks/box/useBox';
 
 import { createFakeServer } from '../fakeServer';
 import { createErrorResponse } from '../fakeServer/core';
-import { buildBox, buildSquare } from '../fixtures/standings';
+import { buildGame } from '../fixtures/games';
+import { buildBox, buildSquare, buildStanding } from '../fixtures/standings';
 import { advanceTime, renderApp } from '../support/renderApp';
 
 const SQUARE_ROUTE = '/pools/{poolId}/box/squares/{row}/{col}';
@@ -13,16 +15,18 @@ const DRAWN = { isLocked: true, rowDigits: DIGITS, colDigits: DIGITS };
 const OWN_SQUARE = buildSquare({ entryId: 'entry-1', entryName: 'Dana', isMine: true });
 const FIRST_QUARTER = { quarter: 1, row: 0, col: 0, homeScore: 7, awayScore: 7 };
 
-async function openGrid(fields: Partial<Box> = {}, { isCommissioner = false, path = '' } = {}) {
+async function openGrid(fields: Partial<Box> = {}, { pool = {}, path = '' } = {}) {
   const server = createFakeServer();
   const box = buildBox(fields);
-  server.pools.addPool({ format: 'box', boxGame: box.game, isCommissioner });
+  server.pools.addPool({ format: 'box', boxGame: box.game, ...pool });
+  server.standings.season = [buildStanding(2, { entryName: 'Priya Natarajan' })];
   server.on('get', '/pools/{poolId}/box', () => box);
   await renderApp({ route: `/pools/pool-1${path}`, server });
   await advanceTime(500);
   return { server, box };
 }
 
+/** Matches by label, because a query by role is slow over 100 squares. */
 async function pressButton(label: string | RegExp) {
   fireEvent.press(screen.getByLabelText(label));
   await advanceTime(500);
@@ -69,6 +73,19 @@ describe('a member', () => {
     expect(screen.getByLabelText('Row 1, column 1: unclaimed')).toBeDisabled();
   });
 
+  it('sees that the game is final', async () => {
+    await openGrid({ ...DRAWN, game: buildGame({ status: 'final', awayScore: 3, homeScore: 7 }) });
+    expect(screen.getByText('Final')).toBeOnTheScreen();
+  });
+
+  it('adds an entry in order to claim', async () => {
+    await openGrid({}, { pool: { myEntries: [] } });
+    fireEvent.press(screen.getByText('Add entry'));
+    await advanceTime(500);
+    await pressButton('Create entry');
+    expect(await screen.findByText('You have 0 of 2 squares')).toBeOnTheScreen();
+  });
+
   it('sees "No winner" for a quarter on an unclaimed square', async () => {
     await openGrid({ ...DRAWN, winners: [{ ...FIRST_QUARTER, entryId: null, entryName: null }] });
     expect(screen.getByText('No winner')).toBeOnTheScreen();
@@ -87,15 +104,22 @@ describe('a member', () => {
 });
 
 describe('the commissioner', () => {
-  const adminOptions = { isCommissioner: true, path: '/admin/box' };
+  const adminOptions = { pool: { isCommissioner: true }, path: '/admin/box' };
 
   it('draws the digits only after confirming', async () => {
-    const { server, box } = await openGrid({ isLocked: true }, { isCommissioner: true });
+    const { server, box } = await openGrid({ isLocked: true }, { pool: { isCommissioner: true } });
     server.on('post', '/pools/{poolId}/box/draw', () => Object.assign(box, DRAWN));
     await pressButton('Draw digits');
     expect(box.rowDigits).toBeNull();
     await pressButton('Draw');
     expect(screen.getByLabelText('Bills digit 7')).toBeOnTheScreen();
+  });
+
+  it('can enter the scores of a private game from the grid', async () => {
+    const pool = { isCommissioner: true, leagueId: null, season: null };
+    await openGrid({ ...DRAWN, game: buildGame({ isLocked: true }) }, { pool });
+    await pressButton('Enter scores');
+    expect(screen).toHavePathname('/pools/pool-1/admin/results');
   });
 
   it('unlocks the grid from Admin', async () => {
@@ -114,5 +138,28 @@ describe('the commissioner', () => {
     expect(screen.getByText(/can’t be undone/)).toBeOnTheScreen();
     await pressButton('Unclaim');
     expect(screen.getByLabelText('Chiefs 7, Bills 7: unclaimed')).toBeOnTheScreen();
+  });
+});
+
+describe('a commissioner who claims for someone else', () => {
+  const proxyOptions = {
+    pool: { isCommissioner: true, allowsProxyPicks: true },
+    path: '/admin/entries/entry-2',
+  };
+  const buildSquares = () => [OWN_SQUARE, buildSquare({ col: 1 })];
+
+  it('sees that entry’s squares highlighted instead of their own', async () => {
+    await openGrid({ squares: buildSquares() }, proxyOptions);
+    const { text, surface } = themes.light.colors;
+    expect(screen.getByLabelText(/column 2: Priya/)).toHaveStyle({ backgroundColor: text });
+    expect(screen.getByLabelText(/column 1: Dana/)).toHaveStyle({ backgroundColor: surface });
+  });
+
+  it('releases that entry’s square', async () => {
+    const { server, box } = await openGrid({ squares: buildSquares() }, proxyOptions);
+    server.on('delete', SQUARE_ROUTE, () => Object.assign(box, { squares: [OWN_SQUARE] }));
+    await pressButton(/column 2: Priya/);
+    await pressButton('Release square');
+    expect(screen.getByText('Priya Natarajan has 0 of 2 squares')).toBeOnTheScreen();
   });
 });

@@ -1,6 +1,5 @@
-import type { Page } from '@playwright/test';
-
 import { captureScreens, type Screen } from './support/capture';
+import { pressButtons } from './support/steps';
 
 const route = '/pools/:poolId';
 const adminRoute = '/pools/:poolId/admin/box';
@@ -10,11 +9,23 @@ const openPool = 'Monday Night Squares';
 const lockGrid: Screen['prepare'] = (_page, { user, pool }) =>
   user!.post(`/pools/${pool!.id}/box/lock`);
 
-function pressButtons(...names: (string | RegExp)[]) {
-  return async (page: Page) => {
-    for (const name of names) await page.getByRole('button', { name }).first().click();
-  };
-}
+const finishWithLongName: Screen['prepare'] = async (_page, { user, pool }) => {
+  await user!.patch(`/entries/${pool!.myEntries[0]!.id}`, {
+    name: 'Maximiliana Wolfeschlegelstein',
+  });
+  const { game } = await user!.get(`/pools/${pool!.id}/box`);
+  await user!.put(`/pools/${pool!.id}/results/${game.id}`, {
+    status: 'final',
+    awayScore: 28,
+    homeScore: 23,
+    quarterScores: [
+      { away: 7, home: 3 },
+      { away: 14, home: 10 },
+      { away: 21, home: 17 },
+      { away: 28, home: 23 },
+    ],
+  });
+};
 
 captureScreens([
   { name: 'live', pool: livePool, route },
@@ -23,6 +34,14 @@ captureScreens([
   { name: 'own-square', pool: openPool, route, steps: pressButtons(/\(you\)/) },
   { name: 'winning-square', user: 'wen', pool: livePool, route, steps: pressButtons(/Won the/) },
   { name: 'confirm-lock', pool: openPool, route, steps: pressButtons('Lock grid') },
+  { name: 'final-long-names', pool: livePool, route, prepare: finishWithLongName },
+  {
+    name: 'no-entry',
+    pool: openPool,
+    route,
+    prepare: (_page, { user, pool }) => user!.delete(`/entries/${pool!.myEntries[0]!.id}`),
+    waitFor: 'Add entry',
+  },
   { name: 'loading', pool: livePool, route, hold: ['/pools/:poolId/box'] },
   { name: 'error', pool: livePool, route, fail: ['/pools/:poolId/box'] },
   { name: 'offline', pool: livePool, route, isOffline: true },

@@ -1,11 +1,10 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
-import { spacing } from '@/constants/theme';
 import type { Box, SquarePosition } from '@/hooks/box/useBox';
 import type { Pool } from '@/services/api/models';
 
+import { BoardHeading } from './BoardHeading';
 import { DigitCell } from './DigitCell';
 import { GridSquare } from './GridSquare';
 import { findSquare, GRID_INDEXES, isSameSquare } from './squares';
@@ -15,13 +14,15 @@ import { useSquareStyles } from './squareStyles';
 type BoardProps = {
   pool: Pool;
   box: Box;
+  /** The entry that the commissioner claims for. Its squares are highlighted, not the user's. */
+  proxyEntryId?: string;
   pendingClaims?: SquarePosition[];
   /** Without it, open squares are disabled. */
   onClaim?: (position: SquarePosition) => void;
 };
 
 /** The 10 × 10 squares with their digits. A claimed square opens its sheet. */
-export function Board({ pool, box, pendingClaims = [], onClaim }: BoardProps) {
+export function Board({ pool, box, proxyEntryId, pendingClaims = [], onClaim }: BoardProps) {
   const squareStyles = useSquareStyles();
   const [selectedPosition, setSelectedPosition] = useState<SquarePosition>();
   const { away, home } = box.game;
@@ -33,14 +34,7 @@ export function Board({ pool, box, pendingClaims = [], onClaim }: BoardProps) {
 
   return (
     <View style={squareStyles.grid}>
-      <View style={styles.axes}>
-        <AppText variant="caption" color="textSecondary" style={styles.axis}>
-          ↓ {home.nickname} (home)
-        </AppText>
-        <AppText variant="caption" color="textSecondary" align="right" style={styles.axis}>
-          {away.nickname} (away) →
-        </AppText>
-      </View>
+      <BoardHeading game={box.game} />
       <View style={squareStyles.row}>
         <View style={squareStyles.square} />
         {GRID_INDEXES.map((col) => (
@@ -59,6 +53,7 @@ export function Board({ pool, box, pendingClaims = [], onClaim }: BoardProps) {
               key={col}
               box={box}
               position={{ row, col }}
+              proxyEntryId={proxyEntryId}
               isPending={pendingClaims.some((claim) => isSameSquare(claim, { row, col }))}
               onPress={getPressHandler({ row, col })}
             />
@@ -70,14 +65,10 @@ export function Board({ pool, box, pendingClaims = [], onClaim }: BoardProps) {
           pool={pool}
           box={box}
           position={selectedPosition}
+          proxyEntryId={proxyEntryId}
           onClose={() => setSelectedPosition(undefined)}
         />
       )}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  axes: { flexDirection: 'row', gap: spacing.sm, marginBottom: spacing.xs },
-  axis: { flex: 1 },
-});

@@ -8,6 +8,7 @@ import { Board } from './Board';
 import { GridActions } from './GridActions';
 import { GridSkeleton } from './GridSkeleton';
 import { QuarterWinners } from './QuarterWinners';
+import { SQUARE_COUNT } from './squares';
 
 export function BoxAdmin({ pool }: { pool: Pool }) {
   const boxQuery = useBox(pool.id);
@@ -18,7 +19,7 @@ export function BoxAdmin({ pool }: { pool: Pool }) {
         <>
           <Banner
             icon={box.isLocked ? 'lock-closed' : 'lock-open'}
-            title={`${describeStage(box)} · ${box.squares.length} of 100 claimed`}
+            title={`${describeStage(box)} · ${box.squares.length} of ${SQUARE_COUNT} claimed`}
             message="Tap a claimed square to see whose it is, or to unclaim it."
           />
           <Board pool={pool} box={box} />

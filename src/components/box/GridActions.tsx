@@ -8,7 +8,7 @@ import { useGridAction, type Box, type GridAction } from '@/hooks/box/useBox';
 import { getErrorMessage } from '@/services/api/errors';
 import { pluralize } from '@/utils/formatText';
 
-import { GRID_INDEXES } from './squares';
+import { SQUARE_COUNT } from './squares';
 
 const CONFIRMATIONS = {
   lock: {
@@ -50,6 +50,7 @@ export function GridActions({ poolId, box }: { poolId: string; box: Box }) {
           <Button
             label={box.isLocked ? 'Draw digits' : 'Lock grid'}
             icon={box.isLocked ? 'dice-outline' : 'lock-closed-outline'}
+            variant={box.isLocked || box.squares.length === SQUARE_COUNT ? 'filled' : 'outlined'}
             onPress={() => setAction(box.isLocked ? 'draw' : 'lock')}
             style={styles.button}
           />
@@ -72,7 +73,7 @@ type GridActionSheetProps = { poolId: string; box: Box; action: GridAction; onCl
 function GridActionSheet({ poolId, box, action, onClose }: GridActionSheetProps) {
   const mutation = useGridAction(poolId, action);
   const { consequence, ...labels } = CONFIRMATIONS[action];
-  const openCount = GRID_INDEXES.length ** 2 - box.squares.length;
+  const openCount = SQUARE_COUNT - box.squares.length;
   const openSquaresNote =
     action !== 'unlock' && openCount > 0
       ? ` ${pluralize(openCount, 'square is', 'squares are')} unclaimed; a quarter that lands on one has no winner.`

@@ -8,23 +8,24 @@ import type { Box, SquarePosition } from '@/hooks/box/useBox';
 import { getInitials } from '@/utils/formatText';
 
 import { describeSquare } from './boxText';
-import { findSquare, isSameSquare } from './squares';
+import { findSquare, isPlayerSquare, isSameSquare } from './squares';
 import { useSquareStyles } from './squareStyles';
 
 type GridSquareProps = {
   box: Box;
   position: SquarePosition;
+  proxyEntryId: string | undefined;
   isPending: boolean;
   /** Undefined disables the square. */
   onPress: (() => void) | undefined;
 };
 
-export function GridSquare({ box, position, isPending, onPress }: GridSquareProps) {
+export function GridSquare({ box, position, proxyEntryId, isPending, onPress }: GridSquareProps) {
   const squareStyles = useSquareStyles();
   const square = findSquare(box, position);
   const isWinner = box.winners.some((winner) => isSameSquare(position, winner));
-  const isMine = square?.isMine ?? false;
-  const color = isWinner ? 'textOnHighlight' : isMine ? 'textInverse' : 'textSecondary';
+  const isHighlighted = isPlayerSquare(square, proxyEntryId);
+  const color = isWinner ? 'textOnHighlight' : isHighlighted ? 'textInverse' : 'textSecondary';
 
   return (
     <Touchable
@@ -35,7 +36,7 @@ export function GridSquare({ box, position, isPending, onPress }: GridSquareProp
       style={[
         squareStyles.square,
         square ? squareStyles.claimed : squareStyles.open,
-        isMine && squareStyles.own,
+        isHighlighted && squareStyles.own,
         isPending && !square && squareStyles.pending,
         isWinner && (square ? squareStyles.winner : squareStyles.unclaimedWinner),
         isSameSquare(position, box.leader) && squareStyles.leader,
@@ -46,7 +47,7 @@ export function GridSquare({ box, position, isPending, onPress }: GridSquareProp
           variant="footnote"
           color={color}
           allowFontScaling={false}
-          style={[styles.initials, (isMine || isWinner) && styles.emphasis]}
+          style={[styles.initials, (isHighlighted || isWinner) && styles.emphasis]}
         >
           {getInitials(square.entryName)}
         </AppText>

@@ -1,55 +1,83 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { AddEntrySheet } from '@/components/entries/AddEntrySheet';
 import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
 import type { Box } from '@/hooks/box/useBox';
-import type { MyEntry } from '@/services/api/models';
-import { getServerNow } from '@/store/serverClock';
-import { formatKickoff } from '@/utils/formatTime';
+import type { MyEntry, Pool, PoolGame } from '@/services/api/models';
 import { getVoidLabel } from '@/utils/picks/games';
 
+import { isPlayerSquare, SQUARE_COUNT } from './squares';
+
 type GridStatusProps = {
+  pool: Pool;
   box: Box;
-  entry: Pick<MyEntry, 'id' | 'name'> | undefined;
-  isProxy: boolean;
+  hasEntry: boolean;
+  proxyEntry: Pick<MyEntry, 'id' | 'name'> | undefined;
 };
 
-/** Says what the member can do with the grid now. After the draw, the grid speaks for itself. */
-export function GridStatus({ box, entry, isProxy }: GridStatusProps) {
+/** States what the member can do with the grid now. */
+export function GridStatus({ pool, box, hasEntry, proxyEntry }: GridStatusProps) {
+  const [isAddingEntry, setIsAddingEntry] = useState(false);
   const voidLabel = getVoidLabel(box.game);
   if (voidLabel) {
     return <Banner tone="warning" message={`This game was ${voidLabel.toLowerCase()}.`} />;
   }
-  const kickoff = formatKickoff(box.game.kickoff, getServerNow());
-  if (box.rowDigits) {
-    const isUpcoming = box.game.status === 'scheduled';
-    return (
-      isUpcoming && (
-        <Banner icon="time-outline" message={`Digits are drawn. Kickoff: ${kickoff}.`} />
-      )
-    );
-  }
+  if (box.rowDigits) return <ScoreStatus pool={pool} game={box.game} />;
   if (box.isLocked) {
+    const message = pool.isCommissioner
+      ? 'No quarter has a winner until you draw the digits.'
+      : 'The digits appear when the commissioner draws them.';
+    return <Banner icon="lock-closed" title="The grid is locked" message={message} />;
+  }
+  return (
+    <>
+      {hasEntry ? (
+        <ClaimCount box={box} proxyEntry={proxyEntry} />
+      ) : (
+        <Banner
+          title="You don’t have an entry"
+          message="Add one to claim squares."
+          action={{ label: 'Add entry', onPress: () => setIsAddingEntry(true) }}
+        />
+      )}
+      {isAddingEntry && <AddEntrySheet pool={pool} onClose={() => setIsAddingEntry(false)} />}
+    </>
+  );
+}
+
+function ScoreStatus({ pool, game }: { pool: Pool; game: PoolGame }) {
+  if (!game.isLocked || game.status === 'final') return null;
+  // A private schedule has no feed.
+  if (pool.isCommissioner && pool.leagueId === null) {
     return (
-      <Banner
-        icon="lock-closed"
-        title="The grid is locked"
-        message="The digits appear when the commissioner draws them."
+      <Button
+        label="Enter scores"
+        icon="create-outline"
+        onPress={() => router.push(`/pools/${pool.id}/admin/results?gameId=${game.id}`)}
       />
     );
   }
-  if (!entry) {
-    return <Banner title="You don’t have an entry" message="Add one to claim squares." />;
-  }
-  const claimCount = box.squares.filter(({ isMine, entryId }) =>
-    isProxy ? entryId === entry.id : isMine,
-  ).length;
+  if (game.status === 'live') return null;
+  return <Banner icon="time-outline" message="Waiting for the first score." />;
+}
+
+function ClaimCount({ box, proxyEntry }: Pick<GridStatusProps, 'box' | 'proxyEntry'>) {
+  const claimCount = box.squares.filter((square) => isPlayerSquare(square, proxyEntry?.id)).length;
   const isAtLimit = claimCount >= box.claimLimit;
-  const instruction = isAtLimit
-    ? `Tap one of ${isProxy ? 'theirs' : 'yours'} to release it.`
-    : 'Tap an open square to claim it.';
+
+  function getInstruction(): string {
+    if (isAtLimit) return `Tap one of ${proxyEntry ? 'theirs' : 'yours'} to release it.`;
+    if (box.squares.length === SQUARE_COUNT) return 'Every square is taken.';
+    return 'Tap an open square to claim it.';
+  }
+
   return (
     <Banner
       icon={isAtLimit ? 'checkmark-circle' : 'hand-left-outline'}
-      title={`${isProxy ? `${entry.name} has` : 'You have'} ${claimCount} of ${box.claimLimit} squares`}
-      message={`${instruction} Kickoff: ${kickoff}.`}
+      title={`${proxyEntry ? `${proxyEntry.name} has` : 'You have'} ${claimCount} of ${box.claimLimit} squares`}
+      message={`${getInstruction()} Digits are drawn after the grid locks.`}
     />
   );
 }

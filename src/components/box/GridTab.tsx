@@ -29,6 +29,7 @@ export function GridTab({ pool, entry, isProxy = false }: GridTabProps) {
   const { claimSquare, pendingClaims } = useClaimSquare(pool.id);
   const refreshPool = useRefreshPool(pool.id);
   const paddingBottom = useListBottomPadding();
+  const proxyEntry = isProxy ? entry : undefined;
   useLockRefetch(pool.id, boxQuery.data && [boxQuery.data.game]);
 
   function claimForEntry(position: SquarePosition, entryId: string) {
@@ -48,11 +49,17 @@ export function GridTab({ pool, entry, isProxy = false }: GridTabProps) {
             <Board
               pool={pool}
               box={box}
+              proxyEntryId={proxyEntry?.id}
               pendingClaims={pendingClaims}
               onClaim={entry && ((position) => claimForEntry(position, entry.id))}
             />
-            {box.rowDigits && <QuarterWinners box={box} />}
-            <GridStatus box={box} entry={entry} isProxy={isProxy} />
+            {box.rowDigits && <QuarterWinners box={box} proxyEntryName={proxyEntry?.name} />}
+            <GridStatus
+              pool={pool}
+              box={box}
+              hasEntry={entry !== undefined}
+              proxyEntry={proxyEntry}
+            />
             {pool.isCommissioner && !isProxy && <GridActions poolId={pool.id} box={box} />}
           </>
         )}

@@ -12,18 +12,20 @@ import { findSquare } from './squares';
 import { useSquareStyles } from './squareStyles';
 
 const QUARTERS = [1, 2, 3, 4];
-const LEGEND_LABELS = [
-  ['own', 'Yours'],
-  ['winner', 'Winner'],
-  ['leader', 'If the score holds'],
-] as const;
 
-export function QuarterWinners({ box }: { box: Box }) {
-  const squareStyles = useSquareStyles();
-  const legendItems = LEGEND_LABELS.map(([style, label]) => ({
-    label,
-    symbol: <View style={[squareStyles.swatch, squareStyles[style]]} />,
-  }));
+type QuarterWinnersProps = {
+  box: Box;
+  /** The name of the entry whose squares are highlighted, if it is not the user's. */
+  proxyEntryName?: string;
+};
+
+export function QuarterWinners({ box, proxyEntryName }: QuarterWinnersProps) {
+  const { swatch, own, winner, leader } = useSquareStyles();
+  const legendItems = [
+    { label: proxyEntryName ?? 'Yours', style: own },
+    { label: 'Winner', style: winner },
+    ...(box.leader ? [{ label: 'If the score holds', style: leader }] : []),
+  ].map(({ label, style }) => ({ label, symbol: <View style={[swatch, style]} /> }));
   return (
     <>
       <View style={styles.row}>

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Sheet } from '@/components/ui/Sheet';
 import { StatusLabel } from '@/components/ui/StatusLabel';
 import { useReleaseSquare, type Box, type SquarePosition } from '@/hooks/box/useBox';
@@ -12,19 +12,43 @@ import type { Pool } from '@/services/api/models';
 import { formatEntryName } from '@/utils/formatText';
 
 import { describePosition, listSquareResults } from './boxText';
-import { findSquare } from './squares';
+import { findSquare, isPlayerSquare } from './squares';
 
-type SquareSheetProps = { pool: Pool; box: Box; position: SquarePosition; onClose: () => void };
+type SquareSheetProps = {
+  pool: Pool;
+  box: Box;
+  position: SquarePosition;
+  proxyEntryId: string | undefined;
+  onClose: () => void;
+};
 
 /** Who holds a square, and its release by the member or the commissioner. */
-export function SquareSheet({ pool, box, position, onClose }: SquareSheetProps) {
+export function SquareSheet({ pool, box, position, proxyEntryId, onClose }: SquareSheetProps) {
   const release = useReleaseSquare(pool.id);
   const [isConfirming, setIsConfirming] = useState(false);
-  const square = findSquare(box, position);
-  const canRelease = square?.isMine === true && !box.isLocked;
+  const currentSquare = findSquare(box, position);
+  // A release stays pending until after the refetch, when the box no longer has the square.
+  const [initialSquare] = useState(currentSquare);
+  const square = release.isIdle || release.isError ? currentSquare : initialSquare;
+  const canRelease = isPlayerSquare(square, proxyEntryId) && !box.isLocked;
   const canUnclaim = square !== undefined && pool.isCommissioner && !canRelease;
   const releaseSquare = () => release.mutate(position, { onSuccess: onClose });
+  const errorMessage = release.error ? getErrorMessage(release.error) : undefined;
 
+  if (canUnclaim && isConfirming) {
+    return (
+      <ConfirmSheet
+        isOpen
+        title="Unclaim this square?"
+        consequence={describeUnclaim(box, square.entryName)}
+        confirmLabel="Unclaim"
+        isLoading={release.isPending}
+        error={errorMessage}
+        onConfirm={releaseSquare}
+        onClose={onClose}
+      />
+    );
+  }
   return (
     <Sheet
       isOpen
@@ -43,27 +67,16 @@ export function SquareSheet({ pool, box, position, onClose }: SquareSheetProps) 
           <StatusLabel icon="person" label="Claimed by the commissioner" />
         </View>
       )}
-      {release.error && <Banner tone="error" message={getErrorMessage(release.error)} />}
+      {errorMessage && <Banner tone="error" message={errorMessage} />}
       {canRelease && (
         <Button label="Release square" isLoading={release.isPending} onPress={releaseSquare} />
       )}
-      {canUnclaim && !isConfirming && (
+      {canUnclaim && (
         <Button
           label="Unclaim square"
           variant="destructiveText"
           onPress={() => setIsConfirming(true)}
         />
-      )}
-      {canUnclaim && isConfirming && (
-        <>
-          <AppText align="center">{describeUnclaim(box, square.entryName)}</AppText>
-          <Button
-            label="Unclaim"
-            variant="destructive"
-            isLoading={release.isPending}
-            onPress={releaseSquare}
-          />
-        </>
       )}
       <Button label="Close" variant="outlined" isDisabled={release.isPending} onPress={onClose} />
     </Sheet>
