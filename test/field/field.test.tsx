@@ -1,13 +1,15 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import * as fieldText from '@/components/field/fieldText';
 import type { FieldEntry } from '@/hooks/field/useField';
 import type { Pool } from '@/services/api/models';
 
 import { createFakeServer } from '../fakeServer';
+import { createErrorResponse } from '../fakeServer/core';
 import { buildGame, getTimeInHours } from '../fixtures/games';
 import { buildFieldEntry, buildFieldPick } from '../fixtures/standings';
-import { advanceTime, renderApp } from '../support/renderApp';
+import { pressButton } from '../support/controls';
+import { advanceTime, renderApp, setOnline } from '../support/renderApp';
 
 // The test renderer has no layout, and FlashList would mount every row of zero height.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
@@ -71,14 +73,58 @@ it('has a column for the weekly tiebreak', async () => {
   expect(screen.getByText('47', INCLUDE_CELLS)).toBeOnTheScreen();
 });
 
-it('shows a game’s pick distribution', async () => {
-  const server = createServer([buildFieldEntry(1)]);
-  server.standings.distributions = [{ gameId: 'game-1-KC-BUF', awayCount: 1, homeCount: 3 }];
-  await openField(server);
-  fireEvent.press(screen.getByRole('button', { name: /See who picked each side/ }));
+describe('a game’s pick distribution', () => {
+  const DISTRIBUTION = { gameId: 'game-1-KC-BUF', awayCount: 1, homeCount: 3 };
+
+  async function openDistribution(server: ReturnType<typeof createServer>) {
+    await openField(server);
+    await pressButton(/See who picked each side/);
+  }
+
+  it('shows each side’s share', async () => {
+    const server = createServer([buildFieldEntry(1)]);
+    server.standings.distributions = [DISTRIBUTION];
+    await openDistribution(server);
+    expect(screen.getByText('25%')).toBeOnTheScreen();
+    expect(screen.getByText('75%')).toBeOnTheScreen();
+  });
+
+  it('shows the line in a pool against the spread', async () => {
+    const server = createServer([buildFieldEntry(1)], { usesSpread: true });
+    server.standings.distributions = [DISTRIBUTION];
+    await openDistribution(server);
+    expect(screen.getByText('Chiefs +3.5')).toBeOnTheScreen();
+  });
+
+  it('is hidden before the lock', async () => {
+    await openDistribution(createServer([buildFieldEntry(1)]));
+    expect(screen.getByText('Picks on this game show once it locks.')).toBeOnTheScreen();
+  });
+
+  it('offers "Try again" after a failed request', async () => {
+    const server = createServer([buildFieldEntry(1)]);
+    server.on('get', '/pools/{poolId}/field/distribution', () =>
+      createErrorResponse(500, 'internal_error', 'Something went wrong'),
+    );
+    await openDistribution(server);
+    await advanceTime(2000);
+    expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+  });
+});
+
+it('opens from the cache without a connection', async () => {
+  const server = createServer([buildFieldEntry(1, { picks: [buildFieldPick()] })]);
+  const { restartApp } = await openField(server);
+  await setOnline(false);
+  await restartApp();
   await advanceTime(500);
-  expect(screen.getByText('25%')).toBeOnTheScreen();
-  expect(screen.getByText('75%')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Entry 1, 0 this week. Chiefs')).toBeOnTheScreen();
+});
+
+it('offers the invite in a pool with no entries', async () => {
+  await openField(createServer([], { entryCount: 0 }));
+  await pressButton('Invite people');
+  expect(screen.getByText('Share invite')).toBeOnTheScreen();
 });
 
 it('explains a pool whose picks are never visible', async () => {

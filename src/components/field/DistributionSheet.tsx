@@ -1,20 +1,28 @@
 import { View } from 'react-native';
 
+import { QueryView } from '@/components/QueryView';
 import { TeamBadge } from '@/components/teams/TeamBadge';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { ListRow } from '@/components/ui/ListRow';
+import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { Sheet } from '@/components/ui/Sheet';
-import type { PoolGame } from '@/services/api/models';
+import { usePickDistribution } from '@/hooks/field/useField';
+import type { Pool, PoolGame } from '@/services/api/models';
 import { getServerNow } from '@/store/serverClock';
 import { pluralize } from '@/utils/formatText';
-import { formatMatchup, formatScoreLine } from '@/utils/picks/games';
+import { formatMatchup, formatScoreLine, formatTeamLine } from '@/utils/picks/games';
 
-import { DistributionBar, type Distribution } from './DistributionBar';
+import { DistributionBar, findDistribution, type Distribution } from './DistributionBar';
 
-type DistributionSheetProps = { game: PoolGame; distribution?: Distribution; onClose: () => void };
+type DistributionSheetProps = { pool: Pool; week: number; game: PoolGame; onClose: () => void };
 
-export function DistributionSheet({ game, distribution, onClose }: DistributionSheetProps) {
+export function DistributionSheet({ pool, week, game, onClose }: DistributionSheetProps) {
+  const query = usePickDistribution(pool.id, week);
+  const hiddenMessage =
+    pool.visibility === 'never'
+      ? 'Picks stay private in this pool.'
+      : 'Picks on this game show once it locks.';
   return (
     <Sheet
       isOpen
@@ -22,16 +30,23 @@ export function DistributionSheet({ game, distribution, onClose }: DistributionS
       title={formatMatchup(game)}
       subtitle={formatScoreLine(game, getServerNow())}
     >
-      {distribution ? (
-        <PickShares game={game} distribution={distribution} />
-      ) : (
-        <Banner icon="lock-closed" message="Other entries’ picks on this game are hidden." />
-      )}
+      <QueryView query={query} skeleton={<ListSkeleton rowCount={2} label="Loading picks" />}>
+        {({ items }) => {
+          const distribution = findDistribution(items, game);
+          return distribution ? (
+            <PickShares game={game} distribution={distribution} hasLine={pool.usesSpread} />
+          ) : (
+            <Banner icon="lock-closed" message={hiddenMessage} />
+          );
+        }}
+      </QueryView>
     </Sheet>
   );
 }
 
-function PickShares({ game, distribution }: { game: PoolGame; distribution: Distribution }) {
+type PickSharesProps = { game: PoolGame; distribution: Distribution; hasLine: boolean };
+
+function PickShares({ game, distribution, hasLine }: PickSharesProps) {
   const { awayCount, homeCount } = distribution;
   const pickCount = awayCount + homeCount;
   if (pickCount === 0) return <Banner message="Nobody has picked this game." />;
@@ -49,7 +64,11 @@ function PickShares({ game, distribution }: { game: PoolGame; distribution: Dist
         <ListRow
           key={team.abbreviation}
           leading={<TeamBadge team={team} />}
-          title={team.nickname}
+          title={
+            hasLine
+              ? `${team.nickname} ${formatTeamLine(game, team.abbreviation, true)}`
+              : team.nickname
+          }
           subtitle={pluralize(count, 'pick')}
           trailing={<AppText variant="score">{percent}%</AppText>}
         />

@@ -1,5 +1,4 @@
 import dayjs from 'dayjs';
-import { useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
@@ -13,8 +12,7 @@ import { getServerNow } from '@/store/serverClock';
 import { pluralize } from '@/utils/formatText';
 import { formatScoreLine, getVoidLabel, hasScore } from '@/utils/picks/games';
 
-import { DistributionBar, type Distribution } from './DistributionBar';
-import { DistributionSheet } from './DistributionSheet';
+import { DistributionBar, findDistribution, type Distribution } from './DistributionBar';
 import { MAX_FONT_SCALE, type FieldLayout } from './fieldLayout';
 import { PinnedCell } from './PinnedCell';
 
@@ -27,16 +25,13 @@ type FieldHeaderProps = {
   entryCount: number;
   distributions: Distribution[];
   isRefreshing: boolean;
+  onSelectGame: (gameId: string) => void;
 };
 
 export function FieldHeader(props: FieldHeaderProps) {
-  const { games, layout, scrollX, entryCount, distributions, isRefreshing } = props;
+  const { games, layout, scrollX, entryCount, distributions, isRefreshing, onSelectGame } = props;
   const styles = useStyles();
   const { colors } = useTheme();
-  const [selectedGameId, setSelectedGameId] = useState<string>();
-  const selectedGame = games.find(({ id }) => id === selectedGameId);
-  const findDistribution = (game: PoolGame) =>
-    distributions.find(({ gameId }) => gameId === game.id);
   const columnStyle = [styles.column, { width: layout.cellWidth }];
 
   return (
@@ -45,9 +40,14 @@ export function FieldHeader(props: FieldHeaderProps) {
         {isRefreshing ? (
           <ActivityIndicator aria-label="Refreshing" color={colors.textSecondary} />
         ) : (
-          <AppText variant="caption" color="textSecondary" style={styles.entryCount}>
-            {pluralize(entryCount, 'entry', 'entries')}
-          </AppText>
+          <View style={styles.titles}>
+            <AppText variant="caption" color="textSecondary" {...LINE_PROPS}>
+              {pluralize(entryCount, 'entry', 'entries')}
+            </AppText>
+            <AppText variant="overline" color="textSecondary" {...LINE_PROPS}>
+              Pts
+            </AppText>
+          </View>
         )}
       </PinnedCell>
       {games.map((game) => (
@@ -55,7 +55,7 @@ export function FieldHeader(props: FieldHeaderProps) {
           key={game.id}
           aria-label={`${game.awayTeam} @ ${game.homeTeam}, ${formatShortState(game)}. See who picked each side`}
           accessibilityHint={formatScoreLine(game, getServerNow())}
-          onPress={() => setSelectedGameId(game.id)}
+          onPress={() => onSelectGame(game.id)}
           style={columnStyle}
         >
           {[game.awayTeam, game.homeTeam].map((team) => (
@@ -73,7 +73,11 @@ export function FieldHeader(props: FieldHeaderProps) {
               {formatShortState(game)}
             </AppText>
           </View>
-          <DistributionBar game={game} distribution={findDistribution(game)} height={5} />
+          <DistributionBar
+            game={game}
+            distribution={findDistribution(distributions, game)}
+            height={5}
+          />
         </Touchable>
       ))}
       {layout.hasPrediction && (
@@ -85,13 +89,6 @@ export function FieldHeader(props: FieldHeaderProps) {
             Tiebreak
           </AppText>
         </View>
-      )}
-      {selectedGame && (
-        <DistributionSheet
-          game={selectedGame}
-          distribution={findDistribution(selectedGame)}
-          onClose={() => setSelectedGameId(undefined)}
-        />
       )}
     </View>
   );
@@ -107,7 +104,7 @@ function formatShortState(game: PoolGame): string {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   header: { flexDirection: 'row', borderBottomWidth: 1, borderBottomColor: colors.border },
-  entryCount: { paddingHorizontal: spacing.sm },
+  titles: { flexDirection: 'row', justifyContent: 'space-between', paddingHorizontal: spacing.sm },
   column: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -12,6 +12,7 @@ import type { FieldEntry } from '@/hooks/field/useField';
 import { formatPoints } from '@/utils/formatNumber';
 import { formatEntryName } from '@/utils/formatText';
 
+import { EntryNoteLine } from './EntryNoteLine';
 import { buildPickChip, FieldCell } from './FieldCell';
 import { MAX_FONT_SCALE, ROW_HEIGHT, type FieldLayout } from './fieldLayout';
 import { describeFieldEntry, listEntryNotes } from './fieldText';
@@ -29,7 +30,6 @@ export const FieldRow = memo(function FieldRow({ poolId, entry, layout, scrollX 
   const { ownMarker } = useTableStyles();
   const { isMine, totalPointsPrediction } = entry;
   const cellsByGameId = new Map(entry.cells.map((cell) => [cell.gameId, cell]));
-  const note = listEntryNotes(entry, layout).join('\n');
 
   return (
     <View style={styles.row}>
@@ -48,15 +48,9 @@ export const FieldRow = memo(function FieldRow({ poolId, entry, layout, scrollX 
             >
               {formatEntryName(entry)}
             </AppText>
-            {note !== '' && (
-              <AppText
-                variant="footnote"
-                color="textSecondary"
-                maxFontSizeMultiplier={MAX_FONT_SCALE}
-              >
-                {note}
-              </AppText>
-            )}
+            {listEntryNotes(entry, layout).map((note, index) => (
+              <EntryNoteLine key={index} {...note} />
+            ))}
           </View>
           <AppText variant="scoreSmall" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {formatPoints(entry.weekPoints)}

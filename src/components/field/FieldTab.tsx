@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { InviteButton } from '@/components/invites/InviteButton';
 import { QueryView } from '@/components/QueryView';
 import { Banner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -25,8 +26,10 @@ export function FieldTab({ pool, week }: { pool: Pool; week: number }) {
       <EmptyState
         icon="people-outline"
         title="No entries yet"
-        message="Invite your group, and their picks will appear here side by side."
-      />
+        message="Once your group joins, their picks appear here side by side."
+      >
+        <InviteButton pool={pool} />
+      </EmptyState>
     );
   }
   return (
@@ -38,7 +41,9 @@ export function FieldTab({ pool, week }: { pool: Pool; week: number }) {
               <>
                 {pool.visibility === 'never' && <PrivacyBanner pool={pool} />}
                 <FieldTable key={week} pool={pool} games={games} firstPage={firstPage} />
-                <FieldLegend pool={pool} />
+                <View style={styles.gutter}>
+                  <FieldLegend pool={pool} />
+                </View>
               </>
             )}
           </QueryView>
@@ -53,7 +58,7 @@ function PrivacyBanner({ pool }: { pool: Pool }) {
     ? 'Picks stay private in this pool. You see them all as the commissioner.'
     : 'Picks stay private in this pool. You see your own, and everyone’s points.';
   return (
-    <View style={styles.banner}>
+    <View style={styles.gutter}>
       <Banner icon="eye-off" message={message} />
     </View>
   );
@@ -61,5 +66,5 @@ function PrivacyBanner({ pool }: { pool: Pool }) {
 
 const styles = StyleSheet.create({
   tab: { flex: 1, gap: spacing.sm, paddingTop: spacing.xs },
-  banner: { paddingHorizontal: spacing.gutter },
+  gutter: { paddingHorizontal: spacing.gutter },
 });

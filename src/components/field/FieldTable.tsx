@@ -18,6 +18,7 @@ import { useRefreshPool } from '@/hooks/pools/useRefreshPool';
 import { getRowKey } from '@/hooks/usePagedRows';
 import type { Pool, PoolGame } from '@/services/api/models';
 
+import { DistributionSheet } from './DistributionSheet';
 import { FieldHeader } from './FieldHeader';
 import { useFieldLayout } from './fieldLayout';
 import { FieldRow } from './FieldRow';
@@ -33,6 +34,8 @@ export function FieldTable({ pool, games, firstPage }: FieldTableProps) {
   const distributions = usePickDistribution(poolId, firstPage.week).data?.items ?? [];
   const refreshPool = useRefreshPool(poolId);
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const [selectedGameId, setSelectedGameId] = useState<string>();
+  const selectedGame = games.find(({ id }) => id === selectedGameId);
   const scrollX = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler((event) => scrollX.set(event.contentOffset.x));
 
@@ -73,6 +76,7 @@ export function FieldTable({ pool, games, firstPage }: FieldTableProps) {
                 entryCount={firstPage.totalCount}
                 distributions={distributions}
                 isRefreshing={isRefreshing}
+                onSelectGame={setSelectedGameId}
               />
               <FlashList
                 // FlashList 2 throws if its data shrinks while a row's layout event is pending.
@@ -88,6 +92,14 @@ export function FieldTable({ pool, games, firstPage }: FieldTableProps) {
           </Animated.ScrollView>
         </EdgeSwipeBlocker>
       </Card>
+      {selectedGame && (
+        <DistributionSheet
+          pool={pool}
+          week={firstPage.week}
+          game={selectedGame}
+          onClose={() => setSelectedGameId(undefined)}
+        />
+      )}
     </>
   );
 }

@@ -5,7 +5,7 @@ import { createThemedStyles } from '@/contexts/ThemeContext';
 
 type PinnedCellProps = { width: number; scrollX: SharedValue<number>; children: ReactNode };
 
-/** The first cell of a row. It offsets the horizontal scroll on the UI thread, so it stays put. */
+/** The first cell of a row. It offsets the horizontal scroll on the UI thread, so it does not move. */
 export function PinnedCell({ width, scrollX, children }: PinnedCellProps) {
   const styles = useStyles();
   const pinnedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: scrollX.get() }] }));

@@ -1,13 +1,16 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, type ScaledSize } from 'react-native';
 
 import type { PoolFormat } from '@/constants/formats';
+import { spacing } from '@/constants/theme';
 import type { PoolGame } from '@/services/api/models';
 
 export const ROW_HEIGHT = 50;
 export const MAX_FONT_SCALE = 1.5;
 
+/** The gutter and the border on each side of the table. */
+const FRAME_INSET = spacing.gutter + 1;
 const ENTRY_COLUMN_WIDTH = 122;
 const DEFAULT_CELL_WIDTH = 58;
 /** Formats whose cells also hold a weight, a margin or a player's name. */
@@ -21,24 +24,31 @@ const SPARSE_FORMATS: PoolFormat[] = ['bestbet', 'margin', 'survivor', 'tdcalls'
 
 export type FieldLayout = ReturnType<typeof buildLayout>;
 
-function buildLayout(format: PoolFormat, games: PoolGame[], hasPrediction: boolean, scale: number) {
-  const entryWidth = Math.round(ENTRY_COLUMN_WIDTH * scale);
+function buildLayout(
+  format: PoolFormat,
+  games: PoolGame[],
+  hasPrediction: boolean,
+  window: ScaledSize,
+) {
+  const scale = Math.min(Math.max(window.fontScale, 1), MAX_FONT_SCALE);
   const cellWidth = Math.round((CELL_WIDTHS[format] ?? DEFAULT_CELL_WIDTH) * scale);
+  const cellsWidth = cellWidth * (games.length + Number(hasPrediction));
+  // In a week with few games, the entry column takes the remaining width.
+  const remainingWidth = window.width - 2 * FRAME_INSET - cellsWidth;
+  const entryWidth = Math.max(Math.round(ENTRY_COLUMN_WIDTH * scale), remainingWidth);
   return {
     games: games.map(({ id, away, home, lockTime }) => ({ id, away, home, lockTime })),
     hasPrediction,
     isSparse: SPARSE_FORMATS.includes(format),
     entryWidth,
     cellWidth,
-    tableWidth: entryWidth + cellWidth * (games.length + Number(hasPrediction)),
+    tableWidth: entryWidth + cellsWidth,
   };
 }
 
 /** The columns that every row shares. A live score keeps their identity, so it renders no row. */
 export function useFieldLayout(format: PoolFormat, games: PoolGame[], hasPrediction: boolean) {
-  const { fontScale } = useWindowDimensions();
-  const scale = Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
-  const builtLayout = buildLayout(format, games, hasPrediction, scale);
+  const builtLayout = buildLayout(format, games, hasPrediction, useWindowDimensions());
   const [previousLayout, setPreviousLayout] = useState(builtLayout);
   const layout = replaceEqualDeep(previousLayout, builtLayout);
   if (layout !== previousLayout) setPreviousLayout(layout);

@@ -1,24 +1,26 @@
 import { OUTCOME_MARKS, SOURCE_MARKS } from '@/constants/pickMarks';
 import type { FieldEntry } from '@/hooks/field/useField';
+import type { Schema } from '@/services/api/types';
 import { formatPoints } from '@/utils/formatNumber';
 import { abbreviateName, formatEntryName, pluralize } from '@/utils/formatText';
 import { describeSelection } from '@/utils/picks/games';
 
 import type { FieldLayout } from './fieldLayout';
 
-function describeElimination({ eliminated, eliminatedWeek }: FieldEntry): string | undefined {
-  return eliminated ? `Out in week ${eliminatedWeek}` : undefined;
-}
+export type EntryNote = { text: string; outcome?: Schema<'Outcome'> | null };
 
 /** The lines under an entry's name. They repeat a sparse row's picks, which may be out of view. */
-export function listEntryNotes(entry: FieldEntry, { games, isSparse }: FieldLayout): string[] {
+export function listEntryNotes(entry: FieldEntry, { games, isSparse }: FieldLayout): EntryNote[] {
   const picks = isSparse ? entry.cells.flatMap((cell) => cell.picks) : [];
-  const pickLines = picks.map((pick) => {
-    if (pick.playerName !== null) return abbreviateName(pick.playerName);
-    const game = games.find(({ id }) => id === pick.gameId);
-    return game && describeSelection(pick, game);
+  const pickNotes = picks.flatMap((pick) => {
+    const { gameId, playerName, outcome } = pick;
+    const game = games.find(({ id }) => id === gameId);
+    if (!game) return [];
+    const text = playerName === null ? describeSelection(pick, game) : abbreviateName(playerName);
+    return { text, outcome };
   });
-  return [...pickLines, describeElimination(entry)].filter((line) => line !== undefined);
+  if (!entry.eliminated) return pickNotes;
+  return [...pickNotes, { text: `Out in week ${entry.eliminatedWeek}` }];
 }
 
 /** A whole row, for screen readers. It starts with the visible text, which voice control matches. */
@@ -37,7 +39,7 @@ export function describeFieldEntry(entry: FieldEntry, layout: FieldLayout): stri
   const hiddenCount = entry.cells.filter(({ isHidden }) => isHidden).length;
   const summary = [
     formatEntryName(entry),
-    ...listEntryNotes(entry, layout),
+    ...listEntryNotes(entry, layout).map(({ text }) => text),
     `${formatPoints(entry.weekPoints)} this week`,
   ];
   return [

@@ -1,11 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import { useApi } from '@/contexts/ApiContext';
 import { usePagedRows, type PageQueryOptions } from '@/hooks/usePagedRows';
 import { MAX_PAGE_SIZE } from '@/services/api/models';
 import type { Schema } from '@/services/api/types';
 import { queryKeys } from '@/services/query/queryKeys';
+
+import { useSavedFields } from './useSavedFields';
 
 export type FieldPage = Schema<'FieldPage'>;
 export type FieldEntry = Schema<'FieldRowPublic'>;
@@ -27,7 +29,22 @@ function usePageOptions(poolId: string, week: number) {
 
 /** The first page of the Field, which also holds the member's own rows. */
 export function useField(poolId: string, week: number) {
-  return useQuery(usePageOptions(poolId, week)(0));
+  const { savedFields, saveField } = useSavedFields();
+  const savedField = savedFields.find(
+    (field) => field.poolId === poolId && field.page.week === week,
+  );
+  const query = useQuery({
+    ...usePageOptions(poolId, week)(0),
+    initialData: savedField?.page,
+    initialDataUpdatedAt: savedField?.updatedAt,
+  });
+
+  const { data: page, dataUpdatedAt: updatedAt } = query;
+  useEffect(() => {
+    if (page) saveField({ poolId, page, updatedAt });
+  }, [poolId, page, updatedAt, saveField]);
+
+  return query;
 }
 
 /** The member's own rows, then the others in season rank order. */
@@ -49,6 +66,7 @@ export function useFieldRows(poolId: string, firstPage: FieldPage) {
   return { rows, ...paging };
 }
 
+/** The pick counts of the games on which the member may see every entry's picks. */
 export function usePickDistribution(poolId: string, week: number) {
   const api = useApi();
   return useQuery({
@@ -59,6 +77,7 @@ export function usePickDistribution(poolId: string, week: number) {
         query: { week, limit: MAX_PAGE_SIZE },
         signal,
       }),
+    meta: { isPersisted: true },
   });
 }
 
