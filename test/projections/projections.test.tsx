@@ -3,7 +3,7 @@ import { screen } from 'expo-router/testing-library';
 import { buildStanding } from '../fixtures/standings';
 import { pressTeams, renderPicks } from '../picks/support';
 import { buildWeek, getGameId } from '../picks/weekFixtures';
-import { pressButton } from '../support/controls';
+import { pressButton, pressControl } from '../support/controls';
 import { advanceTime } from '../support/renderApp';
 
 const STANDINGS_ROUTE = '/pools/pool-1?tab=standings';
@@ -60,6 +60,14 @@ describe('Standings', () => {
     expect(screen.queryByText('If scores hold')).toBeNull();
     await pressButton('What if');
     expect(screen).toHavePathname(SCENARIO_ROUTE);
+  });
+
+  it('offers neither on a past week’s table', async () => {
+    const { server } = await openRoute(STANDINGS_ROUTE, { pool: { currentWeek: 2 } });
+    server.standings.weeks = { 1: server.standings.season };
+    await advanceTime(5000);
+    await pressControl('radio', 'Week 1');
+    expect(screen.queryByText(/If scores hold|What if/)).toBeNull();
   });
 
   it.each([{ hasProjections: false }, { format: 'tdcalls' }, { format: 'box' }])(

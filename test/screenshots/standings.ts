@@ -36,6 +36,12 @@ const makeSoleSurvivor: Screen['prepare'] = async (_page, { user, pool }) => {
   }
 };
 
+/** Moves to 4:30 pm, when most of the week's games are locked and unfinished. */
+const startLateGames: Screen['prepare'] = async (page, { server }) => {
+  await server.setTime('2026-11-08T21:30:00Z');
+  await page.clock.setSystemTime(server.getTime());
+};
+
 captureScreens([
   { name: 'season', pool, route, waitFor: 'Your rank' },
   { name: 'week-live', pool, route, steps: (page) => selectWeek(page, 9) },
@@ -85,6 +91,16 @@ captureScreens([
     pool: 'Opening Month Sprint',
     route: breakdownRoute,
     prepare: addAdjustment,
+  },
+  {
+    name: 'what-if-several-games',
+    pool: 'Neighborhood Picks',
+    route: '/pools/:poolId/what-if',
+    prepare: startLateGames,
+    steps: async (page) => {
+      await page.getByRole('radio').nth(0).click();
+      await page.getByRole('radio').nth(3).click();
+    },
   },
   { name: 'adjustment', pool, route, prepare: addAdjustment },
   {

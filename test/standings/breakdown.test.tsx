@@ -1,10 +1,11 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import type { Pool } from '@/services/api/models';
 
 import { createFakeServer } from '../fakeServer';
 import { buildGame } from '../fixtures/games';
 import { buildFieldEntry, buildFieldPick, buildStanding } from '../fixtures/standings';
+import { pressButton } from '../support/controls';
 import { advanceTime, renderApp } from '../support/renderApp';
 
 function createServer(poolFields: Partial<Pool> = {}) {
@@ -21,11 +22,6 @@ async function openBreakdown(server: ReturnType<typeof createServer>) {
   await advanceTime(500);
 }
 
-async function expandWeek() {
-  fireEvent.press(screen.getByRole('button', { name: /Week 1/ }));
-  await advanceTime(500);
-}
-
 it('lists each week’s record and running total', async () => {
   await openBreakdown(createServer());
   expect(screen.getByText('1–0 · 2nd that week · 1 so far')).toBeOnTheScreen();
@@ -36,7 +32,7 @@ it('expands a week to its picks, with the line and the outcome', async () => {
   const picks = [buildFieldPick({ outcome: 'win', points: 1 })];
   server.standings.field = [buildFieldEntry(2, { picks })];
   await openBreakdown(server);
-  await expandWeek();
+  await pressButton(/Week 1/);
   expect(screen.getByText('Chiefs +3.5')).toBeOnTheScreen();
   expect(screen.getByText('Won')).toBeOnTheScreen();
 });
@@ -45,7 +41,7 @@ it('explains why a private pool shows no picks', async () => {
   const server = createServer({ visibility: 'never' });
   server.standings.field = [buildFieldEntry(2)];
   await openBreakdown(server);
-  await expandWeek();
+  await pressButton(/Week 1/);
   expect(screen.getByText('Picks stay private in this pool.')).toBeOnTheScreen();
 });
 

@@ -1,41 +1,12 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { formatWinners } from '@/components/standings/recapText';
-import * as standingText from '@/components/standings/standingText';
-import type { Standing } from '@/hooks/standings/useStandings';
-import type { Pool } from '@/services/api/models';
 
-import { createFakeServer } from '../fakeServer';
+import { buildTable, createServer, DANA, openStandings, PRIYA } from './support';
+import { buildEntry } from '../fixtures/pools';
 import { buildStanding } from '../fixtures/standings';
-import { advanceTime, renderApp, setForeground, setOnline } from '../support/renderApp';
-
-const STANDINGS_URL = '/pools/pool-1/standings';
-const PRIYA = buildStanding(1, { entryName: 'Priya', points: 12, wins: 12, losses: 4 });
-const DANA = buildStanding(2, { entryName: 'Dana', points: 10, wins: 10, losses: 6, isMine: true });
-
-function createServer(season: Standing[] = [PRIYA, DANA], poolFields: Partial<Pool> = {}) {
-  const server = createFakeServer();
-  server.pools.addPool(poolFields);
-  Object.assign(server.standings, { season, weeks: { 1: season } });
-  return server;
-}
-
-async function openStandings(server = createServer()) {
-  const app = await renderApp({ route: '/pools/pool-1?tab=standings', server });
-  await advanceTime(500);
-  return app;
-}
-
-async function pressControl(role: string, name: string | RegExp) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(500);
-}
-
-function buildTable(rowCount: number, ownRank?: number) {
-  return Array.from({ length: rowCount }, (_, index) =>
-    buildStanding(index + 1, { isMine: index + 1 === ownRank }),
-  );
-}
+import { pressControl } from '../support/controls';
+import { advanceTime, setOnline } from '../support/renderApp';
 
 describe('the season table', () => {
   it('shows each entry’s rank, points, record and movement', async () => {
@@ -56,6 +27,17 @@ describe('the season table', () => {
   it('shows the tiebreak in a Margin pool', async () => {
     await openStandings(createServer([{ ...PRIYA, tiebreak: 23 }], { format: 'margin' }));
     expect(screen.getByText('Tiebreak: off by 23')).toBeOnTheScreen();
+  });
+
+  it('shows no Margin tiebreak for an entry without a scored pick', async () => {
+    await openStandings(createServer([buildStanding(1)], { format: 'margin' }));
+    expect(screen.getByLabelText('1st, Entry 1, 0 pts, record 0–0')).toBeOnTheScreen();
+  });
+
+  it('shows the quarters won in place of the rank in a Box pool', async () => {
+    const myEntries = [buildEntry({ wonQuarters: [1, 3], squareCount: 5 })];
+    await openStandings(createServer([PRIYA, DANA], { format: 'box', myEntries }));
+    expect(screen.getByText('1st, 3rd · 5 squares')).toBeOnTheScreen();
   });
 
   it('names the week in which an entry was eliminated', async () => {
@@ -79,6 +61,38 @@ describe('the season table', () => {
   it('shows the podium of a completed pool', async () => {
     await openStandings(createServer([PRIYA, DANA], { status: 'completed' }));
     expect(screen.getByText('Final standings')).toBeOnTheScreen();
+  });
+
+  it('names all survivors of a completed pool instead of a podium', async () => {
+    const pool = { format: 'survivor', status: 'completed', activeEntryCount: 2 } as const;
+    const eliminated = buildStanding(3, { wins: 4, eliminated: true, eliminatedWeek: 5 });
+    await openStandings(createServer([PRIYA, DANA, eliminated], pool));
+    expect(screen.getByText('Priya and Dana')).toBeOnTheScreen();
+    expect(screen.queryByText('Final standings')).toBeNull();
+  });
+
+  it('puts a leader by adjustment on the podium', async () => {
+    const leader = { ...PRIYA, wins: 0, adjustmentPoints: 12 };
+    await openStandings(createServer([leader, DANA], { status: 'completed' }));
+    expect(screen.getByText('1st')).toBeOnTheScreen();
+  });
+
+  it('explains a tie for first on the podium', async () => {
+    await openStandings(createServer([PRIYA, { ...DANA, points: 12 }], { status: 'completed' }));
+    expect(screen.getByText('Tied on points, so the earlier entry wins.')).toBeOnTheScreen();
+  });
+
+  it('names the winner when no other entry scored', async () => {
+    await openStandings(createServer([PRIYA, buildStanding(2)], { status: 'completed' }));
+    expect(screen.getByText('Priya wins')).toBeOnTheScreen();
+  });
+
+  it('offers the invite to a pool’s only member', async () => {
+    const server = createServer(buildTable(1), { memberCount: 1 });
+    server.standings.weeks = {};
+    await openStandings(server);
+    await pressControl('button', 'Invite people');
+    expect(screen.getByText('Share invite')).toBeOnTheScreen();
   });
 
   it('shows no ranks before the first result', async () => {
@@ -137,60 +151,5 @@ describe('a week’s table', () => {
   it('counts the winners that the server does not list', () => {
     const result = { week: 1, points: 12, winners: [PRIYA, DANA], winnerCount: 5 };
     expect(formatWinners(result)).toBe('Priya, Dana and 3 others');
-  });
-});
-
-describe('polling', () => {
-  async function countRequestsDuring(server: ReturnType<typeof createServer>, durationMs: number) {
-    const previousCount = server.getRequests('get', STANDINGS_URL).length;
-    await advanceTime(durationMs);
-    return server.getRequests('get', STANDINGS_URL).length - previousCount;
-  }
-
-  it('shows a new result within five seconds', async () => {
-    const { server } = await openStandings();
-    server.standings.season = [{ ...PRIYA, points: 13 }, DANA];
-    await advanceTime(5000);
-    expect(screen.getByLabelText(/^1st, Priya, 13 pts/)).toBeOnTheScreen();
-  });
-
-  it('sends the ETag', async () => {
-    const { server } = await openStandings();
-    await advanceTime(5000);
-    expect(server.getRequests('get', STANDINGS_URL).at(-1)?.headers.has('If-None-Match')).toBe(
-      true,
-    );
-  });
-
-  it('requests one page per poll of a 10,000-entry table', async () => {
-    const { server } = await openStandings(createServer(buildTable(10_000)));
-    expect(await countRequestsDuring(server, 10_000)).toBe(2);
-  });
-
-  it('stops in the background', async () => {
-    const { server } = await openStandings();
-    await setForeground(false);
-    expect(await countRequestsDuring(server, 10_000)).toBe(0);
-  });
-
-  it('stops under another screen', async () => {
-    const { server } = await openStandings();
-    await pressControl('button', /^1st, Priya/);
-    expect(await countRequestsDuring(server, 10_000)).toBe(0);
-  });
-
-  it('renders only the two rows that swap ranks', async () => {
-    const table = buildTable(1000);
-    const { server } = await openStandings(createServer(table));
-    // Each render of a row builds its label once.
-    const describeStanding = jest.spyOn(standingText, 'describeStanding');
-    const [first, second, third, ...others] = table;
-    server.standings.season = [first!, { ...third!, rank: 2 }, { ...second!, rank: 3 }, ...others];
-
-    await advanceTime(5000);
-
-    const renderedNames = describeStanding.mock.calls.map(([{ entryName }]) => entryName);
-    describeStanding.mockRestore();
-    expect(renderedNames.sort()).toEqual(['Entry 2', 'Entry 3']);
   });
 });

@@ -41,5 +41,5 @@ export function ProjectionControls(props: ProjectionControlsProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.gutter },
-  button: { flexGrow: 1 },
+  button: { flex: 1, paddingHorizontal: spacing.xs },
 });

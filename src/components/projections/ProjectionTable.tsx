@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
 import { QueryView } from '@/components/QueryView';
+import { StandingsSkeleton } from '@/components/standings/StandingsSkeleton';
 import { StandingsTable } from '@/components/standings/StandingsTable';
 import { Banner } from '@/components/ui/Banner';
-import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { StatusLabel } from '@/components/ui/StatusLabel';
 import { opacities, radii, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/ThemeContext';
@@ -17,11 +17,6 @@ export function ProjectionTable({ pool, assumption }: { pool: Pool; assumption: 
   const styles = useStyles();
   const { query, getPageOptions } = useProjection(pool.id, assumption);
   const refreshPool = useRefreshPool(pool.id);
-  const skeleton = (
-    <View style={styles.gutter}>
-      <ListSkeleton rowCount={6} label="Loading the table" />
-    </View>
-  );
 
   return (
     <View style={styles.container}>
@@ -33,7 +28,7 @@ export function ProjectionTable({ pool, assumption }: { pool: Pool; assumption: 
           label="Unofficial. Arrows compare with the official rank."
         />
       </View>
-      <QueryView query={query} skeleton={skeleton}>
+      <QueryView query={query} skeleton={<StandingsSkeleton />}>
         {(page) => (
           <View
             aria-busy={query.isPlaceholderData}
@@ -58,7 +53,6 @@ export function ProjectionTable({ pool, assumption }: { pool: Pool; assumption: 
 
 const useStyles = createThemedStyles(({ colors }) => ({
   container: { flex: 1, gap: spacing.sm },
-  gutter: { paddingHorizontal: spacing.gutter },
   notice: {
     alignItems: 'center',
     marginHorizontal: spacing.gutter,

@@ -2,6 +2,7 @@ import { selectionAsync } from 'expo-haptics';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { EdgeSwipeBlocker } from '@/components/navigation/EdgeSwipeBlocker';
 import { Button } from '@/components/ui/Button';
 import { RowContent } from '@/components/ui/RowContent';
 import { spacing } from '@/constants/theme';
@@ -44,18 +45,20 @@ export function ScenarioEditor({ pool, week, games }: ScenarioEditorProps) {
           onPress={() => setTeamsByGameId({})}
         />
       </View>
-      <ScrollView horizontal style={styles.games} contentContainerStyle={styles.gamesContent}>
-        {games.map((game) => (
-          <ScenarioGameCard
-            key={game.id}
-            game={game}
-            usesSpread={pool.usesSpread}
-            isWide={games.length === 1}
-            winner={teamsByGameId[game.id]}
-            onPressTeam={(team) => toggleWinner(game.id, team)}
-          />
-        ))}
-      </ScrollView>
+      <EdgeSwipeBlocker>
+        <ScrollView horizontal style={styles.games} contentContainerStyle={styles.gamesContent}>
+          {games.map((game) => (
+            <ScenarioGameCard
+              key={game.id}
+              game={game}
+              usesSpread={pool.usesSpread}
+              isWide={games.length === 1}
+              winner={teamsByGameId[game.id]}
+              onPressTeam={(team) => toggleWinner(game.id, team)}
+            />
+          ))}
+        </ScrollView>
+      </EdgeSwipeBlocker>
       <ProjectionTable pool={pool} assumption={{ week, winners }} />
     </View>
   );

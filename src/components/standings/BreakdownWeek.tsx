@@ -17,6 +17,7 @@ import {
 import { getWeekLabel } from '@/utils/weeks';
 
 import { BreakdownPicks } from './BreakdownPicks';
+import { hasScoredPicks } from './standingText';
 import { getTableRules } from './tableRules';
 
 type BreakdownWeekProps = { pool: Pool; entryId: string; total: Schema<'WeekTotalPublic'> };
@@ -28,7 +29,7 @@ export function BreakdownWeek({ pool, entryId, total }: BreakdownWeekProps) {
   const details = [
     formatRecord(total.wins, total.losses, total.ties),
     hasWeekTables && `${formatOrdinal(total.rank)} that week`,
-    hasTiebreak && `off by ${formatPoints(total.tiebreak)}`,
+    hasTiebreak && hasScoredPicks(total) && `off by ${formatPoints(total.tiebreak)}`,
     `${formatPoints(total.seasonPoints)} so far`,
   ];
 

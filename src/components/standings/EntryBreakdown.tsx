@@ -1,7 +1,9 @@
+import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { EntryQuarters } from '@/components/box/EntryQuarters';
 import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeading } from '@/components/ui/SectionHeading';
@@ -25,7 +27,11 @@ export function EntryBreakdown({ pool, breakdown }: EntryBreakdownProps) {
   const { standing, weeks, adjustments } = breakdown;
   const { detail, emptyMessage } = getTableRules(pool.format);
   if (weeks.length === 0 && adjustments.length === 0) {
-    return <EmptyState icon="podium-outline" title="No results yet" message={emptyMessage} />;
+    return (
+      <EmptyState icon="podium-outline" title="No results yet" message={emptyMessage}>
+        <Button label="Go back" variant="outlined" onPress={router.back} />
+      </EmptyState>
+    );
   }
 
   const caption = [
@@ -45,9 +51,10 @@ export function EntryBreakdown({ pool, breakdown }: EntryBreakdownProps) {
           weeks={weeks}
         />
       )}
-      {pool.boxGame ? (
+      {weeks.length > 0 && pool.boxGame && (
         <EntryQuarters poolId={pool.id} entryId={standing.entryId} />
-      ) : (
+      )}
+      {weeks.length > 0 && !pool.boxGame && (
         <View>
           <SectionHeading title="Week by week" />
           {weeks.map((total) => (

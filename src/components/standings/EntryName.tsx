@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import type { PoolFormat } from '@/constants/formats';
@@ -7,17 +7,21 @@ import type { Standing } from '@/hooks/standings/useStandings';
 import { listStandingNotes } from './standingText';
 import { useTableStyles } from './tableStyles';
 
-/** The longest name that fits on one line of the large size on a 320-point screen. */
-const MAX_LINE_LENGTH = 13;
+/** The gutters and the row's other columns. */
+const RESERVED_WIDTH = 229;
+/** The average width of a character of the large size. */
+const CHARACTER_WIDTH = 7;
 
 /** A name over its notes. Together they take at most three lines, which fit the row's height. */
 export function EntryName({ standing, format }: { standing: Standing; format: PoolFormat }) {
   const table = useTableStyles();
+  const { width, fontScale } = useWindowDimensions();
   const { entryName, isMine, eliminated } = standing;
   const notes = listStandingNotes(standing, format).join(' · ');
   const suffix = isMine ? ' (you)' : '';
   const largeLineCount = notes ? 1 : 2;
-  const isLarge = (entryName + suffix).length <= (notes ? MAX_LINE_LENGTH : MAX_LINE_LENGTH * 1.5);
+  const maxLineLength = (width - RESERVED_WIDTH) / (CHARACTER_WIDTH * fontScale);
+  const isLarge = (entryName + suffix).length <= maxLineLength;
 
   return (
     <View style={table.name}>

@@ -10,26 +10,34 @@ import type { Standing } from '@/hooks/standings/useStandings';
 import { formatOrdinal } from '@/utils/formatNumber';
 
 import { MEDAL_COLORS } from './RankBadge';
-import { formatTotal } from './standingText';
+import { describeStanding, describeTie, formatTotal } from './standingText';
 
 const STEP_HEIGHTS = [72, 54, 42];
 /** Second, first and third, from left to right. */
 const STEP_ORDER = [1, 0, 2];
 
 export function Podium({ format, standings }: { format: PoolFormat; standings: Standing[] }) {
+  const label = standings.map((standing) => describeStanding(standing, format)).join('. ');
+  const tieNote = describeTie(standings);
   return (
     <Card style={styles.card}>
       <YardLineBackdrop color={formats[format].color} />
       <AppText role="heading" variant="overline" color="textOnColor" align="center">
         Final standings
       </AppText>
-      <View style={styles.steps}>
+      {tieNote && (
+        <AppText variant="caption" color="textOnColor" align="center">
+          {tieNote}
+        </AppText>
+      )}
+      {/* One label reads the steps in rank order, which differs from their visual order. */}
+      <View accessible role="img" aria-label={label} style={styles.steps}>
         {STEP_ORDER.map((index) => {
-          const standing = standings[index];
+          const standing = standings.find(({ rank }) => rank === index + 1);
           if (!standing) return null;
           const stepStyle = { height: STEP_HEIGHTS[index], backgroundColor: MEDAL_COLORS[index] };
           return (
-            <View key={index} accessible style={styles.column}>
+            <View key={index} style={styles.column}>
               {index === 0 && <Icon name="trophy" size={26} color="textOnColor" />}
               <AppText variant="bodyStrong" color="textOnColor" align="center" style={styles.name}>
                 {standing.entryName}

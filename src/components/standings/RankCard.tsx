@@ -31,7 +31,12 @@ export function RankCard({ title, standing, caption, weeks, onPress }: RankCardP
         <View style={styles.rank}>
           <AppText variant="scoreLarge">{rank}</AppText>
           {change !== 0 && (
-            <View role="img" aria-label={describeRankChange(change)} style={styles.change}>
+            <View
+              accessible
+              role="img"
+              aria-label={describeRankChange(change)}
+              style={styles.change}
+            >
               <RankChange change={change} isLarge />
             </View>
           )}

@@ -22,14 +22,15 @@ export function RankChart({ weeks }: { weeks: Schema<'WeekTotalPublic'>[] }) {
   const ranks = weeks.map(({ seasonRank }) => seasonRank);
   const [bestRank, worstRank] = [Math.min(...ranks), Math.max(...ranks)];
   const rankSpan = Math.max(worstRank - bestRank, MIN_RANK_SPAN);
-  const getX = (index: number) => insetPosition(index / (ranks.length - 1), width);
+  const getX = (index: number) => getInsetPosition(index / (ranks.length - 1), width);
   const getY = (rank: number) =>
-    insetPosition(0.5 + (rank - (bestRank + worstRank) / 2) / rankSpan, HEIGHT);
+    getInsetPosition(0.5 + (rank - (bestRank + worstRank) / 2) / rankSpan, HEIGHT);
   const change = previousWeek.seasonRank - lastWeek.seasonRank;
   const changeColor = change > 0 ? colors.success : colors.error;
 
   return (
     <View
+      accessible
       role="img"
       aria-label={`Rank by week: ${ranks.map(formatOrdinal).join(', ')}`}
       style={styles.chart}
@@ -67,7 +68,7 @@ export function RankChart({ weeks }: { weeks: Schema<'WeekTotalPublic'>[] }) {
 }
 
 /** Maps `fraction` (0 to 1) onto `length`, leaving room for the dot at both ends. */
-function insetPosition(fraction: number, length: number): number {
+function getInsetPosition(fraction: number, length: number): number {
   return DOT_RADIUS + fraction * (length - 2 * DOT_RADIUS);
 }
 

@@ -28,7 +28,7 @@ export function StandingRow({ standing, format, onPress, accessibilityLabel }: S
   const { isMine, eliminated, points } = standing;
   const { detail } = getTableRules(format);
   const color = eliminated ? 'textSecondary' : 'text';
-  // Survivors are level until one is left, so their order earns no medal and shows no movement.
+  // Active Survivor entries are tied until one is left, so they get no medal or rank change.
   const isRankedByPoints = detail !== 'status';
 
   return (
@@ -52,7 +52,11 @@ export function StandingRow({ standing, format, onPress, accessibilityLabel }: S
             {formatRecord(standing.wins, standing.losses, standing.ties)}
           </AppText>
         )}
-        {detail === 'status' && <StatusBadge standing={standing} />}
+        {detail === 'status' && (
+          <View style={styles.status}>
+            <StatusBadge standing={standing} />
+          </View>
+        )}
         <AppText variant="scoreMedium" color={color} style={table.points}>
           {formatPoints(points)}
         </AppText>
@@ -77,4 +81,7 @@ function StatusBadge({ standing }: { standing: Standing }) {
   );
 }
 
-const styles = StyleSheet.create({ change: { minWidth: 24 } });
+const styles = StyleSheet.create({
+  change: { minWidth: 24 },
+  status: { alignItems: 'center', minWidth: 48 },
+});

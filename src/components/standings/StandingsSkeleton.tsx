@@ -9,11 +9,16 @@ import { useRowHeight, useTableStyles } from './tableStyles';
 
 const ROW_COUNT = 7;
 
-export function StandingsSkeleton({ hasSwitch }: { hasSwitch: boolean }) {
+type StandingsSkeletonProps = { hasSwitch?: boolean; hasSummary?: boolean };
+
+export function StandingsSkeleton({
+  hasSwitch = false,
+  hasSummary = false,
+}: StandingsSkeletonProps) {
   return (
     <Skeleton label="Loading standings" style={styles.skeleton}>
       {hasSwitch && <SkeletonBlock height={40} radius={radii.full} />}
-      <SkeletonBlock height={104} radius={radii.card} />
+      {hasSummary && <SkeletonBlock height={104} radius={radii.card} />}
       <Card variant="outlined" isPadded={false}>
         <SkeletonBlock width={80} height={10} style={styles.heading} />
         {Array.from({ length: ROW_COUNT }, (_, index) => (

@@ -4,9 +4,8 @@ import type { Pool } from '@/services/api/models';
 
 import { openBreakdown } from './openBreakdown';
 import { OwnRankCard } from './OwnRankCard';
-import { Podium } from './Podium';
-import { ResultCard } from './ResultCard';
-import { formatTotal } from './standingText';
+import { QuartersCard } from './QuartersCard';
+import { SeasonResult } from './SeasonResult';
 import { SurvivalCard } from './SurvivalCard';
 import { getTableRules } from './tableRules';
 import { WeeklyWinners } from './WeeklyWinners';
@@ -32,7 +31,7 @@ export function StandingsSummary({ pool, page, week, onSelectWeek }: StandingsSu
   return (
     <>
       <SeasonResult pool={pool} page={page} />
-      {ownStanding && detail !== 'status' && (
+      {ownStanding && detail === 'record' && (
         <OwnRankCard pool={pool} page={page} standing={ownStanding} />
       )}
       {ownStanding && detail === 'status' && (
@@ -43,27 +42,12 @@ export function StandingsSummary({ pool, page, week, onSelectWeek }: StandingsSu
           onPress={() => openBreakdown(pool.id, ownStanding.entryId)}
         />
       )}
+      {ownStanding && detail === null && (
+        <QuartersCard pool={pool} onPress={() => openBreakdown(pool.id, ownStanding.entryId)} />
+      )}
       {hasWeekTables && (
         <WeeklyWinners pool={pool} results={weekResults} onSelectWeek={onSelectWeek} />
       )}
     </>
   );
-}
-
-function SeasonResult({ pool, page }: Pick<StandingsSummaryProps, 'pool' | 'page'>) {
-  const [leader] = page.items;
-  if (leader?.isSoleSurvivor) {
-    return (
-      <ResultCard
-        format={pool.format}
-        title="Sole survivor"
-        winner={leader.entryName}
-        caption={`Last of ${page.totalCount} entries · ${formatTotal(leader.points, pool.format)}`}
-      />
-    );
-  }
-  // An entry that never scored, as most in a Box pool, does not stand on the podium.
-  const medalists = page.items.slice(0, 3).filter(({ wins }) => wins > 0);
-  const hasPodium = pool.status === 'completed' && medalists.length > 0;
-  return hasPodium && <Podium format={pool.format} standings={medalists} />;
 }

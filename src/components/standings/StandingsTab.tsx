@@ -34,7 +34,8 @@ export function StandingsTab({ pool }: { pool: Pool }) {
   const getPageOptions = useStandingsPageOptions(pool.id, week);
   const { hasWeekTables } = getTableRules(pool.format);
   const refreshPool = useRefreshPool(pool.id);
-  const hasProjections = canProjectStandings(pool) && pool.status !== 'completed';
+  const isPastWeek = week !== undefined && week !== pool.currentWeek;
+  const hasProjections = canProjectStandings(pool) && pool.status !== 'completed' && !isPastWeek;
   const isLive = hasLiveGames(pool, week);
   const isProjecting = hasProjections && isLive && isProjectionOn;
 
@@ -73,7 +74,9 @@ export function StandingsTab({ pool }: { pool: Pool }) {
       ) : (
         <QueryView
           query={standings}
-          skeleton={<StandingsSkeleton hasSwitch={hasWeekTables && switchWeek === undefined} />}
+          skeleton={
+            <StandingsSkeleton hasSummary hasSwitch={hasWeekTables && switchWeek === undefined} />
+          }
         >
           {(page) =>
             page.scoredWeeks.length === 0 && page.items.every(({ points }) => points === 0) ? (

@@ -138,6 +138,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     left: 0,
     paddingTop: spacing.sm,
     paddingHorizontal: spacing.gutter,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
     backgroundColor: colors.background,
   },
 }));

@@ -1,10 +1,9 @@
-import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
 import type { Standing } from '@/hooks/standings/useStandings';
 import type { Pool } from '@/services/api/models';
 import { describeSurvivors } from '@/utils/poolText';
 
 import { describeStatus, formatTotal } from './standingText';
+import { SummaryCard } from './SummaryCard';
 
 type SurvivalCardProps = { pool: Pool; title: string; standing: Standing; onPress?: () => void };
 
@@ -16,16 +15,12 @@ export function SurvivalCard({ pool, title, standing, onPress }: SurvivalCardPro
     describeSurvivors(pool),
   ];
   return (
-    <Card onPress={onPress}>
-      <AppText variant="overline" color="textSecondary">
-        {title}
-      </AppText>
-      <AppText variant="scoreLarge">
-        {standing.eliminated ? 'Out' : describeStatus(standing)}
-      </AppText>
-      <AppText variant="caption" color="textSecondary">
-        {details.filter(Boolean).join(' · ')}
-      </AppText>
-    </Card>
+    <SummaryCard
+      format={pool.format}
+      title={title}
+      value={standing.eliminated ? 'Out' : describeStatus(standing)}
+      caption={details.filter(Boolean).join(' · ')}
+      onPress={onPress}
+    />
   );
 }

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { InviteButton } from '@/components/invites/InviteButton';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
@@ -13,6 +14,7 @@ type UnscoredStandingsProps = { pool: Pool; onRefresh: () => Promise<unknown> };
 
 export function UnscoredStandings({ pool, onRefresh }: UnscoredStandingsProps) {
   const { emptyMessage, playLabel } = getTableRules(pool.format);
+  const isOnlyMember = pool.memberCount === 1;
   return (
     <ScrollView
       refreshControl={<PullToRefresh onRefresh={onRefresh} />}
@@ -23,7 +25,12 @@ export function UnscoredStandings({ pool, onRefresh }: UnscoredStandingsProps) {
         title="No results yet"
         message={`${pluralize(pool.entryCount, 'entry is', 'entries are')} in. ${emptyMessage}`}
       >
-        <Button label={playLabel} onPress={() => router.setParams({ tab: 'picks' })} />
+        {isOnlyMember && <InviteButton pool={pool} />}
+        <Button
+          label={playLabel}
+          variant={isOnlyMember ? 'outlined' : 'filled'}
+          onPress={() => router.setParams({ tab: 'picks' })}
+        />
       </EmptyState>
     </ScrollView>
   );

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
 import { QueryView } from '@/components/QueryView';
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { SkeletonBlock } from '@/components/ui/SkeletonBlock';
@@ -12,12 +11,12 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useWeekRecap } from '@/hooks/standings/useWeekResults';
 import type { Pool } from '@/services/api/models';
 import type { Schema } from '@/services/api/types';
-import { formatPoints } from '@/utils/formatNumber';
 
 import { buildRecapText, describeMover, formatWinners, formatWinnersTitle } from './recapText';
 import { ResultCard } from './ResultCard';
 import { formatTotal } from './standingText';
 
+/** The shared text also lists the top entries, which on screen are the table's first rows. */
 export function WeekRecapCard({ pool, week }: { pool: Pool; week: number }) {
   const query = useWeekRecap(pool.id, week);
   const { sharing } = useServices();
@@ -31,7 +30,7 @@ export function WeekRecapCard({ pool, week }: { pool: Pool; week: number }) {
 
   const skeleton = (
     <Skeleton label="Loading the recap">
-      <SkeletonBlock height={300} radius={radii.card} />
+      <SkeletonBlock height={182} radius={radii.card} />
     </Skeleton>
   );
   return (
@@ -44,17 +43,6 @@ export function WeekRecapCard({ pool, week }: { pool: Pool; week: number }) {
           caption={formatTotal(recap.points, pool.format)}
         >
           <View style={styles.body}>
-            <View>
-              {recap.topEntries.map(({ entryId, rank, entryName, points }) => (
-                <View key={entryId} accessible style={styles.line}>
-                  <AppText variant="scoreSmall" color="textSecondary" style={styles.rank}>
-                    {rank}
-                  </AppText>
-                  <AppText style={styles.name}>{entryName}</AppText>
-                  <AppText variant="scoreSmall">{formatPoints(points)}</AppText>
-                </View>
-              ))}
-            </View>
             {recap.biggestMover && (
               <StatusLabel
                 icon="trending-up"
@@ -65,6 +53,7 @@ export function WeekRecapCard({ pool, week }: { pool: Pool; week: number }) {
             <Button
               label="Share the week"
               icon="share-outline"
+              variant="outlined"
               isCompact
               onPress={() => shareRecap(recap)}
             />
@@ -77,7 +66,4 @@ export function WeekRecapCard({ pool, week }: { pool: Pool; week: number }) {
 
 const styles = StyleSheet.create({
   body: { gap: spacing.sm, padding: spacing.md },
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: 1 },
-  rank: { minWidth: 14 },
-  name: { flex: 1 },
 });

@@ -14,6 +14,8 @@ import { getWeekLabel } from '@/utils/weeks';
 import { formatWinners, formatWinnersTitle } from './recapText';
 import { formatTotal } from './standingText';
 
+const MAX_NAME_COUNT = 3;
+
 type WeeklyWinnersProps = {
   pool: Pool;
   /** Latest first. */
@@ -27,18 +29,19 @@ export function WeeklyWinners({ pool, results, onSelectWeek }: WeeklyWinnersProp
   const [latest] = results;
   if (!latest) return null;
   const title = formatWinnersTitle(pool, latest);
+  const names = formatWinners({ ...latest, winners: latest.winners.slice(0, MAX_NAME_COUNT) });
 
   return (
     <>
       <Card
-        accessibilityLabel={`Weekly winners. ${title}: ${formatWinners(latest)}`}
+        accessibilityLabel={`Weekly winners. ${title}: ${names}`}
         onPress={() => setIsOpen(true)}
         style={styles.card}
       >
         <Icon name="trophy" size={16} color="warning" />
         <AppText variant="bodyStrong" style={styles.summary}>
           <AppText color="textSecondary">{title}: </AppText>
-          {formatWinners(latest)}
+          {names}
         </AppText>
         <Icon name="chevron-forward" size={16} color="textSecondary" />
       </Card>

@@ -7,7 +7,13 @@ import { getWeekLabel } from '@/utils/weeks';
 import { formatTotal } from './standingText';
 
 /** "Wen", "Wen and Sol", or the listed names and "3 others". */
-export function formatWinners({ winners, winnerCount }: Schema<'WeekWinnersPublic'>): string {
+export function formatWinners({
+  winners,
+  winnerCount,
+}: {
+  winners: { entryName: string }[];
+  winnerCount: number;
+}): string {
   const names = winners.map(({ entryName }) => entryName);
   if (winnerCount > names.length) names.push(pluralize(winnerCount - names.length, 'other'));
   const lastName = names.pop() ?? '';

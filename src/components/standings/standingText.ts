@@ -32,13 +32,28 @@ export function describeStatus({ isSoleSurvivor, eliminatedWeek }: Standing): st
   return eliminatedWeek === null ? 'Alive' : `Eliminated in week ${eliminatedWeek}`;
 }
 
+export function hasScoredPicks({ wins, losses, ties }: Pick<Standing, 'wins' | 'losses' | 'ties'>) {
+  return wins + losses + ties > 0;
+}
+
+/** Explains the order of the first two `standings`, if they have equal points. */
+export function describeTie([first, second]: Standing[]): string | undefined {
+  if (!first || first.points !== second?.points || first.eliminatedWeek !== second.eliminatedWeek) {
+    return undefined;
+  }
+  const reason = first.tiebreak === second.tiebreak ? 'earlier entry' : 'lower tiebreak';
+  return `Tied on points, so the ${reason} wins.`;
+}
+
 /** The line under an entry's name. */
 export function listStandingNotes(standing: Standing, format: PoolFormat): string[] {
   const { adjustmentPoints, eliminated, isWeekWinner, predictionError, tiebreak } = standing;
   return [
     eliminated && describeStatus(standing),
     isWeekWinner && 'Week winner',
-    getTableRules(format).hasTiebreak && `Tiebreak: off by ${formatPoints(tiebreak)}`,
+    getTableRules(format).hasTiebreak &&
+      hasScoredPicks(standing) &&
+      `Tiebreak: off by ${formatPoints(tiebreak)}`,
     predictionError !== null && `Tiebreak: off by ${predictionError}`,
     adjustmentPoints !== 0 && `${formatSignedPoints(adjustmentPoints)} adjustment`,
   ].filter((note) => note !== false);

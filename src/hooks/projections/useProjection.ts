@@ -8,7 +8,7 @@ import type { PageQueryOptions } from '@/hooks/usePagedRows';
 import type { Schema } from '@/services/api/types';
 import { queryKeys } from '@/services/query/queryKeys';
 
-export type ProjectionPage = Schema<'ProjectionPage'>;
+type ProjectionPage = Schema<'ProjectionPage'>;
 export type ScenarioWinner = Schema<'ScenarioWinner'>;
 
 /** The live scores, for the season or one week, or the chosen `winners` of one week. */
