@@ -101,6 +101,12 @@ describe('joining', () => {
     expect(await screen.findByText('Run by Priya')).toBeOnTheScreen();
   });
 
+  it('warns that a Box game has started', async () => {
+    await openJoin({ format: 'box', status: 'active' });
+    await enterText('Invite code', 'K7PM4Q');
+    expect(await screen.findByText(/you can only watch/)).toBeOnTheScreen();
+  });
+
   it('shows a refusal in place of the Join button', async () => {
     await openJoin({ isJoiningOpen: false });
     await enterText('Invite code', 'K7PM4Q');

@@ -1,19 +1,15 @@
-import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
-import { ListRow } from '@/components/ui/ListRow';
-import { OptionList } from '@/components/ui/OptionList';
+import { SelectRow } from '@/components/SelectRow';
 import { SectionHeading } from '@/components/ui/SectionHeading';
-import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useServerNow } from '@/hooks/useServerNow';
 import type { NewPool } from '@/schemas/newPool';
 import type { LeagueSeason } from '@/services/api/models';
 import { formatKickoff } from '@/utils/formatTime';
 import { listOpenWeeks, type LeagueWeek } from '@/utils/leagueWeeks';
+import { getWeekLabel } from '@/utils/weeks';
 
 export function WeekFields({ league }: { league: LeagueSeason }) {
   const now = useServerNow(60_000);
@@ -47,19 +43,19 @@ export function WeekFields({ league }: { league: LeagueSeason }) {
   return (
     <View>
       <SectionHeading title="Weeks" />
-      <WeekRow
+      <SelectRow
         title="First week"
-        weeks={listOpenWeeks(league, now)}
+        options={listOpenWeeks(league, now).map((week) => buildWeekOption(week, now))}
         value={startWeek}
+        placeholder={getWeekLabel(league, startWeek)}
         onChange={selectStartWeek}
-        now={now}
       />
-      <WeekRow
+      <SelectRow
         title="Last week"
-        weeks={laterWeeks}
+        options={laterWeeks.map((week) => buildWeekOption(week, now))}
         value={end.value ?? defaultEndWeek}
+        placeholder="End of playoffs"
         onChange={selectEndWeek}
-        now={now}
       />
       {!startsInPlayoffs && (
         <SwitchRow
@@ -73,54 +69,10 @@ export function WeekFields({ league }: { league: LeagueSeason }) {
   );
 }
 
-type WeekRowProps = {
-  title: string;
-  weeks: LeagueWeek[];
-  /** Undefined for the end of the playoffs. */
-  value: number | undefined;
-  onChange: (week: number) => void;
-  now: number;
-};
-
-function WeekRow({ title, weeks, value, onChange, now }: WeekRowProps) {
-  const [isOpen, setIsOpen] = useState(false);
-  const options = weeks.map(({ week, label, firstKickoff }) => ({
-    value: week,
-    label,
-    description:
-      Date.parse(firstKickoff) > now
-        ? `Starts ${formatKickoff(firstKickoff, now)}`
-        : 'Under way. Games that have started can’t be picked.',
-  }));
-  const selectedOption = options.find((option) => option.value === value);
-
-  function selectWeek(week: number) {
-    onChange(week);
-    setIsOpen(false);
-  }
-
-  return (
-    <>
-      <ListRow
-        title={title}
-        subtitle={selectedOption?.description}
-        trailing={
-          <>
-            <AppText variant="label">{selectedOption?.label ?? 'End of playoffs'}</AppText>
-            <Icon name="chevron-down" size={18} color="textSecondary" />
-          </>
-        }
-        onPress={() => setIsOpen(true)}
-      />
-      <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={title}>
-        <OptionList
-          label={title}
-          isLabelHidden
-          options={options}
-          value={value}
-          onChange={selectWeek}
-        />
-      </Sheet>
-    </>
-  );
+function buildWeekOption({ week, label, firstKickoff }: LeagueWeek, now: number) {
+  const description =
+    Date.parse(firstKickoff) > now
+      ? `Starts ${formatKickoff(firstKickoff, now)}`
+      : 'Under way. Games that have started can’t be picked.';
+  return { value: week, label, description };
 }

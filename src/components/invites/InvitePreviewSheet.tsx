@@ -72,6 +72,9 @@ export function InvitePreviewSheet({ code, preview, onClose }: InvitePreviewShee
           </View>
         ))}
       </View>
+      {preview.format === 'box' && preview.status !== 'setup' && !preview.refusalMessage && (
+        <Banner tone="warning" message="The grid is locked, so you can only watch." />
+      )}
       {acceptInvite.error && <Banner tone="error" message={getErrorMessage(acceptInvite.error)} />}
       {preview.refusalMessage ? (
         <>

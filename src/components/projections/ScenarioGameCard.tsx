@@ -4,7 +4,6 @@ import { TeamButton } from '@/components/picks/TeamButton';
 import { Card } from '@/components/ui/Card';
 import type { PoolGame } from '@/services/api/models';
 import { getServerNow } from '@/store/serverClock';
-import { pluralize } from '@/utils/formatText';
 import {
   describeGameState,
   formatMatchup,
@@ -30,7 +29,7 @@ export function ScenarioGameCard(props: ScenarioGameCardProps) {
     const line = usesSpread && formatTeamLine(game, abbreviation, usesSpread);
     // The score is part of the detail, because TeamButton shows no check mark beside a `score`.
     const score = getTeamScore(game, abbreviation);
-    const scoreText = score !== null && pluralize(score, 'pt');
+    const scoreText = score !== null && `Score ${score}`;
     return (
       <View style={[styles.row, isWide && styles.half]}>
         <TeamButton

@@ -76,13 +76,13 @@ export function describeStanding(standing: Standing, format: PoolFormat): string
     .join(', ');
 }
 
-/** "2 pts behind Priya N.", or the week in which the entry was eliminated. */
+/** The gap to the best other entry, as in "2 pts behind Priya N.", or the week in which the entry was eliminated. */
 export function describeGap(standing: Standing, page: StandingsPage, pool: Pool) {
   if (standing.eliminated) return describeStatus(standing);
   const rival = page.items.find(({ entryId }) => entryId !== standing.entryId);
   if (!rival) return formatTotal(standing.points, pool.format);
   const lead = standing.points - rival.points;
-  if (lead === 0) return `Tied with ${rival.entryName}`;
+  if (lead === 0) return 'Tied for the lead';
   const gap = formatTotal(Math.abs(lead), pool.format);
   return `${gap} ${lead > 0 ? 'ahead of' : 'behind'} ${rival.entryName}`;
 }

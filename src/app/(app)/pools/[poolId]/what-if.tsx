@@ -16,7 +16,7 @@ export default function ScenarioRoute() {
   const header = (
     <ScreenHeader
       title="What if"
-      subtitle={pool?.currentWeek ? `${getWeekLabel(pool, pool.currentWeek)} table` : undefined}
+      subtitle={pool?.currentWeek ? `${getWeekLabel(pool, pool.currentWeek)} standings` : undefined}
       backdropColor={pool && formats[pool.format].color}
       onBack={router.back}
     />
