@@ -1,9 +1,13 @@
-import { act, screen } from 'expo-router/testing-library';
-import { BackHandler } from 'react-native';
+import { screen } from 'expo-router/testing-library';
 
 import { openDetails, submitPool } from './createPoolSteps';
+import { createFakeServer } from '../fakeServer';
+import { createErrorResponse } from '../fakeServer/core';
 import { getTimeInHours } from '../fixtures/games';
+import { buildLeague } from '../fixtures/pools';
+import { pressHardwareBack } from '../support/backButton';
 import { enterText, pressButton, pressControl } from '../support/controls';
+import { advanceTime, renderApp } from '../support/renderApp';
 
 describe('the defaults', () => {
   it('create a named pool on the league', async () => {
@@ -94,6 +98,20 @@ describe('a Box pool', () => {
   });
 });
 
+it('keeps a name that was typed before the leagues loaded', async () => {
+  const server = createFakeServer();
+  server.on('get', '/leagues', () => createErrorResponse(500, 'internal_error', 'Server error'));
+  await renderApp({ route: '/create', server });
+  await pressButton('Next');
+  await enterText('Pool name', 'Cousins Cup');
+
+  await advanceTime(2000);
+  server.on('get', '/leagues', () => ({ items: [buildLeague()], totalCount: 1 }));
+  await pressButton('Try again');
+
+  expect(await submitPool(server)).toMatchObject({ name: 'Cousins Cup', leagueId: 'nfl' });
+});
+
 it('keeps the input after a failed request', async () => {
   const server = await openDetails();
   await enterText('Pool name', 'Cousins Cup');
@@ -106,9 +124,8 @@ it('keeps the input after a failed request', async () => {
 });
 
 it('goes back one step on the hardware Back button', async () => {
-  const addListener = jest.spyOn(BackHandler, 'addEventListener');
   await openDetails();
-  await act(async () => addListener.mock.lastCall![1]({} as never));
+  await pressHardwareBack();
   expect(screen.getByText('Step 1 of 3')).toBeOnTheScreen();
 });
 

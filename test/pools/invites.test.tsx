@@ -2,6 +2,7 @@ import { getStringAsync, setStringAsync } from 'expo-clipboard';
 import { screen } from 'expo-router/testing-library';
 
 import { createFakeServer } from '../fakeServer';
+import { buildGame } from '../fixtures/games';
 import { enterText, pressButton } from '../support/controls';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { signIn, submitDisplayName } from '../support/signIn';
@@ -99,6 +100,12 @@ describe('joining', () => {
     server.isReachable = true;
     await pressButton('Try again');
     expect(await screen.findByText('Run by Priya')).toBeOnTheScreen();
+  });
+
+  it('names the game of a Box pool', async () => {
+    await openJoin({ format: 'box', boxGame: buildGame() });
+    await enterText('Invite code', 'K7PM4Q');
+    expect(await screen.findByText(/^Chiefs @ Bills · /)).toBeOnTheScreen();
   });
 
   it('warns that a Box game has started', async () => {

@@ -42,6 +42,12 @@ captureScreens([
   },
   { name: 'joinError', route: '/join/READ42', fail: ['/invites/preview'] },
   { name: 'preview', route: '/join/READ42', waitFor: 'Book Club Picks' },
+  {
+    name: 'previewBox',
+    user: 'maximiliana',
+    route: '/join/SQ4RES',
+    waitFor: 'you can only watch',
+  },
   { name: 'previewLongNames', user: 'tess', route: '/join/WWW333', waitFor: 'Run by' },
   {
     name: 'refused',

@@ -37,7 +37,7 @@ describe('the season table', () => {
   it('shows the quarters won in place of the rank in a Box pool', async () => {
     const myEntries = [buildEntry({ wonQuarters: [1, 3], squareCount: 5 })];
     await openStandings(createServer([PRIYA, DANA], { format: 'box', myEntries }));
-    expect(screen.getByText('1st, 3rd · 5 squares')).toBeOnTheScreen();
+    expect(screen.getByText('1st quarter · 3rd quarter · 5 squares')).toBeOnTheScreen();
   });
 
   it('names the week in which an entry was eliminated', async () => {

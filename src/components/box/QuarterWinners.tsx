@@ -12,6 +12,8 @@ import { findSquare } from './squares';
 import { useSquareStyles } from './squareStyles';
 
 const QUARTERS = [1, 2, 3, 4];
+/** The longest word that fits in a card when all four share a row. */
+const MAX_WORD_LENGTH = 11;
 
 type QuarterWinnersProps = {
   box: Box;
@@ -21,6 +23,9 @@ type QuarterWinnersProps = {
 
 export function QuarterWinners({ box, proxyEntryName }: QuarterWinnersProps) {
   const { swatch, own, winner, leader } = useSquareStyles();
+  const hasLongWord = [...box.winners, box.leader].some((winner) =>
+    winner?.entryName?.split(' ').some((word) => word.length > MAX_WORD_LENGTH),
+  );
   const legendItems = [
     { label: proxyEntryName ?? 'Yours', style: own },
     { label: 'Winner', style: winner },
@@ -30,7 +35,7 @@ export function QuarterWinners({ box, proxyEntryName }: QuarterWinnersProps) {
     <>
       <View style={styles.row}>
         {QUARTERS.map((quarter) => (
-          <QuarterCard key={quarter} box={box} quarter={quarter} />
+          <QuarterCard key={quarter} box={box} quarter={quarter} isWide={hasLongWord} />
         ))}
       </View>
       <Legend items={legendItems} />
@@ -38,7 +43,7 @@ export function QuarterWinners({ box, proxyEntryName }: QuarterWinnersProps) {
   );
 }
 
-function QuarterCard({ box, quarter }: { box: Box; quarter: number }) {
+function QuarterCard({ box, quarter, isWide }: { box: Box; quarter: number; isWide: boolean }) {
   const winner = box.winners.find((item) => item.quarter === quarter);
   const leader = box.leader?.quarter === quarter ? box.leader : undefined;
   const position = winner ?? leader;
@@ -47,7 +52,7 @@ function QuarterCard({ box, quarter }: { box: Box; quarter: number }) {
   const emptyLabel = winner ? 'No winner' : leader ? 'Unclaimed' : '–';
 
   return (
-    <Card isPadded={false} style={styles.card}>
+    <Card isPadded={false} style={[styles.card, isWide && styles.wideCard]}>
       <View accessible>
         <AppText
           variant="overline"
@@ -65,6 +70,7 @@ function QuarterCard({ box, quarter }: { box: Box; quarter: number }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  card: { flex: 1, paddingVertical: spacing.sm, paddingHorizontal: 2 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  card: { flexBasis: '20%', flexGrow: 1, paddingVertical: spacing.sm, paddingHorizontal: 2 },
+  wideCard: { flexBasis: '40%' },
 });

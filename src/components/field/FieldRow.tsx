@@ -34,27 +34,25 @@ export const FieldRow = memo(function FieldRow({ poolId, entry, layout, scrollX 
   return (
     <View style={styles.row}>
       <PinnedCell width={layout.entryWidth} scrollX={scrollX}>
-        <Touchable
-          aria-label={describeFieldEntry(entry, layout)}
-          onPress={() => openBreakdown(poolId, entry.entryId)}
-          style={styles.entry}
-        >
-          {isMine && <View style={ownMarker} />}
-          <View style={styles.texts}>
-            <AppText
-              variant={isMine ? 'captionStrong' : 'caption'}
-              color={entry.eliminated ? 'textSecondary' : 'text'}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
-            >
-              {formatEntryName(entry)}
+        <Touchable onPress={() => openBreakdown(poolId, entry.entryId)} style={styles.button}>
+          <View role="img" aria-label={describeFieldEntry(entry, layout)} style={styles.entry}>
+            {isMine && <View style={ownMarker} />}
+            <View style={styles.texts}>
+              <AppText
+                variant={isMine ? 'captionStrong' : 'caption'}
+                color={entry.eliminated ? 'textSecondary' : 'text'}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+              >
+                {formatEntryName(entry)}
+              </AppText>
+              {listEntryNotes(entry, layout).map((note, index) => (
+                <EntryNoteLine key={index} {...note} />
+              ))}
+            </View>
+            <AppText variant="scoreSmall" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              {formatPoints(entry.weekPoints)}
             </AppText>
-            {listEntryNotes(entry, layout).map((note, index) => (
-              <EntryNoteLine key={index} {...note} />
-            ))}
           </View>
-          <AppText variant="scoreSmall" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-            {formatPoints(entry.weekPoints)}
-          </AppText>
         </Touchable>
       </PinnedCell>
       {/* The entry's label reads the whole row, so screen readers skip the cells. */}
@@ -89,8 +87,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
+  button: { flex: 1 },
   entry: {
-    flex: 1,
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,

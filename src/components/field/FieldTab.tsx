@@ -26,7 +26,7 @@ export function FieldTab({ pool, week }: { pool: Pool; week: number }) {
       <EmptyState
         icon="people-outline"
         title="No entries yet"
-        message="Once your group joins, their picks appear here side by side."
+        message="Once your group joins, their picks appear here."
       >
         <InviteButton pool={pool} />
       </EmptyState>

@@ -12,6 +12,8 @@ export const MAX_FONT_SCALE = 1.5;
 /** The gutter and the border on each side of the table. */
 const FRAME_INSET = spacing.gutter + 1;
 const ENTRY_COLUMN_WIDTH = 122;
+/** Leaves room for the picks that a sparse row repeats under the entry's name. */
+const SPARSE_ENTRY_COLUMN_WIDTH = 142;
 const DEFAULT_CELL_WIDTH = 58;
 /** Formats whose cells also hold a weight, a margin or a player's name. */
 const CELL_WIDTHS: Partial<Record<PoolFormat, number>> = {
@@ -33,13 +35,15 @@ function buildLayout(
   const scale = Math.min(Math.max(window.fontScale, 1), MAX_FONT_SCALE);
   const cellWidth = Math.round((CELL_WIDTHS[format] ?? DEFAULT_CELL_WIDTH) * scale);
   const cellsWidth = cellWidth * (games.length + Number(hasPrediction));
+  const isSparse = SPARSE_FORMATS.includes(format);
+  const minEntryWidth = isSparse ? SPARSE_ENTRY_COLUMN_WIDTH : ENTRY_COLUMN_WIDTH;
   // In a week with few games, the entry column takes the remaining width.
   const remainingWidth = window.width - 2 * FRAME_INSET - cellsWidth;
-  const entryWidth = Math.max(Math.round(ENTRY_COLUMN_WIDTH * scale), remainingWidth);
+  const entryWidth = Math.max(Math.round(minEntryWidth * scale), remainingWidth);
   return {
     games: games.map(({ id, away, home, lockTime }) => ({ id, away, home, lockTime })),
     hasPrediction,
-    isSparse: SPARSE_FORMATS.includes(format),
+    isSparse,
     entryWidth,
     cellWidth,
     tableWidth: entryWidth + cellsWidth,

@@ -11,7 +11,9 @@ import { spacing } from '@/constants/theme';
 import { useAcceptInvite } from '@/hooks/invites/useAcceptInvite';
 import { getErrorMessage } from '@/services/api/errors';
 import type { Schema } from '@/services/api/types';
+import { getServerNow } from '@/store/serverClock';
 import { pluralize } from '@/utils/formatText';
+import { describeGameState, formatMatchup } from '@/utils/picks/games';
 
 import { FormatCard } from './FormatCard';
 
@@ -28,12 +30,17 @@ const LOCK_LABELS = {
   weekStart: 'Picks lock at the week’s first kickoff',
 };
 
+function describeSchedule({ boxGame, leagueName, status }: InvitePreview): string {
+  if (!boxGame) return `${leagueName} · ${STATUS_LABELS[status]}`;
+  return `${formatMatchup(boxGame)} · ${describeGameState(boxGame, getServerNow())}`;
+}
+
 function listFacts(preview: InvitePreview): { icon: IconName; label: string }[] {
   const lockLabel =
     preview.format === 'box' ? 'The grid locks by kickoff' : LOCK_LABELS[preview.lockRule];
   return [
     { icon: 'people-outline', label: pluralize(preview.memberCount, 'member') },
-    { icon: 'calendar-outline', label: `${preview.leagueName} · ${STATUS_LABELS[preview.status]}` },
+    { icon: 'calendar-outline', label: describeSchedule(preview) },
     { icon: 'lock-closed-outline', label: lockLabel },
   ];
 }

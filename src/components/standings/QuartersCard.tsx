@@ -1,3 +1,4 @@
+import { FormatIcon } from '@/components/ui/FormatIcon';
 import type { Pool } from '@/services/api/models';
 import { formatOrdinal } from '@/utils/formatNumber';
 import { pluralize } from '@/utils/formatText';
@@ -8,13 +9,16 @@ import { SummaryCard } from './SummaryCard';
 export function QuartersCard({ pool, onPress }: { pool: Pool; onPress: () => void }) {
   const wonQuarters = pool.myEntries.flatMap((entry) => entry.wonQuarters).sort();
   const squareCount = pool.myEntries.reduce((sum, entry) => sum + entry.squareCount, 0);
-  const details = [wonQuarters.map(formatOrdinal).join(', '), pluralize(squareCount, 'square')];
+  const details = [
+    ...wonQuarters.map((quarter) => `${formatOrdinal(quarter)} quarter`),
+    pluralize(squareCount, 'square'),
+  ];
   return (
     <SummaryCard
-      format={pool.format}
       title="Quarters you won"
       value={String(wonQuarters.length)}
-      caption={details.filter(Boolean).join(' · ')}
+      caption={details.join(' · ')}
+      graphic={<FormatIcon format={pool.format} size={56} />}
       onPress={onPress}
     />
   );

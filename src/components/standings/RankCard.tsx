@@ -1,7 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
 import { spacing } from '@/constants/theme';
 import type { Standing } from '@/hooks/standings/useStandings';
 import type { Schema } from '@/services/api/types';
@@ -10,6 +8,7 @@ import { formatOrdinal } from '@/utils/formatNumber';
 import { RankChange } from './RankChange';
 import { RankChart } from './RankChart';
 import { describeRankChange, getRankChange } from './standingText';
+import { SummaryCard } from './SummaryCard';
 
 type RankCardProps = {
   title: string;
@@ -20,39 +19,23 @@ type RankCardProps = {
 };
 
 export function RankCard({ title, standing, caption, weeks, onPress }: RankCardProps) {
-  const rank = formatOrdinal(standing.rank);
   const change = getRankChange(standing);
   return (
-    <Card onPress={onPress} style={styles.card}>
-      <View style={styles.texts}>
-        <AppText variant="overline" color="textSecondary">
-          {title}
-        </AppText>
-        <View style={styles.rank}>
-          <AppText variant="scoreLarge">{rank}</AppText>
-          {change !== 0 && (
-            <View
-              accessible
-              role="img"
-              aria-label={describeRankChange(change)}
-              style={styles.change}
-            >
-              <RankChange change={change} isLarge />
-            </View>
-          )}
-        </View>
-        <AppText variant="caption" color="textSecondary">
-          {caption}
-        </AppText>
-      </View>
-      <RankChart weeks={weeks} />
-    </Card>
+    <SummaryCard
+      title={title}
+      value={formatOrdinal(standing.rank)}
+      valueDetail={
+        change !== 0 && (
+          <View accessible role="img" aria-label={describeRankChange(change)} style={styles.change}>
+            <RankChange change={change} isLarge />
+          </View>
+        )
+      }
+      caption={caption}
+      graphic={<RankChart weeks={weeks} />}
+      onPress={onPress}
+    />
   );
 }
 
-const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  texts: { flex: 1 },
-  rank: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xs },
-  change: { marginBottom: spacing.xs },
-});
+const styles = StyleSheet.create({ change: { marginBottom: spacing.xs } });

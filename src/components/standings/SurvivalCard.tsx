@@ -1,3 +1,4 @@
+import { FormatIcon } from '@/components/ui/FormatIcon';
 import type { Standing } from '@/hooks/standings/useStandings';
 import type { Pool } from '@/services/api/models';
 import { describeSurvivors } from '@/utils/poolText';
@@ -16,10 +17,10 @@ export function SurvivalCard({ pool, title, standing, onPress }: SurvivalCardPro
   ];
   return (
     <SummaryCard
-      format={pool.format}
       title={title}
       value={standing.eliminated ? 'Out' : describeStatus(standing)}
       caption={details.filter(Boolean).join(' · ')}
+      graphic={<FormatIcon format={pool.format} size={56} />}
       onPress={onPress}
     />
   );
