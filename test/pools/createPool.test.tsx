@@ -76,6 +76,8 @@ describe('a Box pool', () => {
 
   it('needs only two teams and a kickoff on a private schedule', async () => {
     const server = await openDetails({ format: /^Box/, hasLeague: false });
+    // The default route echoes the request, whose `boxGame` is not a whole game.
+    server.on('post', '/pools', () => server.pools.addPool());
     const kickoff = getTimeInHours(5);
     await enterText('Away team', 'Central');
     await enterText('Home team', 'North');
