@@ -14,8 +14,7 @@ def read_status(server, commissioner, rows, league_id="nfl", **settings):
     pool = create_pool(
         None, commissioner, leagueId=league_id, season="2030", startWeek=18, **settings
     )
-    code = pool.body["inviteCode"]
-    return commissioner.post("/invites/preview", json={"code": code}, expect=200)["status"]
+    return pool.body["status"]
 
 
 @pytest.mark.parametrize(
