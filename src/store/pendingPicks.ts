@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
 
 import { combineEdits, getEditedGameIds, getPickSetKey } from '@/utils/picks/pendingEdits';
 import { getSlotKey } from '@/utils/picks/selections';
@@ -27,10 +27,17 @@ function appendEdit(edits: PendingEdit[], edit: PendingEdit): PendingEdit[] {
   return [...edits.filter((other) => other !== earlierEdit), combineEdits(earlierEdit, edit)];
 }
 
+const storage: StateStorage = {
+  getItem: (key) => AsyncStorage.getItem(key),
+  // A write before the stored edits have been read would erase them.
+  setItem: (key, value) => (hasRestored() ? AsyncStorage.setItem(key, value) : undefined),
+  removeItem: (key) => AsyncStorage.removeItem(key),
+};
+
 export const usePendingPicksStore = create<PendingPicksState>()(
   persist((): PendingPicksState => ({ edits: [], rejections: [] }), {
     name: getUserStorageKey('pendingPicks'),
-    storage: createJSONStorage(() => AsyncStorage),
+    storage: createJSONStorage(() => storage),
     skipHydration: true,
     // Raise `version` with any incompatible change of the state, and convert it in `migrate`.
     // Without `migrate`, zustand discards the state of every other version.
@@ -49,12 +56,15 @@ export const usePendingPicksStore = create<PendingPicksState>()(
 
 registerUserStore(usePendingPicksStore);
 
+function hasRestored(): boolean {
+  return usePendingPicksStore.persist.hasHydrated();
+}
+
 /** Adds the stored edits to those in memory. */
 export async function restorePendingPicks(): Promise<void> {
   await usePendingPicksStore.persist.rehydrate();
-  // Hydration does not write, and an edit made during it has overwritten the stored value.
-  // After a failed read, a write would erase the stored edits.
-  if (usePendingPicksStore.persist.hasHydrated()) usePendingPicksStore.setState({});
+  // Hydration does not write, and the edits made before its end are in memory only.
+  usePendingPicksStore.setState({});
 }
 
 export function getRejectionKey(rejection: Rejection): string {
@@ -67,10 +77,11 @@ function appendRejection(rejections: Rejection[], rejection: Rejection): Rejecti
   return [...rejections.filter((other) => getRejectionKey(other) !== key), rejection];
 }
 
-/** `onWriteError` is called if the edit is in memory but could not be written to storage. */
-export function recordEdit(edit: PendingEdit, onWriteError?: (error: unknown) => void): void {
-  const write = usePendingPicksStore.setState(({ edits }) => ({ edits: appendEdit(edits, edit) }));
-  Promise.resolve(write).catch(onWriteError);
+/** Adds `edit` in memory at once, and rejects if it could not be written to storage. */
+export async function recordEdit(edit: PendingEdit): Promise<void> {
+  await usePendingPicksStore.setState(({ edits }) => ({ edits: appendEdit(edits, edit) }));
+  if (!hasRestored()) await restorePendingPicks();
+  if (!hasRestored()) throw new Error('Pending picks could not be read from AsyncStorage');
 }
 
 /** Marks every week of `entryId`, because all of them wait for the retry. */

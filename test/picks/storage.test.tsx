@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from 'expo-router/testing-library';
 
-import { restorePendingPicks } from '@/store/pendingPicks';
+import { recordEdit, restorePendingPicks } from '@/store/pendingPicks';
 
 import { listSavedTeams, pressTeams, renderPicks } from './support';
 import { advanceTime } from '../support/renderApp';
@@ -63,6 +63,18 @@ it('leaves the stored picks in place when they cannot be read', async () => {
   await restorePendingPicks();
 
   expect(await AsyncStorage.getItem('hashmark.user.pendingPicks')).toBe(storedValue);
+});
+
+it('keeps the stored picks when a pick is made after a failed read', async () => {
+  const storedValue = JSON.stringify({ state: { edits: [EDIT], rejections: [] }, version: 1 });
+  await AsyncStorage.setItem('hashmark.user.pendingPicks', storedValue);
+  jest.mocked(AsyncStorage.getItem).mockRejectedValueOnce(new Error('database is locked'));
+  await restorePendingPicks();
+
+  await recordEdit({ ...EDIT, target: { ...TARGET, week: 2 } });
+
+  const { state } = JSON.parse(await AsyncStorage.getItem('hashmark.user.pendingPicks'));
+  expect(state.edits.map(({ target }) => target.week)).toEqual([1, 2]);
 });
 
 it('warns when a pick cannot be written to storage', async () => {

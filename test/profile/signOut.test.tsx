@@ -10,7 +10,7 @@ async function signOutWithPendingPick() {
   await renderApp({ route: '/profile' });
   await setOnline(false);
   const game = buildGame();
-  act(() =>
+  await act(() =>
     recordEdit({
       target: { poolId: 'pool-1', entryId: 'entry-1', week: 1, format: 'pickem', poolName: 'Pool' },
       selections: [

@@ -14,7 +14,7 @@ export function useRecordEdit(): (edit: PendingEdit) => void {
   const { reportError } = useServices().crashReporter;
   return useCallback(
     (edit) => {
-      recordEdit(edit, (error) => {
+      recordEdit(edit).catch((error: unknown) => {
         toast.showError(STORAGE_FAILURE_MESSAGE);
         reportError(error);
       });
