@@ -66,6 +66,12 @@ it('is offered to the commissioner on a completed pool', async () => {
   expect(await screen.findByText('Starting from Third Floor Picks')).toBeOnTheScreen();
 });
 
+it('is not offered again on a renewed pool', async () => {
+  await openPoolRoute('?tab=rules', { pool: { status: 'completed', isRenewed: true } });
+  expect(screen.getByText('How to play')).toBeOnTheScreen();
+  expect(screen.queryByText('Renew pool')).toBeNull();
+});
+
 it('is not offered to a member', async () => {
   await openPoolRoute('?tab=rules', { pool: { status: 'completed', isCommissioner: false } });
   expect(screen.getByText('How to play')).toBeOnTheScreen();

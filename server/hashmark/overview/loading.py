@@ -6,9 +6,10 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlmodel import col, exists, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from hashmark.audit.models import AuditAction, AuditEvent
 from hashmark.box.state import BoxState, load_box_states
 from hashmark.formats.types import Selection
 from hashmark.games.pool_schedule import PoolSchedule
@@ -26,6 +27,7 @@ class PoolOverview:
     pool: Pool
     league: Schedule
     commissioner: User
+    is_renewed: bool
     schedule: PoolSchedule
     box: BoxState | None
     teams: TeamsByAbbreviation
@@ -78,18 +80,21 @@ async def load_overviews(
     ):
         top_standings[standing.pool_id].append(standing)
 
-    owner_rows = await session.exec(
-        select(Pool.id, Schedule, User)
+    is_renewed = exists().where(
+        col(AuditEvent.pool_id) == Pool.id, col(AuditEvent.action) == AuditAction.POOL_RENEWED
+    )
+    detail_rows = await session.exec(
+        select(Pool.id, Schedule, User, is_renewed)
         .join(Schedule, col(Schedule.id) == Pool.schedule_id)
         .join(User, col(User.id) == Pool.commissioner_id)
         .where(col(Pool.id).in_(pool_ids))
     )
-    owners = {pool_id: (league, commissioner) for pool_id, league, commissioner in owner_rows}
+    details = {row[0]: row[1:] for row in detail_rows}
 
     return [
         PoolOverview(
             pool,
-            *owners[pool.id],
+            *details[pool.id],
             schedule=schedules[pool.id],
             box=boxes.get(pool.id),
             teams=teams.get(pool.schedule_id, {}),
@@ -98,5 +103,5 @@ async def load_overviews(
             top_standings=top_standings[pool.id],
         )
         for pool in pools
-        if pool.id in owners
+        if pool.id in details
     ]

@@ -43,6 +43,7 @@ class PoolPublic(ApiModel):
     invite_code: str
     invite_url: str
     is_joining_open: bool
+    is_renewed: bool
     member_count: int
     entry_count: int
     active_entry_count: int

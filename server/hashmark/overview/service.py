@@ -68,6 +68,7 @@ def build_pool_public(overview: PoolOverview, user: User, settings: Settings) ->
             "league_name": overview.league.name,
             "commissioner_name": overview.commissioner.public_name,
             "is_commissioner": pool.commissioner_id == user.id,
+            "is_renewed": overview.is_renewed,
             "invite_url": build_invite_url(settings, pool.invite_code),
             "start_week": pool.start_week or min(week_numbers, default=None),
             "end_week": pool.end_week or max(week_numbers, default=None),

@@ -11,6 +11,14 @@ def test_renewal_invites_the_old_pools_members(league, commissioner, member):
     assert notification["inviteCode"] == new_pool.body["inviteCode"]
 
 
+def test_renewal_marks_the_old_pool(league, commissioner):
+    old_pool = create_pool(league, commissioner)
+
+    create_pool(league, commissioner, renewedPoolId=old_pool.id)
+
+    assert commissioner.read(old_pool.path)["isRenewed"] is True
+
+
 def test_member_cannot_renew_a_pool(league, commissioner, member):
     old_pool = create_pool(league, commissioner)
     old_pool.join(member)

@@ -31,7 +31,7 @@ export function CreatePoolScreen({ renewedPool }: { renewedPool?: Pool }) {
   const toast = useToast();
   const displayName = useSessionStore((session) => session.user?.displayName ?? '');
   const { form, leaguesQuery, league, hasInput } = useNewPoolForm(renewedPool);
-  const createPool = useCreatePool();
+  const createPool = useCreatePool(renewedPool?.id);
   const [stepIndex, setStepIndex] = useState(0);
   const step = STEPS[stepIndex];
   const isSubmitting = createPool.isPending || createPool.isSuccess;
@@ -53,13 +53,9 @@ export function CreatePoolScreen({ renewedPool }: { renewedPool?: Pool }) {
 
   const submitPool = form.handleSubmit(
     (pool) =>
-      createPool.mutate(
-        {
-          ...buildPoolRequest(pool, { league, displayName }),
-          renewedPoolId: renewedPool?.id,
-        },
-        { onSuccess: announceInvitations },
-      ),
+      createPool.mutate(buildPoolRequest(pool, { league, displayName }), {
+        onSuccess: announceInvitations,
+      }),
     (errors) => {
       // A kickoff can pass while the user is on the last step.
       if (DETAILS_FIELDS.some((name) => errors[name])) openPreviousStep();

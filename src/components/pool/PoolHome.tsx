@@ -11,7 +11,8 @@ import { RenewalCard } from './RenewalCard';
 export function PoolHome({ pool }: { pool: Pool }) {
   const { tabs, tab, week, entry, selectTab, selectWeek, selectEntry } = usePoolSelection(pool);
   const isWeeklyTab = pool.format !== 'box' && (tab === 'field' || (tab === 'picks' && !!entry));
-  const isRenewalOffered = pool.isCommissioner && pool.status === 'completed' && tab !== 'field';
+  const isRenewalOffered =
+    pool.isCommissioner && pool.status === 'completed' && !pool.isRenewed && tab !== 'field';
 
   return (
     <>
