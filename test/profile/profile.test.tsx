@@ -1,4 +1,5 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { Linking } from 'react-native';
 
 import { usePreferencesStore } from '@/store/preferences';
 
@@ -35,4 +36,11 @@ it('stores the chosen theme', async () => {
   fireEvent.press(screen.getByRole('radio', { name: 'Dark' }));
   await advanceTime(100);
   expect(usePreferencesStore.getState().themePreference).toBe('dark');
+});
+
+it('opens the server’s privacy page', async () => {
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await renderApp({ route: '/profile' });
+  await pressButton(/Privacy/);
+  expect(openURL).toHaveBeenCalledWith(expect.stringMatching(/\/privacy$/));
 });

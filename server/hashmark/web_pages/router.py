@@ -1,4 +1,4 @@
-"""The two pages that people open in a browser. Neither reads the database."""
+"""The pages that people open in a browser. None reads the database."""
 
 from http import HTTPStatus
 
@@ -40,3 +40,8 @@ async def show_invite_page(code: str) -> HTMLResponse:
 @router.get("/delete-account")
 async def show_deletion_page() -> HTMLResponse:
     return render_page("delete_account.html")
+
+
+@router.get("/privacy")
+async def show_privacy_page() -> HTMLResponse:
+    return render_page("privacy.html")

@@ -2,7 +2,7 @@ import re
 
 import pytest
 
-PAGE_PATHS = ["/join/K7PM4Q", "/join/K7", "/delete-account"]
+PAGE_PATHS = ["/join/K7PM4Q", "/join/K7", "/delete-account", "/privacy"]
 
 
 @pytest.mark.parametrize("code", ["K7PM4Q", "k7p-m4q"])

@@ -24,7 +24,7 @@ export class RequestTracker {
   }
 
   async waitUntilIdle(page: Page) {
-    await page.locator('#root').getByText(/\S/).first().waitFor({ state: 'attached' });
+    await page.locator('#root, main').getByText(/\S/).first().waitFor({ state: 'attached' });
     this.lastActivityTime = Date.now();
     const isIdle = async () => {
       // A render in progress can start more requests.

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { DisplayNameSheet } from '@/components/profile/DisplayNameSheet';
+import { PrivacyRow } from '@/components/profile/PrivacyRow';
 import { ProfileCard } from '@/components/profile/ProfileCard';
 import { SignOutRow } from '@/components/profile/SignOutRow';
 import { ThemeSwitch } from '@/components/profile/ThemeSwitch';
@@ -39,6 +40,7 @@ export default function ProfileRoute() {
       <ThemeSwitch />
       <View>
         <SectionHeading title="Account" />
+        <PrivacyRow />
         <SignOutRow />
         <ListRow
           icon="trash-outline"
