@@ -14,7 +14,7 @@ const MAX_FONT_SCALE = 1.5;
 const MIN_CHIP_WIDTH = 74;
 const CHARACTER_WIDTH = 8;
 
-export type WeekOption = { week: number; label: string };
+type WeekOption = { week: number; label: string };
 
 type WeekSelectorProps = {
   weeks: readonly WeekOption[];

@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 
 import type { Schema } from '@/services/api/types';
 
-export type SavedField = { poolId: string; updatedAt: number; page: Schema<'FieldPage'> };
+type SavedField = { poolId: string; updatedAt: number; page: Schema<'FieldPage'> };
 
 /** A quarter of the persisted cache. A full page of a 16-game week is about 210,000 characters. */
 export const MAX_SAVED_FIELDS_LENGTH = 250_000;
