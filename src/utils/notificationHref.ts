@@ -10,6 +10,9 @@ export function getNotificationHref({ poolId, kind, week, inviteCode }: PushData
   if (kind === 'message') {
     return { pathname: '/pools/[poolId]/messages', params: { poolId } };
   }
+  if (kind === 'commissionerRole') {
+    return { pathname: '/pools/[poolId]/admin', params: { poolId } };
+  }
   const tab = kind === 'results' ? 'standings' : 'picks';
   return { pathname: '/pools/[poolId]', params: { poolId, tab, week: week ?? undefined } };
 }

@@ -106,6 +106,7 @@ describe('a tap', () => {
     [{ kind: 'results', week: 1 }, '/pools/pool-1?tab=standings&week=1'],
     [{ kind: 'results', week: null }, '/pools/pool-1?tab=standings'],
     [{ kind: 'message', week: null }, '/pools/pool-1/messages'],
+    [{ kind: 'commissionerRole' }, '/pools/pool-1/admin'],
     [{ kind: 'renewal', inviteCode: 'R3NEW8' }, '/join/R3NEW8'],
     [{ poolId: undefined }, '/notifications'],
   ])('on %j opens %s', async (data, expectedPath) => {

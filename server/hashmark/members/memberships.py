@@ -11,6 +11,8 @@ from hashmark.audit.recording import record_audit_event
 from hashmark.core.errors import ConflictError, NotFoundError
 from hashmark.games.service import load_pool_schedule
 from hashmark.members.removal import hide_entry, require_restore_allowance
+from hashmark.notifications.models import NotificationKind
+from hashmark.notifications.outbox import NotificationDraft, enqueue_notifications
 from hashmark.pools.access import PoolAccess
 from hashmark.pools.models import Entry, Membership, MembershipStatus, Pool
 from hashmark.pools.roster import reactivate_membership
@@ -95,4 +97,11 @@ async def reassign_commissioner(
         )
     access.pool.commissioner_id = user_id
     record_audit_event(session, access, AuditAction.COMMISSIONER_CHANGED, member_id=user_id)
+    draft = NotificationDraft(
+        pool=access.pool,
+        kind=NotificationKind.COMMISSIONER_ROLE,
+        body="You're now this pool's commissioner.",
+        user_ids={user_id},
+    )
+    await enqueue_notifications(session, drafts=[draft], now=access.now)
     await publish_pool_changes(session, pools=[access.pool])

@@ -18,6 +18,7 @@ class NotificationKind(StrEnum):
     SPREAD_CHANGE = "spreadChange"
     PROXY_PICKS = "proxyPicks"
     RENEWAL = "renewal"
+    COMMISSIONER_ROLE = "commissionerRole"
 
 
 class Notification(Table, table=True):

@@ -9,6 +9,7 @@ from tests.support.administration import (
     remove_member,
     restore_member,
 )
+from tests.support.notifications import read_notifications
 from tests.support.pools import create_pool
 from tests.support.realtime import REFETCH_EVENT, open_socket
 
@@ -132,6 +133,14 @@ def test_reassignment_moves_the_role(pool, commissioner, member):
     assert read_last_summary(pool) == "Dana made Wen the commissioner"
     commissioner.get(f"{pool.path}/members", expect=403)
     commissioner.post(f"{pool.path}/leave", expect=204)
+
+
+def test_new_commissioner_is_notified(pool, member):
+    pool.join(member)
+
+    reassign_commissioner(pool, member)
+
+    assert read_notifications(member) == ["You're now this pool's commissioner."]
 
 
 def test_removed_member_cannot_become_commissioner(pool, member):

@@ -24,6 +24,7 @@ const KINDS: Record<Notification['kind'], { label: string; icon: IconName }> = {
   spreadChange: { label: 'Spread change', icon: 'swap-vertical' },
   proxyPicks: { label: 'Picks entered for you', icon: 'create' },
   renewal: { label: 'New season', icon: 'refresh' },
+  commissionerRole: { label: 'New role', icon: 'settings' },
 };
 
 /** For a kind that the server added after this version of the app. */
