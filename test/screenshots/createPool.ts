@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { captureScreens } from './support/capture';
-import { clickButton } from './support/steps';
+import { clickButton } from '../e2e/support/controls';
 
 async function openDetails(page: Page, format = 'Pick') {
   await page.getByRole('radio', { name: new RegExp(`^\\W*${format}`) }).click();

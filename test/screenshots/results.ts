@@ -1,5 +1,6 @@
 import { captureScreens, type Screen } from './support/capture';
-import { clickButton, pressButtons } from './support/steps';
+import { pressButtons } from './support/steps';
+import { clickButton } from '../e2e/support/controls';
 import { enterScores } from '../e2e/support/results';
 
 const GAMES_PATH = '/pools/:poolId/admin/games';
