@@ -5,9 +5,12 @@ from datetime import UTC, datetime, timedelta
 from typing import Annotated
 
 from fastapi import APIRouter, Body
+from sqlmodel import select
 
+from hashmark.core.database import open_transaction
 from hashmark.core.dependencies import RuntimeDep
 from hashmark.jobs import JOBS
+from hashmark.standings.models import ScoringJob
 from tests.browser.snapshots import restore_snapshot
 
 router = APIRouter(prefix="/control")
@@ -32,6 +35,9 @@ async def set_clock_offset(runtime: RuntimeDep, seconds: Annotated[float, Body(e
 async def run_jobs(runtime: RuntimeDep):
     for job in JOBS:
         await job.run(runtime)
+    # A run skips the scoring jobs that the scheduler has claimed, so wait for their row locks.
+    async with open_transaction(runtime.engine) as session:
+        await session.exec(select(ScoringJob.id).with_for_update())
 
 
 @router.get("/pushes")
