@@ -54,6 +54,11 @@ def lacks_quarter_scores(pool: Pool, game: PoolGame) -> bool:
 
 def find_game_items(pool: Pool, schedule: PoolSchedule) -> Iterator[AttentionItemPublic]:
     due_week_numbers = {week.number for week in schedule.due_weeks}
+    are_other_games_over = all(
+        game.result.status is GameStatus.FINAL
+        for week in schedule.weeks
+        for game in week.playable_games
+    )
     for week in schedule.weeks:
         needs_lines = pool.rules.uses_spread(pool) and week.number in due_week_numbers
         finals = [game for game in week.games if game.result.status is GameStatus.FINAL]
@@ -63,6 +68,11 @@ def find_game_items(pool: Pool, schedule: PoolSchedule) -> Iterator[AttentionIte
             ],
             (AttentionKind.OVERDUE_RESULTS, "with no final score"): [
                 game for game in week.playable_games if is_result_overdue(game, schedule.now)
+            ],
+            (AttentionKind.OVERDUE_RESULTS, "to score or cancel before the pool can end"): [
+                game
+                for game in week.games
+                if are_other_games_over and game.result.status is GameStatus.POSTPONED
             ],
             (AttentionKind.MISSING_SCORERS, "with no touchdown scorers"): [
                 game for game in finals if not pool.rules.can_score(game.result)

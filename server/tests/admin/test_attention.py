@@ -56,6 +56,16 @@ def test_postponed_game_is_not_overdue(league, pool):
     assert read_items(pool) == []
 
 
+def test_postponed_game_needs_a_result_once_no_other_game_is_left(league, commissioner):
+    pool = create_box_pool(league, commissioner)
+
+    league.update_game("KC", status="postponed")
+
+    assert read_titles(pool, "overdueResults") == [
+        "1 game to score or cancel before the pool can end"
+    ]
+
+
 def test_final_needs_its_scorers_in_touchdown_calls(league, commissioner):
     pool = create_pool(league, commissioner, "tdcalls")
     league.finish_game("KC", 27, 20)
