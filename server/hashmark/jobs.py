@@ -22,10 +22,12 @@ SHUTDOWN_TIMEOUT_SECONDS = 10
 class Job(NamedTuple):
     run: Callable[[Runtime], Awaitable[None]]
     interval_seconds: int
+    max_instances: int = 1
 
 
 JOBS: list[Job] = [
-    Job(drain_scoring_jobs, interval_seconds=1),
+    # With two runs, one prepares its batch while PostgreSQL ranks the other's.
+    Job(drain_scoring_jobs, interval_seconds=1, max_instances=2),
     Job(process_due_locks, interval_seconds=1),
     Job(delete_expired_attempts, interval_seconds=600),
     Job(delete_expired_credentials, interval_seconds=600),
@@ -51,8 +53,14 @@ async def schedule_jobs(runtime: Runtime) -> AsyncIterator[AsyncIOScheduler]:
     logging.getLogger("apscheduler.scheduler").setLevel(logging.ERROR)
     scheduler = AsyncIOScheduler(timezone="UTC", job_defaults={"misfire_grace_time": None})
     for job in JOBS:
-        name = job.run.__name__
-        scheduler.add_job(run_job, "interval", args=[job], seconds=job.interval_seconds, name=name)
+        scheduler.add_job(
+            run_job,
+            "interval",
+            args=[job],
+            name=job.run.__name__,
+            seconds=job.interval_seconds,
+            max_instances=job.max_instances,
+        )
     scheduler.start()
     try:
         yield scheduler
