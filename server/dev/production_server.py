@@ -19,6 +19,8 @@ from dev.databases import SERVER_DIRECTORY
 PRODUCTION_ENTRY = "hashmark.main:app"
 WAIT_TIMEOUT_SECONDS = 180
 SHUTDOWN_TIMEOUT_SECONDS = 30
+HEALTH_CHECK_TIMEOUT_SECONDS = 30
+"""uvicorn takes this long to replace a worker that dies during its check."""
 
 ResultT = TypeVar("ResultT")
 
@@ -101,7 +103,7 @@ def run_production_server(
         *("--port", str(port), "--workers", str(worker_count)),
         # On a saturated machine, uvicorn's 5-second defaults would restart a worker that is still
         # importing, and close an idle connection just as its client reuses it.
-        *("--timeout-worker-healthcheck", str(WAIT_TIMEOUT_SECONDS)),
+        *("--timeout-worker-healthcheck", str(HEALTH_CHECK_TIMEOUT_SECONDS)),
         *("--timeout-keep-alive", str(WAIT_TIMEOUT_SECONDS)),
     ]
     with log_path.open("w") as log_file:
