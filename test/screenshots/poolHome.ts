@@ -53,9 +53,12 @@ captureScreens([
     pool: 'Third Floor Picks',
     route: '/pools/:poolId',
     prepare: patchResponse(/\/admin$/, ({ attentionItems }) =>
-      attentionItems.push({ kind: 'missingLines' }),
+      attentionItems.push(
+        { kind: 'missingLines', title: '2 games with no spread' },
+        { kind: 'overdueResults', title: '1 game with no final score' },
+      ),
     ),
-    waitFor: 'your attention',
+    waitFor: '1 more to fix',
   },
   {
     name: 'more-games',

@@ -6,7 +6,6 @@ import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import { useAdminSummary } from '@/hooks/admin/useAdminSummary';
-import { pluralize } from '@/utils/formatText';
 
 /** The Picks tab has an empty state for each of these. */
 const EMPTY_STATE_KINDS = ['emptySchedule', 'emptyRosters'];
@@ -16,8 +15,9 @@ export function AttentionLink({ poolId }: { poolId: string }) {
   const styles = useStyles();
   const router = useRouter();
   const items = useAdminSummary(poolId).data?.attentionItems ?? [];
-  const itemCount = items.filter(({ kind }) => !EMPTY_STATE_KINDS.includes(kind)).length;
-  if (itemCount === 0) return null;
+  const [firstItem, ...otherItems] = items.filter(({ kind }) => !EMPTY_STATE_KINDS.includes(kind));
+  if (!firstItem) return null;
+  const suffix = otherItems.length > 0 ? ` · ${otherItems.length} more to fix` : '';
 
   return (
     <Touchable onPress={() => router.navigate(`/pools/${poolId}/admin`)} style={styles.strip}>
@@ -25,7 +25,7 @@ export function AttentionLink({ poolId }: { poolId: string }) {
         icon="warning"
         color="warning"
         variant="bodyStrong"
-        label={`${pluralize(itemCount, 'thing needs', 'things need')} your attention`}
+        label={firstItem.title + suffix}
       />
       <Icon name="chevron-forward" size={18} color="warning" />
     </Touchable>
