@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { captureScreens, type Screen } from './support/capture';
+import { patchPool } from './support/responses';
 
 const route = '/pools/:poolId?tab=standings';
 const breakdownRoute = '/pools/:poolId/entries/:entryId';
@@ -42,6 +43,8 @@ const startLateGames: Screen['prepare'] = async (page, { server }) => {
   await page.clock.setSystemTime(server.getTime());
 };
 
+const completePool = patchPool((pool) => (pool.status = 'completed'));
+
 captureScreens([
   { name: 'season', pool, route, waitFor: 'Your rank' },
   { name: 'week-live', pool, route, steps: (page) => selectWeek(page, 9) },
@@ -74,6 +77,8 @@ captureScreens([
   { name: 'survivor-eliminated', pool: 'Knockout League', route },
   { name: 'box', pool: 'Rivalry Squares', route },
   { name: 'podium', pool: 'Opening Month Sprint', route },
+  { name: 'survivors', pool: 'Last One Standing', route, prepare: completePool },
+  { name: 'single-winner', pool: 'Rivalry Squares', route, prepare: completePool },
   { name: 'long-names', pool: 'Westmoreland Warehouse Workers', route },
   { name: 'empty', pool: 'Second Half Showdown', route },
   { name: 'loading', pool, route, hold: ['/pools/:poolId/standings'] },

@@ -24,7 +24,7 @@ const VARIANTS: Variant[] = [
   { suffix: 'light', colorScheme: 'light' },
   { suffix: 'dark', colorScheme: 'dark' },
   // The same phone with Display Zoom on.
-  { suffix: 'narrow', colorScheme: 'light', viewport: { width: 320, height: 693 } },
+  { suffix: 'narrow', colorScheme: 'dark', viewport: { width: 320, height: 693 } },
 ];
 
 interface CaptureContext {
