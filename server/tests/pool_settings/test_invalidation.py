@@ -23,12 +23,19 @@ def read_confirmation(pool, **settings):
     return error["message"]
 
 
-def test_unconfirmed_format_change_states_the_count_and_changes_nothing(pool, commissioner, member):
-    entry = pool.join(member)
-    entry.pick_teams("KC", "GB")
+def test_unconfirmed_format_change_states_the_pick_count(pool, member):
+    pool.join(member).pick_teams("KC", "GB")
     pool.commissioner_entry.pick_teams("KC")
 
     assert read_confirmation(pool, format="survivor") == "3 saved picks will be deleted."
+
+
+def test_unconfirmed_format_change_is_not_applied(pool, commissioner, member):
+    entry = pool.join(member)
+    entry.pick_teams("KC", "GB")
+
+    read_confirmation(pool, format="survivor")
+
     assert (entry.read_teams(), commissioner.read(pool.path)["format"]) == (["GB", "KC"], "pickem")
     assert len(read_activity(pool)) == 1
 
